@@ -1,0 +1,1 @@
+export { DeviceProvider, useDevice } from './DeviceContext';

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Device } from '../../services/device/types';
+import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeKeychain } from './FakeKeychain';
+import { FakeNetwork } from './FakeNetwork';
+import { FakeStorage } from './FakeStorage';
+import {
+  FakeKeepAwake,
+  FakeLinks,
+  FakeShareSheet,
+  FakeSplashScreen,
+} from './recordingFakes';
+
+export { FakeKeychain, FakeStorage };
+
+export interface FakeDevice extends Device {
+  storage: FakeStorage;
+  keychain: FakeKeychain;
+  network: FakeNetwork;
+  appLifecycle: FakeAppLifecycle;
+  keepAwake: FakeKeepAwake;
+  shareSheet: FakeShareSheet;
+  links: FakeLinks;
+  splashScreen: FakeSplashScreen;
+}
+
+/** To simulate a restart, pass the previous device's `storage` and `keychain`. */
+export function createFakeDevice(
+  overrides: Partial<FakeDevice> = {},
+): FakeDevice {
+  return {
+    storage: new FakeStorage(),
+    keychain: new FakeKeychain(),
+    network: new FakeNetwork(),
+    appLifecycle: new FakeAppLifecycle(),
+    keepAwake: new FakeKeepAwake(),
+    shareSheet: new FakeShareSheet(),
+    links: new FakeLinks(),
+    splashScreen: new FakeSplashScreen(),
+    generateUuid: () => randomUUID(),
+    getTimeZone: () => 'America/Chicago',
+    ...overrides,
+  };
+}

@@ -1,0 +1,65 @@
+export type Unsubscribe = () => void;
+
+export interface KeyValueStorage {
+  /** Resolves with one entry per key in `keys`; a missing key maps to null. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all `entries` in one transaction, or rejects and writes none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+export interface Keychain {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  removeSecret(key: string): Promise<void>;
+}
+
+export interface Network {
+  /**
+   * Calls `listener` asynchronously with the current state, then on each
+   * change. A connected network does not imply that the API is reachable.
+   */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  isForeground(): boolean;
+  /** Calls `listener` on each change between foreground and background. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface KeepAwake {
+  /** Keeps the screen on until every returned function has been called. */
+  acquire(): () => void;
+}
+
+export interface ShareSheet {
+  /** Resolves whether the user shares `text` or dismisses the sheet. */
+  shareText(text: string, title?: string): Promise<void>;
+}
+
+export interface Links {
+  /** Opens `url` in its app or the browser; rejects if neither can. */
+  openUrl(url: string): Promise<void>;
+}
+
+export interface SplashScreen {
+  hide(): Promise<void>;
+}
+
+/** The native capabilities that the entry point injects into the app. */
+export interface Device {
+  storage: KeyValueStorage;
+  keychain: Keychain;
+  network: Network;
+  appLifecycle: AppLifecycle;
+  keepAwake: KeepAwake;
+  shareSheet: ShareSheet;
+  links: Links;
+  splashScreen: SplashScreen;
+  /** Returns a random version 4 UUID. */
+  generateUuid(): string;
+  /** Returns the IANA name of the device's time zone. */
+  getTimeZone(): string;
+}
