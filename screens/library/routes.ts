@@ -1,0 +1,3 @@
+export const libraryScreens = {};
+
+export const libraryModals = {};
