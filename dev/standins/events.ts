@@ -1,0 +1,16 @@
+export type StandInEvent =
+  | { type: 'shareText'; text: string }
+  | { type: 'openUrl'; url: string }
+  | { type: 'keepAwake'; isActive: boolean };
+
+declare global {
+  interface Window {
+    /** Every effect of the stand-ins since page load, for end-to-end tests. */
+    standInEvents?: StandInEvent[];
+  }
+}
+
+export function recordEvent(event: StandInEvent): void {
+  window.standInEvents ??= [];
+  window.standInEvents.push(event);
+}

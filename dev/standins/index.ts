@@ -1,0 +1,36 @@
+import { v4 as generateUuid } from 'uuid';
+
+import { appLifecycle } from '../../services/device/native/appLifecycle';
+import { storage } from '../../services/device/native/storage';
+import { getTimeZone } from '../../services/device/native/timeZone';
+import { createKeepAwake } from '../../services/device/createKeepAwake';
+import type { Device } from '../../services/device/types';
+import { recordEvent } from './events';
+import { keychain } from './keychain';
+import { network } from './network';
+import { shareSheet } from './shareSheet';
+
+/** `storage` (on IndexedDB) and `appLifecycle` run in a browser unchanged. */
+export function createBrowserDevice(): Device {
+  return {
+    storage,
+    keychain,
+    network,
+    appLifecycle,
+    keepAwake: createKeepAwake(isActive =>
+      recordEvent({ type: 'keepAwake', isActive }),
+    ),
+    shareSheet,
+    links: {
+      async openUrl(url) {
+        recordEvent({ type: 'openUrl', url });
+        if (!navigator.webdriver) {
+          window.open(url, '_blank', 'noopener');
+        }
+      },
+    },
+    splashScreen: { hide: async () => {} },
+    generateUuid: () => generateUuid(),
+    getTimeZone,
+  };
+}
