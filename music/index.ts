@@ -1,0 +1,35 @@
+export { findChartProblems } from './chart/chartProblems';
+export type { ChartProblem } from './chart/chartProblems';
+export { inferKey } from './chart/inferKey';
+export { layoutChart } from './chart/layoutChart';
+export type { LayoutOptions } from './chart/layoutChart';
+export { parseChart } from './chart/parseChart';
+export { abbreviateLabel } from './chart/sectionLabels';
+export { transposeChart } from './chart/transposeChart';
+export type {
+  Chart,
+  ChartChord,
+  ChartLayout,
+  ChartLine,
+  ChartSection,
+  LayoutRow,
+  LayoutSection,
+} from './chart/types';
+export {
+  getCapoShapeKey,
+  getEasiestCapoPositions,
+  MAX_CAPO,
+} from './theory/capo';
+export { getDiatonicChords } from './theory/diatonicChords';
+export {
+  getKeyMode,
+  isSameKey,
+  isValidKey,
+  KEY_PATTERN,
+  listKeys,
+  spellKey,
+  stepKey,
+} from './theory/keys';
+export type { AccidentalPref, KeyMode } from './theory/keys';
+export { transposeSymbol } from './theory/transposeSymbol';
+export type { KeyChange } from './theory/transposeSymbol';
