@@ -40,6 +40,7 @@ export function createFakeDevice(
     splashScreen: new FakeSplashScreen(),
     generateUuid: () => randomUUID(),
     getTimeZone: () => 'America/Chicago',
+    setColorScheme: () => {},
     ...overrides,
   };
 }

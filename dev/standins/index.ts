@@ -32,5 +32,8 @@ export function createBrowserDevice(): Device {
     splashScreen: { hide: async () => {} },
     generateUuid: () => generateUuid(),
     getTimeZone,
+    setColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme = colorScheme;
+    },
   };
 }

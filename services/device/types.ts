@@ -17,8 +17,8 @@ export interface Keychain {
 
 export interface Network {
   /**
-   * Calls `listener` asynchronously with the current state, then on each
-   * change. A connected network does not imply that the API is reachable.
+   * Calls `listener` with the current state, then on each change of network
+   * (so values may repeat). A connection does not imply a reachable API.
    */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
@@ -62,4 +62,6 @@ export interface Device {
   generateUuid(): string;
   /** Returns the IANA name of the device's time zone. */
   getTimeZone(): string;
+  /** Sets the appearance of system UI in the app: keyboard, pickers, dialogs. */
+  setColorScheme(colorScheme: 'dark' | 'light'): void;
 }
