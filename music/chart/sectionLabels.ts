@@ -17,7 +17,8 @@ const MAX_UNABBREVIATED_LENGTH = 5;
 
 /** The label for the section bar: `Verse 1` is `V1`, `Final Chorus` is `FC`. */
 export function abbreviateLabel(label: string): string {
-  const [title] = label.split(/[(:]/, 1);
+  // A remark in parentheses or after a colon is left out.
+  const title = /[^():]+/.exec(label)?.[0] ?? label;
   const numberIndex = title.search(/\d/);
   const name = (
     numberIndex === -1 ? title : title.slice(0, numberIndex)
@@ -26,7 +27,7 @@ export function abbreviateLabel(label: string): string {
   const abbreviation =
     ABBREVIATIONS.get(name.toLowerCase().replace(/[- ]/g, '')) ??
     abbreviateName(name);
-  return abbreviation + number || abbreviateName(label);
+  return abbreviation + number || label;
 }
 
 function abbreviateName(name: string): string {
