@@ -1,0 +1,4 @@
+export * from './metrics';
+export * from './palettes';
+export * from './primitives';
+export * from './typography';
