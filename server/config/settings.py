@@ -1,0 +1,27 @@
+"""Production settings, the default. A missing variable raises ImproperlyConfigured at start."""
+
+from django.core.exceptions import ImproperlyConfigured
+
+from config.base_settings import *  # noqa: F403
+from config.base_settings import REST_FRAMEWORK, env
+
+MIN_SECRET_KEY_LENGTH = 50
+
+SECRET_KEY = env.str("SECRET_KEY")
+if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
+    raise ImproperlyConfigured(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters")
+
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+vars().update(env.email_url("EMAIL_URL"))
+
+# The server runs behind a reverse proxy that terminates TLS and sets the X-Forwarded headers.
+REST_FRAMEWORK["NUM_PROXIES"] = env.int("NUM_PROXIES", default=1)
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+CSRF_COOKIE_SECURE = True

@@ -1,0 +1,43 @@
+"""Refuses an oversized request body. Django's ASGI handler would spool all of it first."""
+
+import json
+from collections.abc import Awaitable, Callable, Mapping
+from typing import Any
+
+from core.errors import ApiError, ErrorCode
+
+Receive = Callable[[], Awaitable[Mapping[str, Any]]]
+Send = Callable[[Mapping[str, Any]], Awaitable[None]]
+Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
+
+MAX_BODY_BYTES = 1024 * 1024
+
+
+class BodyLimitMiddleware:
+    def __init__(self, application: Application) -> None:
+        self.application = application
+
+    async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
+        max_bytes, error = MAX_BODY_BYTES, ApiError(ErrorCode.BODY_TOO_LARGE)
+        if int(dict(scope["headers"]).get(b"content-length", 0)) > max_bytes:
+            await _send_error(send, error)
+            return
+
+        received_bytes = 0
+
+        # A chunked body declares no length. Django abandons the request on a disconnect.
+        async def receive_within_limit() -> Mapping[str, Any]:
+            nonlocal received_bytes
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            return {"type": "http.disconnect"} if received_bytes > max_bytes else message
+
+        await self.application(scope, receive_within_limit, send)
+        if received_bytes > max_bytes:
+            await _send_error(send, error)
+
+
+async def _send_error(send: Send, error: ApiError) -> None:
+    headers = [(b"content-type", b"application/json")]
+    await send({"type": "http.response.start", "status": error.status, "headers": headers})
+    await send({"type": "http.response.body", "body": json.dumps(error.body).encode()})

@@ -1,0 +1,1227 @@
+openapi: 3.0.3
+info:
+  title: Psalmkey API
+  version: 1.0.0
+  description: Songs, services and teams for the Psalmkey app.
+paths:
+  /auth/refresh:
+    post:
+      operationId: refreshToken
+      description: Returns a token with a later expiry. The previous token stays valid.
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/request:
+    post:
+      operationId: requestCode
+      description: Emails a 6-digit code, which replaces any earlier one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      description: Revokes every token of this device.
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      description: Exchanges a code for a token, and creates the account on first
+        use.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /health:
+    get:
+      operationId: getHealth
+      description: Answers 200 when the server can query its database.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateProfileRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /songs/{songId}:
+    get:
+      operationId: getSong
+      parameters:
+      - in: path
+        name: songId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - songs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Song'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    put:
+      operationId: saveSong
+      description: Creates the song when `version` is 0, and updates it otherwise.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: songId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - songs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveSongRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Song'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SongConflict'
+          description: ''
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: deleteSong
+      description: Leaders only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: songId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: version
+        schema:
+          type: integer
+          minimum: 0
+        description: When given, a newer record is not deleted.
+      tags:
+      - songs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SongConflict'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /teams:
+    get:
+      operationId: listTeams
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Team'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: createTeam
+      description: Creates a team that the caller leads.
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTeamRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /teams/{teamId}/sync:
+    get:
+      operationId: syncTeam
+      description: Answers 403 `not_a_member` when the caller is not on the team,
+        or it no longer exists.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          oneOf:
+          - type: string
+            pattern: ^[0-9]{1,18}$
+          - type: string
+            maxLength: 0
+        description: The cursor of the previous response. Omit it for the first sync.
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /teams/join:
+    post:
+      operationId: joinTeam
+      description: Joins as a member. A caller who is already on the team keeps their
+        role.
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinTeamRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+components:
+  schemas:
+    AccidentalPref:
+      enum:
+      - sharp
+      - flat
+      - auto
+      type: string
+    ChartType:
+      enum:
+      - text
+      - pdf
+      type: string
+    Collection:
+      enum:
+      - members
+      - songs
+      type: string
+    CreateTeamRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+        timeZone:
+          type: string
+          minLength: 1
+          description: An IANA name, such as Pacific/Auckland. A new team defaults
+            to UTC.
+          maxLength: 64
+      required:
+      - name
+    Deletion:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        collection:
+          $ref: '#/components/schemas/Collection'
+        id:
+          type: string
+          format: uuid
+      required:
+      - collection
+      - id
+    Error:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        message:
+          type: string
+          description: Fit to show to the user.
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+    ErrorCode:
+      enum:
+      - invalid_request
+      - validation_failed
+      - limit_reached
+      - not_authenticated
+      - invalid_code
+      - not_a_member
+      - leader_required
+      - not_found
+      - invalid_invite_code
+      - method_not_allowed
+      - version_conflict
+      - record_deleted
+      - body_too_large
+      - unsupported_media_type
+      - idempotency_key_reused
+      - rate_limited
+      - server_error
+      - unavailable
+      type: string
+    Health:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    JoinTeamRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          description: Case and spaces are ignored.
+          maxLength: 40
+      required:
+      - code
+    Member:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        instruments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+        role:
+          $ref: '#/components/schemas/TeamRole'
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - displayName
+      - instruments
+      - joinedAt
+      - role
+      - userId
+    Role:
+      enum:
+      - lead
+      - vocals
+      - keys
+      - acoustic
+      - electric
+      - bass
+      - drums
+      - other
+      type: string
+    SaveSongRequest:
+      type: object
+      description: An omitted optional field keeps its value.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        author:
+          type: string
+          nullable: true
+          maxLength: 200
+        originalKey:
+          type: string
+          minLength: 1
+          pattern: ^[A-G][#b]?m?$
+        bpm:
+          type: integer
+          maximum: 250
+          minimum: 30
+          nullable: true
+        timeSig:
+          type: string
+          nullable: true
+          maxLength: 5
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+        youtubeUrl:
+          type: string
+          nullable: true
+          maxLength: 500
+        spotifyUrl:
+          type: string
+          nullable: true
+          maxLength: 500
+        chartType:
+          $ref: '#/components/schemas/ChartType'
+        chartText:
+          type: string
+          nullable: true
+          maxLength: 20000
+        teamId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The version that the edit is based on; 0 for a new record.
+      required:
+      - originalKey
+      - teamId
+      - title
+      - version
+    SendCodeRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Session:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    Song:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        title:
+          type: string
+        author:
+          type: string
+          nullable: true
+        originalKey:
+          type: string
+        bpm:
+          type: integer
+          nullable: true
+        timeSig:
+          type: string
+          nullable: true
+        tags:
+          type: array
+          items:
+            type: string
+        youtubeUrl:
+          type: string
+          nullable: true
+        spotifyUrl:
+          type: string
+          nullable: true
+        chartType:
+          $ref: '#/components/schemas/ChartType'
+        pdfFileKey:
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null when the account was deleted.
+        chartText:
+          type: string
+          nullable: true
+      required:
+      - author
+      - bpm
+      - chartText
+      - chartType
+      - id
+      - originalKey
+      - pdfFileKey
+      - spotifyUrl
+      - tags
+      - teamId
+      - timeSig
+      - title
+      - updatedAt
+      - updatedBy
+      - version
+      - youtubeUrl
+    SongConflict:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        message:
+          type: string
+          description: Fit to show to the user.
+        serverRecord:
+          $ref: '#/components/schemas/Song'
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+      - serverRecord
+    SongSummary:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        title:
+          type: string
+        author:
+          type: string
+          nullable: true
+        originalKey:
+          type: string
+        bpm:
+          type: integer
+          nullable: true
+        timeSig:
+          type: string
+          nullable: true
+        tags:
+          type: array
+          items:
+            type: string
+        youtubeUrl:
+          type: string
+          nullable: true
+        spotifyUrl:
+          type: string
+          nullable: true
+        chartType:
+          $ref: '#/components/schemas/ChartType'
+        pdfFileKey:
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null when the account was deleted.
+      required:
+      - author
+      - bpm
+      - chartType
+      - id
+      - originalKey
+      - pdfFileKey
+      - spotifyUrl
+      - tags
+      - teamId
+      - timeSig
+      - title
+      - updatedAt
+      - updatedBy
+      - version
+      - youtubeUrl
+    SyncPage:
+      type: object
+      description: The records that changed after `since`. Only `team` is present
+        on every page.
+      properties:
+        cursor:
+          type: string
+          description: Opaque. Send it as `since` in the next request.
+        hasMore:
+          type: boolean
+        team:
+          $ref: '#/components/schemas/Team'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        songs:
+          type: array
+          items:
+            $ref: '#/components/schemas/SongSummary'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+      required:
+      - cursor
+      - deletions
+      - hasMore
+      - members
+      - songs
+      - team
+    Team:
+      type: object
+      description: A team as the caller sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timeZone:
+          type: string
+        role:
+          $ref: '#/components/schemas/TeamRole'
+        inviteCode:
+          type: string
+          nullable: true
+          description: Null unless the caller leads.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - inviteCode
+      - name
+      - role
+      - timeZone
+    TeamRole:
+      enum:
+      - leader
+      - member
+      type: string
+    UpdateProfileRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        instruments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+          maxItems: 8
+        accidentalPref:
+          $ref: '#/components/schemas/AccidentalPref'
+    User:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        displayName:
+          type: string
+          description: Empty until the user chooses one.
+        instruments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Role'
+        accidentalPref:
+          $ref: '#/components/schemas/AccidentalPref'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - accidentalPref
+      - createdAt
+      - displayName
+      - email
+      - id
+      - instruments
+    VerifyCodeRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - code
+      - email
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

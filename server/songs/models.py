@@ -1,0 +1,50 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+
+from accounts.models import User
+from core.models import VersionedRecord
+from teams.models import Team
+
+KEY_PATTERN = r"^[A-G][#b]?m?$"
+MAX_TITLE_LENGTH = 120
+MIN_BPM = 30
+MAX_BPM = 250
+
+
+class ChartType(models.TextChoices):
+    TEXT = "text"
+    PDF = "pdf"
+
+
+class SongContent(models.Model):
+    """The fields that a user edits."""
+
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    author = models.CharField(null=True)
+    original_key = models.CharField()
+    bpm = models.PositiveSmallIntegerField(null=True)
+    time_sig = models.CharField(null=True)
+    tags = ArrayField(models.CharField(), default=list)
+    youtube_url = models.CharField(null=True)
+    spotify_url = models.CharField(null=True)
+    chart_type = models.CharField(choices=ChartType.choices, default=ChartType.TEXT)
+    chart_text = models.TextField(null=True)
+    pdf_file_key = models.CharField(null=True)
+
+    class Meta:
+        abstract = True
+
+
+class Song(SongContent, VersionedRecord):
+    team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="songs")
+    updated_by = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="song_key_is_valid", condition=models.Q(original_key__regex=KEY_PATTERN)
+            ),
+            models.CheckConstraint(
+                name="song_bpm_is_in_range", condition=models.Q(bpm__range=(MIN_BPM, MAX_BPM))
+            ),
+        ]

@@ -1,0 +1,71 @@
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Model, Q, QuerySet
+
+from songs.models import Song
+from sync.models import Change, Collection
+from teams.models import Membership
+
+PAGE_SIZE = 1000
+
+
+@dataclass
+class SyncPage:
+    membership: Membership
+    cursor: int
+    has_more: bool = False
+    records: dict[str, Iterable[Model]] = field(default_factory=lambda: defaultdict(list))
+    deletions: list[Change] = field(default_factory=list)
+
+
+def get_sync_page(*, membership: Membership, since: int = 0) -> SyncPage:
+    team = membership.team
+    if since == team.revision:
+        return SyncPage(membership, cursor=since)
+    if since > team.revision:
+        # The cursor was issued by a database that has since been restored from a backup.
+        since = 0
+
+    changes = list(
+        team.changes.filter(revision__gt=since, revision__lte=team.revision)
+        .filter(Q(owner=None) | Q(owner_id=membership.user_id))
+        .order_by("revision")[: PAGE_SIZE + 1]
+    )
+    has_more = len(changes) > PAGE_SIZE
+    changes = changes[:PAGE_SIZE]
+    return SyncPage(
+        membership,
+        cursor=changes[-1].revision if has_more else team.revision,
+        has_more=has_more,
+        records=_select_changed_records(membership, changes),
+        deletions=[change for change in changes if change.is_deleted],
+    )
+
+
+def _select_changed_records(
+    membership: Membership, changes: list[Change]
+) -> dict[str, Iterable[Model]]:
+    record_ids: dict[str, list[UUID]] = defaultdict(list)
+    for change in changes:
+        if not change.is_deleted:
+            record_ids[change.collection].append(change.record_id)
+    # Django runs no query for an empty list of ids.
+    return {
+        collection.value: _select_records(membership, collection, record_ids[collection])
+        for collection in Collection
+    }
+
+
+def _select_records(
+    membership: Membership, collection: Collection, ids: list[UUID]
+) -> QuerySet[Any]:
+    team = membership.team
+    match collection:
+        case Collection.MEMBERS:
+            return team.memberships.filter(user_id__in=ids).select_related("user")
+        case Collection.SONGS:
+            return Song.objects.filter(team=team, id__in=ids, is_deleted=False).defer("chart_text")

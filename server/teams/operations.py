@@ -1,0 +1,38 @@
+from django.db import transaction
+
+from accounts.models import User
+from core.errors import ApiError, ErrorCode
+from sync.changes import record_changes
+from sync.models import Collection
+from teams.access import find_membership, select_teams_for_update
+from teams.models import Membership, Team, TeamRole
+
+MAX_TEAMS_PER_USER = 50
+MAX_MEMBERS_PER_TEAM = 1000
+
+
+@transaction.atomic
+def create_team(*, user: User, name: str, time_zone: str = "UTC") -> Membership:
+    team = Team.objects.create(name=name, time_zone=time_zone, created_by=user)
+    return _add_member(team=team, user=user, role=TeamRole.LEADER)
+
+
+@transaction.atomic
+def join_team(*, user: User, code: str) -> Membership:
+    invite_code = "".join(code.split()).upper()
+    team = select_teams_for_update().filter(invite_code=invite_code).first()
+    if team is None:
+        raise ApiError(ErrorCode.INVALID_INVITE_CODE)
+    return find_membership(user, team.id) or _add_member(team=team, user=user, role=TeamRole.MEMBER)
+
+
+def _add_member(*, team: Team, user: User, role: TeamRole) -> Membership:
+    if user.memberships.count() >= MAX_TEAMS_PER_USER:
+        raise ApiError(ErrorCode.LIMIT_REACHED, f"You can be on up to {MAX_TEAMS_PER_USER} teams.")
+    if team.memberships.count() >= MAX_MEMBERS_PER_TEAM:
+        raise ApiError(
+            ErrorCode.LIMIT_REACHED, f"A team can have up to {MAX_MEMBERS_PER_TEAM:,} members."
+        )
+    membership = Membership.objects.create(team=team, user=user, role=role)
+    record_changes(team, Collection.MEMBERS, [user.id])
+    return membership
