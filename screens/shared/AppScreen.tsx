@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { Screen, type ScreenProps } from '../../components/Screen';
+import { ToastHost } from '../../components/toast/ToastHost';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOffline } from '../../store/sync/selectors';
+
+/** The frame of every signed-in screen: `Screen` with the offline banner and toasts. */
+export function AppScreen({
+  banner,
+  overlay,
+  ...screenProps
+}: ScreenProps): ReactElement {
+  const isFocused = useIsFocused();
+  const isOffline = useAppSelector(selectIsOffline);
+  return (
+    <Screen
+      {...screenProps}
+      banner={
+        <>
+          {isOffline && (
+            <Banner
+              icon="cloud-off-outline"
+              message="Offline — showing saved charts"
+            />
+          )}
+          {banner}
+        </>
+      }
+      overlay={
+        <>
+          {overlay}
+          {isFocused && <ToastHost />}
+        </>
+      }
+    />
+  );
+}
