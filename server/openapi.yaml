@@ -731,8 +731,6 @@ components:
       type: string
     CreateTeamRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         name:
           type: string
@@ -748,8 +746,6 @@ components:
       - name
     Deletion:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         collection:
           $ref: '#/components/schemas/Collection'
@@ -761,8 +757,6 @@ components:
       - id
     Error:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         code:
           $ref: '#/components/schemas/ErrorCode'
@@ -801,8 +795,6 @@ components:
       type: string
     Health:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         status:
           type: string
@@ -810,8 +802,6 @@ components:
       - status
     JoinTeamRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         code:
           type: string
@@ -822,8 +812,6 @@ components:
       - code
     Member:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         userId:
           type: string
@@ -917,8 +905,6 @@ components:
       - version
     SendCodeRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         email:
           type: string
@@ -929,8 +915,6 @@ components:
       - email
     Session:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         token:
           type: string
@@ -941,8 +925,6 @@ components:
       - user
     Song:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         title:
           type: string
@@ -1010,8 +992,6 @@ components:
       - youtubeUrl
     SongConflict:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         code:
           $ref: '#/components/schemas/ErrorCode'
@@ -1032,8 +1012,6 @@ components:
       - serverRecord
     SongSummary:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         title:
           type: string
@@ -1160,8 +1138,6 @@ components:
       type: string
     UpdateProfileRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         displayName:
           type: string
@@ -1176,8 +1152,6 @@ components:
           $ref: '#/components/schemas/AccidentalPref'
     User:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -1205,8 +1179,6 @@ components:
       - instruments
     VerifyCodeRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         email:
           type: string

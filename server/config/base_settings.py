@@ -82,7 +82,6 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "CAMELIZE_NAMES": True,
     "SCHEMA_PATH_PREFIX": "/",
-    "SERVE_URLCONF": "config.urls",
     "ENUM_NAME_OVERRIDES": {
         "Role": "accounts.models.Role",
         "TeamRole": "teams.models.TeamRole",
@@ -93,7 +92,7 @@ SPECTACULAR_SETTINGS = {
 MAX_SIGN_IN_CODES_PER_HOUR = 6
 EMAIL_TIMEOUT = 8
 
-LOGGING = {
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},

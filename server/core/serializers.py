@@ -11,7 +11,8 @@ def convert_to_camel_case(name: str) -> str:
 
 
 class ApiSerializer(serializers.Serializer[Any]):
-    """Fields are declared and validated in snake_case, and are camelCase on the wire."""
+    # Fields are snake_case in Python and camelCase on the wire. This is not a docstring, since
+    # the OpenAPI file would repeat it for every subclass.
 
     def get_fields(self) -> dict[str, "serializers.Field[Any, Any, Any, Any]"]:
         fields = {}

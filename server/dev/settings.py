@@ -8,7 +8,7 @@ DEV_DIRECTORY = Path(__file__).resolve().parent
 environ.Env.read_env(DEV_DIRECTORY.parent.parent / "dev" / ".env")
 
 from config.base_settings import *  # noqa: E402, F403
-from config.base_settings import INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK  # noqa: E402
+from config.base_settings import INSTALLED_APPS, LOGGING, MIDDLEWARE, REST_FRAMEWORK  # noqa: E402
 
 SECRET_KEY = "development-only-key-that-production-settings-never-read"
 # A phone reaches the development machine by its address on the local network.
@@ -30,3 +30,6 @@ REST_FRAMEWORK = {
     **REST_FRAMEWORK,
     "DEFAULT_THROTTLE_RATES": dict.fromkeys(REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"], "1000/min"),
 }
+
+LOGGING["handlers"]["terminal"] = {"class": "logging.StreamHandler", "stream": "ext://sys.stdout"}
+LOGGING["loggers"]["dev"] = {"handlers": ["terminal"], "level": "INFO", "propagate": False}
