@@ -12,6 +12,8 @@ export type ScreenProps = {
   footer?: ReactNode;
   /** Floats over `children`, above the footer. */
   overlay?: ReactNode;
+  /** `false` when `children` reach the bottom edge and apply the inset themselves. */
+  hasBottomInset?: boolean;
   children: ReactNode;
 };
 
@@ -26,6 +28,7 @@ export function Screen({
   header,
   footer,
   overlay,
+  hasBottomInset = !footer,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -33,7 +36,7 @@ export function Screen({
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: footer ? 0 : insets.bottom,
+    paddingBottom: hasBottomInset ? insets.bottom : 0,
   };
   // An edge-to-edge Android window does not resize for the keyboard, so both platforms use padding.
   return (
