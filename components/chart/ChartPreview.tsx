@@ -1,6 +1,7 @@
 import {
   memo,
   useDeferredValue,
+  useLayoutEffect,
   useMemo,
   useRef,
   type ReactElement,
@@ -8,7 +9,7 @@ import {
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { parseChart } from '../../music';
 import { ChartCanvas } from './ChartCanvas';
-import { buildChartPage } from './chartPage';
+import { buildChartPage, type ChartPage } from './chartPage';
 import { useReadingPosition } from './useReadingPosition';
 import { useViewSize } from './useViewSize';
 
@@ -19,12 +20,26 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: PADDING, paddingVertical: PADDING / 2 },
 });
 
-type Props = { chartText: string; fontSize?: number };
+type Props = {
+  chartText: string;
+  fontSize?: number;
+  /** Zero-based line of `chartText` to keep in view. */
+  focusedLineIndex?: number;
+};
+
+function findLineTop(page: ChartPage, lineIndex: number): number {
+  const block = page.blocks.find(
+    candidate =>
+      candidate.kind === 'row' && candidate.row.lineIndex >= lineIndex,
+  );
+  return block?.top ?? page.height;
+}
 
 const ScrollingChart = memo(function ScrollingChart({
   chartText,
-  fontSize,
-}: Required<Props>): ReactElement {
+  fontSize = 16,
+  focusedLineIndex,
+}: Props): ReactElement {
   const { size, viewProps } = useViewSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const width = size.width - 2 * PADDING;
@@ -36,6 +51,14 @@ const ScrollingChart = memo(function ScrollingChart({
     page,
     scrollViewRef,
   );
+
+  useLayoutEffect(() => {
+    if (focusedLineIndex !== undefined) {
+      const y = findLineTop(page, focusedLineIndex) - size.height / 3;
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
+    }
+  }, [page, focusedLineIndex, size.height]);
+
   return (
     <View style={styles.container} {...viewProps}>
       <ScrollView
@@ -65,8 +88,16 @@ const ScrollingChart = memo(function ScrollingChart({
  */
 export function ChartPreview({
   chartText,
-  fontSize = 16,
+  fontSize,
+  focusedLineIndex,
 }: Props): ReactElement {
   const deferredText = useDeferredValue(chartText);
-  return <ScrollingChart chartText={deferredText} fontSize={fontSize} />;
+  const deferredLineIndex = useDeferredValue(focusedLineIndex);
+  return (
+    <ScrollingChart
+      chartText={deferredText}
+      fontSize={fontSize}
+      focusedLineIndex={deferredLineIndex}
+    />
+  );
 }

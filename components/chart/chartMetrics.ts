@@ -3,6 +3,9 @@ import type { LayoutRow } from '../../music';
 /** Advance width of every JetBrains Mono glyph, in ems. */
 const CHARACTER_WIDTH_EM = 0.6;
 
+export const MIN_FONT_SIZE = 14;
+export const MAX_FONT_SIZE = 48;
+
 const MIN_HEADING_FONT_SIZE = 13;
 
 /** Dimensions in points of a chart at one font size. */

@@ -1,0 +1,24 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AppScreen } from '../shared/AppScreen';
+import { ChartPane } from './ChartPane';
+
+type Props = StaticScreenProps<{ songId: string }>;
+
+/** A chart opened from the library. */
+export function ChartScreen({ route }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { songId } = route.params;
+  return (
+    <AppScreen hasBottomInset={false}>
+      <ChartPane
+        key={songId}
+        songId={songId}
+        onBack={() => navigation.goBack()}
+      />
+    </AppScreen>
+  );
+}

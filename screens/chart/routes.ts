@@ -1,0 +1,7 @@
+import { ChartScreen } from './ChartScreen';
+
+export const chartScreens = {
+  Chart: ChartScreen,
+};
+
+export const chartModals = {};
