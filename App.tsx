@@ -1,0 +1,47 @@
+import type { AxiosAdapter } from 'axios';
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ToastProvider } from './components/toast/ToastProvider';
+import { DeviceProvider } from './contexts';
+import { AppNavigator } from './navigation/AppNavigator';
+import { AppThemeProvider } from './screens/shared/AppThemeProvider';
+import { ErrorBoundary } from './screens/shared/ErrorBoundary';
+import type { Device } from './services/device/types';
+import { createAppStore } from './store';
+import { startApp } from './store/lifecycle';
+
+type Props = {
+  device: Device;
+  apiUrl: string;
+  /** Replaces the HTTP transport of the API client. */
+  adapter?: AxiosAdapter;
+};
+
+export default function App({ device, apiUrl, adapter }: Props): ReactElement {
+  const [store] = useState(() => createAppStore({ device, apiUrl, adapter }));
+
+  useEffect(() => store.dispatch(startApp()), [store]);
+
+  return (
+    <DeviceProvider device={device}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <AppThemeProvider>
+              <ErrorBoundary onError={() => device.splashScreen.hide()}>
+                <ToastProvider>
+                  <AppNavigator />
+                </ToastProvider>
+              </ErrorBoundary>
+            </AppThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </DeviceProvider>
+  );
+}

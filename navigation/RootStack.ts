@@ -1,0 +1,65 @@
+import type { StaticParamList } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { DisplayNameScreen } from '../screens/auth/DisplayNameScreen';
+import { authScreens } from '../screens/auth/routes';
+import { chartModals, chartScreens } from '../screens/chart/routes';
+import { libraryModals, libraryScreens } from '../screens/library/routes';
+import { AccountScreen } from '../screens/profile/AccountScreen';
+import { profileScreens } from '../screens/profile/routes';
+import { scheduleModals, scheduleScreens } from '../screens/schedule/routes';
+import { TeamPickerScreen } from '../screens/teams/TeamPickerScreen';
+import { isTabRoute } from './tabs';
+import { useAccountStage } from './useAccountStage';
+
+const TAB_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'none',
+  gestureEnabled: false,
+};
+
+const useIsSignedOut = (): boolean => useAccountStage() === 'signedOut';
+const useNeedsName = (): boolean => useAccountStage() === 'needsName';
+const useHasTeam = (): boolean => useAccountStage() === 'hasTeam';
+const useHasName = (): boolean =>
+  ['needsTeam', 'hasTeam'].includes(useAccountStage());
+
+/** The initial route is the first screen of the first group whose `if` holds. */
+export const RootStack = createNativeStackNavigator({
+  screenOptions: ({ route }) => ({
+    headerShown: false,
+    ...(isTabRoute(route.name) && TAB_OPTIONS),
+  }),
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: authScreens },
+    NeedsName: {
+      if: useNeedsName,
+      screens: { DisplayName: DisplayNameScreen },
+    },
+    Team: {
+      if: useHasTeam,
+      screens: {
+        ...scheduleScreens,
+        ...libraryScreens,
+        ...chartScreens,
+        ...profileScreens,
+      },
+    },
+    TeamModals: {
+      if: useHasTeam,
+      screenOptions: { presentation: 'fullScreenModal' },
+      screens: { ...scheduleModals, ...libraryModals, ...chartModals },
+    },
+    User: {
+      if: useHasName,
+      screens: { TeamPicker: TeamPickerScreen, Account: AccountScreen },
+    },
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

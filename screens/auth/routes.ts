@@ -1,0 +1,7 @@
+import { SignInCodeScreen } from './SignInCodeScreen';
+import { SignInScreen } from './SignInScreen';
+
+export const authScreens = {
+  SignIn: SignInScreen,
+  SignInCode: SignInCodeScreen,
+};

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { TabScreen } from '../shared/TabScreen';
+import { ProfileContent } from './ProfileContent';
+
+export function ProfileScreen(): ReactElement {
+  return (
+    <TabScreen title="Profile">
+      <ProfileContent />
+    </TabScreen>
+  );
+}

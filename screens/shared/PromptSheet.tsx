@@ -1,0 +1,57 @@
+import type { ComponentProps, ReactElement } from 'react';
+import type { ZodType } from 'zod';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/sheet/Sheet';
+import { TextField } from '../../components/TextField';
+import { useTextForm } from './useTextForm';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  field: ComponentProps<typeof TextField>;
+  initialValue?: string;
+  schema: ZodType<string, string>;
+  submitLabel: string;
+  isDestructive?: boolean;
+  /** The sheet closes when this resolves, and shows the error when it rejects. */
+  onSubmit: (value: string) => Promise<unknown>;
+  onClose: () => void;
+};
+
+/** A sheet that asks for one line of text. */
+export function PromptSheet({
+  title,
+  subtitle,
+  field,
+  initialValue,
+  schema,
+  submitLabel,
+  isDestructive = false,
+  onSubmit,
+  onClose,
+}: Props): ReactElement {
+  const form = useTextForm({
+    initialValue,
+    schema,
+    onSubmit: async value => {
+      await onSubmit(value);
+      onClose();
+    },
+  });
+  return (
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+      <TextField
+        autoFocus
+        returnKeyType="done"
+        {...field}
+        {...form.fieldProps}
+      />
+      <Button
+        label={submitLabel}
+        variant={isDestructive ? 'destructive' : 'filled'}
+        isBusy={form.isPending}
+        onPress={form.submit}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Button } from '../../components/Button';
+import { useDevice } from '../../contexts';
+import { formatInvitation, formatInviteCode } from '../../model/invites';
+import {
+  Card,
+  COMPACT_FONT_SCALE,
+  Label,
+  ListTitle,
+  Row,
+  Secondary,
+} from '../../theme';
+
+const Code = styled(ListTitle)`
+  font-size: 34px;
+  line-height: 44px;
+  letter-spacing: 3px;
+`;
+
+type Props = {
+  teamName: string;
+  inviteCode: string;
+  /** A second `Button` with `fill`, beside Share. */
+  children?: ReactNode;
+};
+
+export function InviteCodeCard({
+  teamName,
+  inviteCode,
+  children,
+}: Props): ReactElement {
+  const { shareSheet } = useDevice();
+  return (
+    <Card $gap={10}>
+      <Label>Invite code</Label>
+      <Code
+        selectable
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        $font="monoBold"
+        $color="accentText"
+      >
+        {formatInviteCode(inviteCode)}
+      </Code>
+      <Secondary>Works until you make a new one.</Secondary>
+      <Row>
+        <Button
+          label="Share"
+          icon="share-variant"
+          variant="filled"
+          fill
+          onPress={() =>
+            shareSheet.shareText(formatInvitation(teamName, inviteCode))
+          }
+        />
+        {children}
+      </Row>
+    </Card>
+  );
+}
