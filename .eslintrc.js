@@ -20,6 +20,14 @@ const EXTRA_RESTRICTIONS = {
   music: { packages: REACT_PACKAGES },
 };
 
+const INTL_PROPERTIES_MISSING_IN_HERMES = [
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
+
 const NESTED_PREFIXES = ['..', '../..', '../../..', '../../../..'];
 
 function restrictImports({
@@ -91,6 +99,14 @@ module.exports = {
           'document',
           'localStorage',
           'window',
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...INTL_PROPERTIES_MISSING_IN_HERMES.map(property => ({
+            object: 'Intl',
+            property,
+            message: 'Hermes does not implement it.',
+          })),
         ],
       },
     },

@@ -10,6 +10,7 @@ const LOGIC_TEST_DIRECTORIES = [
 /** Packages whose React Native entry point is JSX or an ES module. */
 const UNTRANSPILED_PACKAGES = [
   '@dr.pogodin',
+  '@exodus',
   '@gorhom',
   '@notifee',
   '@react-native',

@@ -8,6 +8,11 @@ function createDirectoryPattern(directory) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines these variables, so cached output is valid only for their values.
+  cacheVersion: JSON.stringify([
+    process.env.PSALMKEY_API_URL,
+    process.env.API_PORT,
+  ]),
   resolver: {
     // Keeps the file watcher out of the Python environment and build output.
     blockList: ['server', 'build'].map(createDirectoryPattern),
