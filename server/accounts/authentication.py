@@ -13,7 +13,7 @@ class AuthenticatedRequest(Request):
     """The type of a request that passed IsAuthenticated."""
 
     user: User
-    auth: DeviceSession  # type: ignore[assignment]  # The stubs expect DRF's Token model.
+    auth: DeviceSession
 
 
 class DeviceSessionAuthentication(BaseAuthentication):

@@ -8,7 +8,7 @@ from core.errors import ApiError, ErrorCode
 
 Receive = Callable[[], Awaitable[Mapping[str, Any]]]
 Send = Callable[[Mapping[str, Any]], Awaitable[None]]
-Application = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
+Application = Callable[..., Awaitable[None]]
 
 MAX_BODY_BYTES = 1024 * 1024
 

@@ -1,0 +1,43 @@
+"""Requests that the tests of several apps make."""
+
+from uuid import uuid4
+
+from rest_framework.test import APIClient
+
+from accounts.models import DeviceSession
+from accounts.tokens import issue_token
+
+
+def create_token(user):
+    return issue_token(DeviceSession.objects.create(user=user))
+
+
+def create_client(user=None, *, token=None):
+    client = APIClient()
+    if user or token:
+        client.credentials(HTTP_AUTHORIZATION=f"Bearer {token or create_token(user)}")
+    return client
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def build_song_body(team, **fields):
+    return {
+        "teamId": str(team.id),
+        "title": "Test Song",
+        "originalKey": "G",
+        "chartText": "[G]Hello [D/F#]world",
+        "version": 0,
+        **fields,
+    }
+
+
+def put_song(user, team, song_id=None, *, headers=None, **fields):
+    path = f"/songs/{song_id or uuid4()}"
+    return create_client(user).put(path, build_song_body(team, **fields), headers=headers)
+
+
+def get_sync_page(user, team, since=""):
+    return create_client(user).get(f"/teams/{team.id}/sync", {"since": since}).json()
