@@ -1,0 +1,43 @@
+// eslint-disable-next-line no-restricted-imports -- the generated wire types have no runtime code
+import type { components } from '../services/api/schema';
+
+export type Schemas = components['schemas'];
+
+export type User = Schemas['User'];
+export type AccidentalPref = Schemas['AccidentalPref'];
+export type Role = Schemas['Role'];
+
+export type Team = Schemas['Team'];
+export type TeamRole = Schemas['TeamRole'];
+export type Member = Schemas['Member'];
+
+/** A song without its chart text, as sync delivers it. */
+export type SongSummary = Schemas['SongSummary'];
+export type Song = Schemas['Song'];
+export type SongFields = Omit<
+  Song,
+  'id' | 'teamId' | 'version' | 'updatedAt' | 'updatedBy'
+>;
+
+/** The versioned records that sync delivers, by collection. */
+export interface SyncedRecords {
+  songs: SongSummary;
+}
+
+/** The same records in the form that a save sends and returns. */
+export interface FullRecords extends Omit<SyncedRecords, 'songs'> {
+  songs: Song;
+}
+
+export type Collection = keyof SyncedRecords;
+
+export type ById<Value> = Readonly<Record<string, Value | undefined>>;
+
+export interface ChartPrefs {
+  fontSize: number;
+  capo: number;
+  scrollSpeed: number;
+  lastKey: string | null;
+}
+
+export type ThemeName = 'dark' | 'light' | 'system';

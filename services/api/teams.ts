@@ -1,0 +1,47 @@
+import type { Schemas, Team } from '../../model/types';
+import type { ApiClient } from './ApiClient';
+
+export type SyncPage = Schemas['SyncPage'];
+
+/** `token` authenticates the request before its session has started. */
+export function listTeams(api: ApiClient, token?: string): Promise<Team[]> {
+  return api.request({
+    url: '/teams',
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    expectedProperty: 'length',
+  });
+}
+
+export function createTeam(
+  api: ApiClient,
+  data: Schemas['CreateTeamRequest'],
+): Promise<Team> {
+  return api.request({
+    method: 'POST',
+    url: '/teams',
+    data,
+    expectedProperty: 'timeZone',
+  });
+}
+
+export function joinTeam(api: ApiClient, code: string): Promise<Team> {
+  const data: Schemas['JoinTeamRequest'] = { code };
+  return api.request({
+    method: 'POST',
+    url: '/teams/join',
+    data,
+    expectedProperty: 'timeZone',
+  });
+}
+
+export function getSyncPage(
+  api: ApiClient,
+  teamId: string,
+  cursor: string | undefined,
+): Promise<SyncPage> {
+  return api.request({
+    url: `/teams/${teamId}/sync`,
+    params: { since: cursor },
+    expectedProperty: 'cursor',
+  });
+}

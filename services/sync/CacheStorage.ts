@@ -1,0 +1,177 @@
+import { createLocalError } from '../../model/errors';
+import type { Settings } from '../../model/settings';
+import type { Song, ThemeName, User } from '../../model/types';
+import type { KeyValueStorage } from '../device/types';
+import {
+  applyChanges,
+  type Change,
+  deleteRow,
+  EMPTY_TABLES,
+  type TableName,
+  type Tables,
+} from './tables';
+
+/** Increment only with a migration: unsent edits exist nowhere else. */
+export const FORMAT_VERSION = 1;
+
+export interface DeviceRecord {
+  userId: string | null;
+  themeName: ThemeName;
+}
+
+export interface AccountRecord {
+  user: User;
+  activeTeamId: string | null;
+  settings: Partial<Settings>;
+}
+
+export type TablesByTeam = Readonly<Record<string, Tables | undefined>>;
+
+const DEVICE_KEY = `v${FORMAT_VERSION}/device`;
+const getUserPrefix = (userId: string): string =>
+  `v${FORMAT_VERSION}/users/${userId}/`;
+const getAccountKey = (userId: string): string =>
+  `${getUserPrefix(userId)}account`;
+const getTeamsPrefix = (userId: string): string =>
+  `${getUserPrefix(userId)}teams/`;
+const getRowKey = (
+  userId: string,
+  teamId: string,
+  table: TableName,
+  id: string,
+): string => `${getTeamsPrefix(userId)}${teamId}/${table}/${id}`;
+
+/** Returns null for an absent `json`, and undefined for a corrupt one. */
+function parseJson(json: string | null): unknown {
+  try {
+    return JSON.parse(json ?? 'null');
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * Persists the cache with one row per key, under
+ * `v1/users/<userId>/teams/<teamId>/<table>/<id>`.
+ */
+export class CacheStorage {
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  readDevice(): Promise<DeviceRecord | null> {
+    return this.readValue(DEVICE_KEY);
+  }
+
+  writeDevice(record: DeviceRecord): Promise<void> {
+    return this.writeValues({ [DEVICE_KEY]: JSON.stringify(record) });
+  }
+
+  readAccount(userId: string): Promise<AccountRecord | null> {
+    return this.readValue(getAccountKey(userId));
+  }
+
+  writeAccount(record: AccountRecord): Promise<void> {
+    const key = getAccountKey(record.user.id);
+    return this.writeValues({ [key]: JSON.stringify(record) });
+  }
+
+  readChart(userId: string, teamId: string, id: string): Promise<Song | null> {
+    return this.readValue(getRowKey(userId, teamId, 'charts', id));
+  }
+
+  /** Reads every table of every team of `userId`, except `charts`. */
+  async readTeams(userId: string): Promise<TablesByTeam> {
+    const prefix = getTeamsPrefix(userId);
+    const keys = (await this.getKeys(prefix)).filter(
+      key => !key.includes('/charts/'),
+    );
+    const values = await this.storage.getMany(keys);
+
+    const changesByTeam = new Map<string, Change[]>();
+    const corruptTeamIds = new Set<string>();
+    for (const key of keys) {
+      const [teamId, table, id] = key.slice(prefix.length).split('/');
+      const value = parseJson(values[key]);
+      const changes = changesByTeam.get(teamId) ?? [];
+      changesByTeam.set(teamId, changes);
+      if (value === undefined) {
+        corruptTeamIds.add(teamId);
+      } else {
+        changes.push({
+          table: table as TableName,
+          id: decodeURIComponent(id),
+          value,
+        });
+      }
+    }
+
+    const tablesByTeam: Record<string, Tables> = {};
+    for (const [teamId, changes] of changesByTeam) {
+      if (corruptTeamIds.has(teamId)) {
+        // Without its cursor, the next sync downloads the team again.
+        changes.push(deleteRow('syncStates', teamId));
+      }
+      tablesByTeam[teamId] = applyChanges(EMPTY_TABLES, changes);
+    }
+    return tablesByTeam;
+  }
+
+  /**
+   * Persists `changes` atomically. A deleted row is overwritten with null in
+   * the same transaction, and its key is removed afterwards.
+   */
+  async writeChanges(
+    userId: string,
+    teamId: string,
+    changes: readonly Change[],
+  ): Promise<void> {
+    const entries: Record<string, string> = {};
+    for (const { table, id, value } of changes) {
+      const key = getRowKey(userId, teamId, table, encodeURIComponent(id));
+      entries[key] = JSON.stringify(value);
+    }
+    await this.writeValues(entries);
+
+    const deletedKeys = Object.keys(entries).filter(
+      key => entries[key] === 'null',
+    );
+    if (deletedKeys.length > 0) {
+      // A key that remains holds null, which reads as an absent row.
+      await this.storage.removeMany(deletedKeys).catch(() => {});
+    }
+  }
+
+  removeTeam(userId: string, teamId: string): Promise<void> {
+    return this.removeKeys(`${getTeamsPrefix(userId)}${teamId}/`);
+  }
+
+  removeUser(userId: string): Promise<void> {
+    return this.removeKeys(getUserPrefix(userId));
+  }
+
+  private async getKeys(prefix: string): Promise<string[]> {
+    const keys = await this.storage.getAllKeys();
+    return keys.filter(key => key.startsWith(prefix));
+  }
+
+  private async removeKeys(prefix: string): Promise<void> {
+    const keys = await this.getKeys(prefix);
+    // Cursors go first: an interrupted removal must not look fully synced.
+    await this.storage.removeMany(
+      keys.filter(key => key.includes('/syncStates/')),
+    );
+    await this.storage.removeMany(keys);
+  }
+
+  private async readValue<Value>(key: string): Promise<Value | null> {
+    const values = await this.storage.getMany([key]);
+    return (parseJson(values[key]) ?? null) as Value | null;
+  }
+
+  private async writeValues(entries: Record<string, string>): Promise<void> {
+    try {
+      await this.storage.setMany(entries);
+    } catch {
+      throw createLocalError('storage_failed');
+    }
+  }
+}

@@ -1,0 +1,53 @@
+import type { Collection } from '../../model/types';
+import type { SyncPage } from '../api/teams';
+import { deleteServerRecord } from './serverRecords';
+import {
+  type Change,
+  deleteRow,
+  putRow,
+  putRowIfChanged,
+  type Tables,
+} from './tables';
+
+const COLLECTIONS: Collection[] = ['songs'];
+
+function storeCollection(
+  tables: Tables,
+  page: SyncPage,
+  collection: Collection,
+): Change[] {
+  // An equal version is stored too: some fields change without the version.
+  return page[collection]
+    .filter(
+      ({ id, version }) =>
+        !tables.tombstones[id] &&
+        version >= (tables[collection][id]?.version ?? 0),
+    )
+    .map(record => putRow(collection, record.id, record));
+}
+
+/** Returns the changes that store `page` together with its cursor. */
+export function applySyncPage(
+  tables: Tables,
+  teamId: string,
+  page: SyncPage,
+): Change[] {
+  const hasCompleted = tables.syncStates[teamId]?.hasCompleted || !page.hasMore;
+  return [
+    ...putRowIfChanged(tables, 'teams', teamId, page.team),
+    ...page.members.map(member => putRow('members', member.userId, member)),
+    ...COLLECTIONS.flatMap(collection =>
+      storeCollection(tables, page, collection),
+    ),
+    ...page.deletions.flatMap(({ collection, id }) =>
+      // A removed member can join again, so members leave no tombstone.
+      collection === 'members'
+        ? [deleteRow('members', id)]
+        : deleteServerRecord(collection, id),
+    ),
+    ...putRowIfChanged(tables, 'syncStates', teamId, {
+      cursor: page.cursor,
+      hasCompleted,
+    }),
+  ];
+}

@@ -1,0 +1,118 @@
+import { getValues, groupBy } from '../../model/byId';
+import type { ById, Collection, SyncedRecords } from '../../model/types';
+import type { Edit, Mutation, SyncState } from './mutations';
+import { rebaseRecord } from './rebase';
+import { type Change, deleteRow, putRow, type Tables } from './tables';
+
+export function sortMutations(mutations: ById<Mutation>): Mutation[] {
+  return getValues(mutations).sort(
+    (left, right) => left.sequence - right.sequence,
+  );
+}
+
+/** Returns each record's mutations in order. Only the first can have failed. */
+export function groupMutationsByRecord(
+  mutations: ById<Mutation>,
+): ById<Mutation[]> {
+  return groupBy(sortMutations(mutations), mutation => mutation.record.id);
+}
+
+export function getRecordMutations(
+  tables: Tables,
+  recordId: string,
+): Mutation[] {
+  return groupMutationsByRecord(tables.mutations)[recordId] ?? [];
+}
+
+export function deleteMutations(mutations: readonly Mutation[]): Change[] {
+  return mutations.map(mutation => deleteRow('mutations', mutation.id));
+}
+
+export function getSyncState(
+  recordMutations: Mutation[] | undefined,
+): SyncState {
+  if (!recordMutations) {
+    return 'synced';
+  }
+  const { failure } = recordMutations[0];
+  if (!failure) {
+    return 'pending';
+  }
+  return failure.kind === 'refused' ? 'refused' : 'conflict';
+}
+
+/**
+ * Returns the changes that append `edits` to the queue. An edit replaces the
+ * mutations of a record whose queue has failed, which the server never applied.
+ */
+export function enqueueEdits(
+  tables: Tables,
+  edits: readonly Edit[],
+  generateId: () => string,
+): Change[] {
+  const mutationsByRecord = groupMutationsByRecord(tables.mutations);
+  const lastSequence = sortMutations(tables.mutations).at(-1)?.sequence ?? 0;
+  return edits.flatMap((edit, index) => {
+    const earlierMutations = mutationsByRecord[edit.record.id];
+    const mutation = {
+      ...edit,
+      record: rebaseRecord(edit.record, tables.ownVersions[edit.record.id]),
+      id: generateId(),
+      sequence: lastSequence + index + 1,
+      failure: null,
+    } as Mutation;
+    return [
+      ...deleteMutations(earlierMutations?.[0].failure ? earlierMutations : []),
+      putRow('mutations', mutation.id, mutation),
+    ];
+  });
+}
+
+/**
+ * Returns the oldest mutation that can be sent. A failed mutation, or one in
+ * `deferredIds`, blocks only the later mutations of its own record.
+ */
+export function findSendableMutation(
+  tables: Tables,
+  deferredIds: ReadonlySet<string>,
+): Mutation | undefined {
+  const blockedRecordIds = new Set<string>();
+  for (const mutation of sortMutations(tables.mutations)) {
+    const isBlocked =
+      mutation.failure !== null ||
+      deferredIds.has(mutation.id) ||
+      blockedRecordIds.has(mutation.record.id);
+    if (!isBlocked) {
+      return mutation;
+    }
+    blockedRecordIds.add(mutation.record.id);
+  }
+  return undefined;
+}
+
+/**
+ * Returns the records that the user sees: `serverRecords` under the queued
+ * edits. Sync writes only `serverRecords`, so it cannot overwrite an edit.
+ */
+export function applyQueuedEdits<Name extends Collection>(
+  collection: Name,
+  serverRecords: ById<SyncedRecords[Name]>,
+  mutationsByRecord: ById<Mutation[]>,
+): ById<SyncedRecords[Name]> {
+  const queues = getValues(mutationsByRecord).filter(
+    mutations => mutations[0].collection === collection,
+  );
+  if (queues.length === 0) {
+    return serverRecords;
+  }
+  const records = { ...serverRecords };
+  for (const mutations of queues) {
+    const { action, record } = mutations[mutations.length - 1];
+    if (action === 'save') {
+      records[record.id] = record as SyncedRecords[Name];
+    } else if (!mutations[0].failure) {
+      delete records[record.id];
+    }
+  }
+  return records;
+}

@@ -1,0 +1,22 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  DEFAULT_CHART_PREFS,
+  DEFAULT_SETTINGS,
+  type Settings,
+} from '../../model/settings';
+import type { ChartPrefs, ThemeName } from '../../model/types';
+import { selectTables } from '../cache/selectors';
+import type { RootState } from '../types';
+
+export const selectThemeName = (state: RootState): ThemeName =>
+  state.preferences.themeName;
+
+export const selectSettings = createSelector(
+  [(state: RootState) => state.preferences.settings],
+  (settings): Settings => ({ ...DEFAULT_SETTINGS, ...settings }),
+);
+
+export const selectChartPrefs = (
+  state: RootState,
+  songId: string,
+): ChartPrefs => selectTables(state).chartPrefs[songId] ?? DEFAULT_CHART_PREFS;

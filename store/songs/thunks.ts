@@ -1,0 +1,114 @@
+import { createLocalError, hasErrorCode } from '../../model/errors';
+import type { Song, SongFields } from '../../model/types';
+import { getSong } from '../../services/api/songs';
+import { storeServerRecord } from '../../services/sync/serverRecords';
+import { deleteRow, putRow } from '../../services/sync/tables';
+import { cacheChanged } from '../cache/reducer';
+import { selectTeamTables } from '../cache/selectors';
+import { commitChanges } from '../cache/thunks';
+import { requireTeamId, requireUserId } from '../session/selectors';
+import { storageFailed } from '../sync/slice';
+import { queueEdits } from '../sync/thunks';
+import type { AppThunk } from '../types';
+import { selectChart, selectSong } from './selectors';
+
+export interface SongEdit {
+  /** Omitted for a new song. */
+  id?: string;
+  /** The version that the editor opened; 0 for a new song. */
+  version: number;
+  fields: SongFields;
+}
+
+/** Resolves with the song's id once the edit is persisted on the device. */
+export function saveSong(edit: SongEdit): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { device }) => {
+    const record: Song = {
+      ...edit.fields,
+      id: edit.id ?? device.generateUuid(),
+      teamId: requireTeamId(getState()),
+      version: edit.version,
+      updatedAt: new Date().toISOString(),
+      updatedBy: requireUserId(getState()),
+    };
+    await dispatch(
+      queueEdits(() => [{ action: 'save', collection: 'songs', record }]),
+    );
+    return record.id;
+  };
+}
+
+export function deleteSong(songId: string): AppThunk {
+  return queueEdits(state => {
+    const record = selectSong(state, songId);
+    return record ? [{ action: 'delete', collection: 'songs', record }] : [];
+  });
+}
+
+/** Brings a stored chart into memory. Does nothing if none is stored. */
+export function readStoredChart(teamId: string, songId: string): AppThunk {
+  return (dispatch, getState, { cacheMutex, cacheStorage }) =>
+    cacheMutex.runExclusive(async () => {
+      const { charts, chartVersions } = selectTeamTables(getState(), teamId);
+      if (charts[songId] || !chartVersions[songId]) {
+        return;
+      }
+      const userId = requireUserId(getState());
+      const song = await cacheStorage.readChart(userId, teamId, songId);
+      // An unreadable chart counts as not stored, so it is downloaded again.
+      const change = song
+        ? putRow('charts', songId, song)
+        : deleteRow('chartVersions', songId);
+      dispatch(cacheChanged({ teamId, changes: [change] }));
+    });
+}
+
+function downloadChart(teamId: string, songId: string): AppThunk {
+  return async (dispatch, _getState, { api }) => {
+    const song = await getSong(api, songId);
+    try {
+      await dispatch(
+        commitChanges(teamId, tables =>
+          storeServerRecord(tables, 'songs', song),
+        ),
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'storage_failed')) {
+        throw error;
+      }
+      // A full disk must not keep the chart from the player.
+      const changes = [putRow('charts', songId, song)];
+      dispatch(cacheChanged({ teamId, changes }));
+      dispatch(storageFailed());
+    }
+  };
+}
+
+/**
+ * Resolves with the newest chart that is available: the stored one if it is
+ * current or the download fails, otherwise the server's.
+ */
+export function loadChart(songId: string): AppThunk<Promise<Song>> {
+  return async (dispatch, getState) => {
+    const teamId = requireTeamId(getState());
+    await dispatch(readStoredChart(teamId, songId));
+
+    const storedSong = selectChart(getState(), songId);
+    const latestVersion = selectSong(getState(), songId)?.version ?? 0;
+    if (storedSong && storedSong.version >= latestVersion) {
+      return storedSong;
+    }
+    try {
+      await dispatch(downloadChart(teamId, songId));
+    } catch (error) {
+      if (!storedSong) {
+        throw error;
+      }
+    }
+    const song = selectChart(getState(), songId);
+    if (!song) {
+      throw createLocalError('not_found');
+    }
+    return song;
+  };
+}

@@ -1,0 +1,73 @@
+import { hasErrorCode } from '../../model/errors';
+import { getSyncPage } from '../../services/api/teams';
+import { applySyncPage } from '../../services/sync/applySyncPage';
+import { selectTeamTables } from '../cache/selectors';
+import { commitChanges } from '../cache/thunks';
+import { revokeTeam } from '../teams/thunks';
+import type { AppThunk, RootState } from '../types';
+import { sendQueue } from './sendQueue';
+import { storageFailed, syncFinished } from './slice';
+
+function pullChanges(teamId: string): AppThunk {
+  return async (dispatch, getState, { api }) => {
+    let hasMore = true;
+    while (hasMore) {
+      const { syncStates } = selectTeamTables(getState(), teamId);
+      const page = await getSyncPage(api, teamId, syncStates[teamId]?.cursor);
+      await dispatch(
+        commitChanges(teamId, tables => applySyncPage(tables, teamId, page)),
+      );
+      hasMore = page.hasMore;
+    }
+  };
+}
+
+/** Resolves with whether the team is in sync. Rejects only when offline. */
+function syncTeam(teamId: string): AppThunk<Promise<boolean>> {
+  return async dispatch => {
+    try {
+      const isQueueSent = await dispatch(sendQueue(teamId));
+      await dispatch(pullChanges(teamId));
+      return isQueueSent;
+    } catch (error) {
+      if (hasErrorCode(error, 'offline')) {
+        throw error;
+      }
+      if (hasErrorCode(error, 'not_a_member')) {
+        await dispatch(revokeTeam(teamId));
+        return true;
+      }
+      if (hasErrorCode(error, 'storage_failed')) {
+        dispatch(storageFailed());
+      }
+      return false;
+    }
+  };
+}
+
+function getTeamIdsActiveFirst({ cache, session }: RootState): string[] {
+  const teamIds = Object.keys(cache);
+  return [
+    ...teamIds.filter(teamId => teamId === session.activeTeamId),
+    ...teamIds.filter(teamId => teamId !== session.activeTeamId),
+  ];
+}
+
+/** Syncs every team of the user. Rejects if a retry is needed. */
+export function runSync(): AppThunk {
+  return async (dispatch, getState) => {
+    const failedTeamIds = new Set(getTeamIdsActiveFirst(getState()));
+    try {
+      for (const teamId of [...failedTeamIds]) {
+        if (await dispatch(syncTeam(teamId))) {
+          failedTeamIds.delete(teamId);
+        }
+      }
+    } finally {
+      dispatch(syncFinished({ hasFailed: failedTeamIds.size > 0 }));
+    }
+    if (failedTeamIds.size > 0) {
+      throw new Error(`Sync failed for team ids ${[...failedTeamIds]}`);
+    }
+  };
+}

@@ -1,0 +1,40 @@
+import type { Edit } from '../../services/sync/mutations';
+import { enqueueEdits } from '../../services/sync/queue';
+import { commitChanges } from '../cache/thunks';
+import { requireTeamId } from '../session/selectors';
+import type { AppThunk, RootState } from '../types';
+import { connectionChanged } from './slice';
+
+/** Syncs the account and every team. Never rejects. */
+export function refresh(): AppThunk {
+  return async (_dispatch, _getState, { tasks }) => {
+    await Promise.all([tasks.sync.run(), tasks.account.run()]);
+  };
+}
+
+export function reportReachability(isReachable: boolean): AppThunk<void> {
+  return (dispatch, getState, { tasks }) => {
+    if (getState().sync.isOffline === isReachable) {
+      dispatch(connectionChanged({ isOffline: !isReachable }));
+    }
+    if (!isReachable) {
+      // The retry doubles as the probe that ends the offline state.
+      tasks.sync.scheduleRetry();
+    }
+  };
+}
+
+/**
+ * Queues edits in the active team and resolves once they are persisted.
+ * `getEdits` runs inside the transaction, so it sees every earlier edit.
+ */
+export function queueEdits(getEdits: (state: RootState) => Edit[]): AppThunk {
+  return async (dispatch, getState, { device, tasks }) => {
+    await dispatch(
+      commitChanges(requireTeamId(getState()), tables =>
+        enqueueEdits(tables, getEdits(getState()), () => device.generateUuid()),
+      ),
+    );
+    tasks.sync.run();
+  };
+}
