@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import { normalizeText } from './text';
 
 export interface SearchableSong {
   title: string;
@@ -17,11 +18,9 @@ const MIN_FUZZY_WORD_LENGTH = 4;
 const FUZZY_THRESHOLD = 0.34;
 
 /** Lowercases `text`, drops accents and apostrophes, and separates its words with one space. */
-export function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase()
+export function normalizeWords(text: string): string {
+  return normalizeText(text)
+    .replace(/['’]/g, '')
     .replace(/[\s!-/:-@[-`{-~¡¿«»\u2010-\u2027]+/g, ' ')
     .trim();
 }
@@ -30,8 +29,10 @@ export function normalizeText(text: string): string {
 function createIndexEntry<Song extends SearchableSong>(
   song: Song,
 ): IndexEntry<Song> {
-  const titleText = ` ${normalizeText(song.title)}`;
-  const detailText = normalizeText([song.author ?? '', ...song.tags].join(' '));
+  const titleText = ` ${normalizeWords(song.title)}`;
+  const detailText = normalizeWords(
+    [song.author ?? '', ...song.tags].join(' '),
+  );
   return { song, titleText, fullText: `${titleText} ${detailText}` };
 }
 
@@ -96,7 +97,7 @@ export function createSongSearch<Song extends SearchableSong>(
   }
 
   return function searchSongs(query: string): Song[] {
-    const normalizedQuery = normalizeText(query);
+    const normalizedQuery = normalizeWords(query);
     if (normalizedQuery === '') {
       return songs;
     }

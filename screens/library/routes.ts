@@ -1,3 +1,12 @@
-export const libraryScreens = {};
+import { LibraryScreen } from './LibraryScreen';
+import { SongDetailScreen } from './SongDetailScreen';
+import { SongEditorScreen } from './SongEditorScreen';
 
-export const libraryModals = {};
+export const libraryScreens = {
+  Library: LibraryScreen,
+  SongDetail: SongDetailScreen,
+};
+
+export const libraryModals = {
+  SongEditor: SongEditorScreen,
+};

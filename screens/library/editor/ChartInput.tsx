@@ -1,0 +1,95 @@
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import styled from 'styled-components/native';
+import { ErrorText } from '../../../components/ErrorText';
+import { FieldFrame } from '../../../components/Field';
+import { BareInput } from '../../../components/TextField';
+import {
+  getLineIndex,
+  insertChord,
+  insertSection,
+  type TextEdit,
+  type TextSelection,
+} from '../../../model/chartEditing';
+import { Column } from '../../../theme';
+import { ChartInsertBar } from './ChartInsertBar';
+import type { SongForm } from './useSongForm';
+
+const PLACEHOLDER = '{Verse 1}\n[G]Amazing [C]grace, how [G]sweet';
+
+const Frame = styled(FieldFrame)`
+  flex: 1;
+  align-items: stretch;
+`;
+
+const Input = styled(BareInput)`
+  min-height: 0;
+  font-size: 15px;
+  line-height: 23px;
+`;
+
+type Props = {
+  form: SongForm;
+  onCursorLineChange: (lineIndex: number) => void;
+};
+
+export function ChartInput({ form, onCursorLineChange }: Props): ReactElement {
+  const { chartText } = form.draft;
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const lastSelection = useRef<TextSelection>({
+    start: chartText.length,
+    end: chartText.length,
+  });
+  // The selection is controlled only after an insertion: controlling it while typing makes the cursor jump.
+  const [forcedSelection, setForcedSelection] = useState<TextSelection>();
+
+  function applyEdit({ text, cursorOffset }: TextEdit): void {
+    inputRef.current?.focus();
+    lastSelection.current = { start: cursorOffset, end: cursorOffset };
+    setForcedSelection(lastSelection.current);
+    form.setText('chartText', text);
+  }
+
+  return (
+    <Column $fill $gap={6}>
+      <Frame $isFocused={isFocused}>
+        <Input
+          ref={inputRef}
+          aria-label="Chart text"
+          placeholder={PLACEHOLDER}
+          multiline
+          autoCorrect={false}
+          spellCheck={false}
+          textAlignVertical="top"
+          $font="mono"
+          value={chartText}
+          selection={forcedSelection}
+          onChangeText={text => {
+            setForcedSelection(undefined);
+            form.setText('chartText', text);
+          }}
+          onSelectionChange={event => {
+            const { selection } = event.nativeEvent;
+            lastSelection.current = selection;
+            onCursorLineChange(getLineIndex(chartText, selection.start));
+            setForcedSelection(undefined);
+          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+      </Frame>
+      <ErrorText message={form.errors.chartText} />
+      <ChartInsertBar
+        originalKey={form.originalKey}
+        chartText={chartText}
+        onInsertChord={chord =>
+          applyEdit(insertChord(chartText, lastSelection.current, chord))
+        }
+        onInsertSection={label =>
+          applyEdit(insertSection(chartText, lastSelection.current, label))
+        }
+      />
+    </Column>
+  );
+}

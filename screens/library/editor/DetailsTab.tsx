@@ -1,0 +1,101 @@
+import type { ComponentProps, ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { ErrorText } from '../../../components/ErrorText';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { SelectField } from '../../../components/SelectField';
+import { TextField } from '../../../components/TextField';
+import type { SongTextField } from '../../../store/drafts/songDraft';
+import { Column, Row, Secondary } from '../../../theme';
+import { getKeyOptions, getTimeSignatureOptions } from './pickerOptions';
+import { TagField } from './TagField';
+import type { SongForm } from './useSongForm';
+
+const LINK_INPUT_PROPS = {
+  inputMode: 'url',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
+/** Keeps the three inputs level when one label wraps. */
+const MusicRow = styled(Row)`
+  align-items: flex-end;
+`;
+
+export function DetailsTab({ form }: { form: SongForm }): ReactElement {
+  const { draft, errors, originalKey } = form;
+
+  function getInputProps(
+    field: SongTextField,
+  ): Partial<ComponentProps<typeof TextField>> {
+    return {
+      value: draft[field],
+      error: errors[field],
+      onChangeText: text => form.setText(field, text),
+      onBlur: () => draft[field] !== '' && form.revealError(field),
+    };
+  }
+
+  return (
+    <ScrollContent gap={14}>
+      <TextField
+        label="Title"
+        autoCapitalize="words"
+        {...getInputProps('title')}
+      />
+      <TextField
+        label="Author"
+        autoCapitalize="words"
+        {...getInputProps('author')}
+      />
+      <Column $gap={6}>
+        <MusicRow>
+          <SelectField
+            label="Original key"
+            options={getKeyOptions(originalKey)}
+            value={originalKey}
+            onChange={key => form.setText('originalKey', key)}
+            fill
+          />
+          <TextField
+            label="Tempo (BPM)"
+            inputMode="numeric"
+            maxLength={3}
+            {...getInputProps('bpm')}
+            error={undefined}
+            fill
+          />
+          <SelectField
+            label="Time"
+            options={getTimeSignatureOptions(draft.timeSig)}
+            value={draft.timeSig}
+            onChange={timeSig => form.setText('timeSig', timeSig)}
+            fill
+          />
+        </MusicRow>
+        {originalKey !== draft.originalKey && (
+          <Secondary>The key is a guess from the chords.</Secondary>
+        )}
+        <ErrorText message={errors.originalKey} />
+        <ErrorText message={errors.bpm} />
+        <ErrorText message={errors.timeSig} />
+      </Column>
+      <TagField
+        draft={draft}
+        dispatchDraft={form.dispatchDraft}
+        error={errors.tags}
+      />
+      <TextField
+        label="YouTube link"
+        placeholder="https://youtu.be/…"
+        {...LINK_INPUT_PROPS}
+        {...getInputProps('youtubeUrl')}
+      />
+      <TextField
+        label="Spotify link"
+        placeholder="https://open.spotify.com/…"
+        {...LINK_INPUT_PROPS}
+        {...getInputProps('spotifyUrl')}
+      />
+    </ScrollContent>
+  );
+}
