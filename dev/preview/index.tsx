@@ -1,8 +1,8 @@
-import React from 'react';
 import { AppRegistry } from 'react-native';
 import App from '../../App';
 import { name as appName } from '../../app.json';
 import { createBrowserDevice } from '../standins';
+import { applyDeviceSeed } from './deviceSeed';
 
 async function startPreview(): Promise<void> {
   const rootTag = document.getElementById('root');
@@ -15,6 +15,7 @@ async function startPreview(): Promise<void> {
   await Promise.all(Array.from(document.fonts, font => font.load()));
 
   const device = createBrowserDevice();
+  await applyDeviceSeed(device);
   AppRegistry.registerComponent(appName, () => () => (
     <App device={device} apiUrl={apiUrl} />
   ));
