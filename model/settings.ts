@@ -3,10 +3,13 @@ import type { ChartPrefs } from './types';
 /** Per-user settings that stay on the device. */
 export interface Settings {
   keepLibraryOffline: boolean;
+  /** The text size of a chart that has no saved preferences. */
+  lastFontSize: number;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   keepLibraryOffline: false,
+  lastFontSize: 20,
 };
 
 export const DEFAULT_CHART_PREFS: ChartPrefs = {

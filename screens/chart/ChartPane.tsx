@@ -3,9 +3,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSong } from '../../store/songs/selectors';
 import { useChart } from '../../store/songs/useChart';
 import { Column } from '../../theme';
+import { ChartUnavailable } from '../shared/ChartUnavailable';
 import { ChartHeader } from './ChartHeader';
 import { ChartPlayer } from './ChartPlayer';
-import { ChartStatus } from './ChartStatus';
 import { useKeepAwake } from './hooks/useKeepAwake';
 import { usePinnedSong } from './hooks/usePinnedSong';
 
@@ -24,7 +24,7 @@ export function ChartPane({ songId, onBack }: Props): ReactElement {
   return (
     <Column $fill>
       <ChartHeader title={title ?? 'Chart'} onBack={onBack} />
-      <ChartStatus status={status} onRetry={retry} />
+      <ChartUnavailable status={status} onRetry={retry} />
     </Column>
   );
 }

@@ -7,13 +7,22 @@ import {
 } from '../../../components/chart/chartMetrics';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectChartPrefs } from '../../../store/preferences/selectors';
-import { updateChartPrefs } from '../../../store/preferences/thunks';
+import {
+  updateChartPrefs,
+  updateSettings,
+} from '../../../store/preferences/thunks';
 
 type Props = { songId: string; onClose: () => void };
 
 export function DisplaySheet({ songId, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const prefs = useAppSelector(state => selectChartPrefs(state, songId));
+
+  function changeFontSize(fontSize: number): void {
+    dispatch(updateChartPrefs(songId, { fontSize }));
+    dispatch(updateSettings({ lastFontSize: fontSize }));
+  }
+
   return (
     <Sheet title="Display" onClose={onClose}>
       <SliderField
@@ -22,7 +31,7 @@ export function DisplaySheet({ songId, onClose }: Props): ReactElement {
         valueText={`${prefs.fontSize} pt`}
         minimum={MIN_FONT_SIZE}
         maximum={MAX_FONT_SIZE}
-        onChange={fontSize => dispatch(updateChartPrefs(songId, { fontSize }))}
+        onChange={changeFontSize}
       />
     </Sheet>
   );

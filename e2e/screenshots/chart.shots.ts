@@ -1,0 +1,39 @@
+import { captureScreen, createSong, expect, test } from '../support';
+import {
+  chooseCapo,
+  chooseKey,
+  dismissSheet,
+  getChart,
+  openLibraryChart,
+} from '../support/chart';
+
+test('chart and its sheets', async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await openLibraryChart(page, 'Amazing Grace');
+  await chooseKey(page, 'Bb');
+  await chooseCapo(page, 3);
+  await captureScreen(page, 'chart-library');
+
+  await page.getByRole('button', { name: 'Key Bb' }).click();
+  await captureScreen(page, 'chart-key-sheet');
+  await dismissSheet(page);
+
+  await page.getByRole('button', { name: 'Display' }).click();
+  await captureScreen(page, 'chart-display-sheet');
+});
+
+test('chart with a long title and no text', async ({
+  openApp,
+  leader,
+  team,
+}) => {
+  const title = 'O for a Thousand Tongues to Sing '
+    .repeat(4)
+    .slice(0, 120)
+    .trim();
+  await createSong(leader, team, { title, chartText: '' });
+  const page = await openApp(leader);
+  await openLibraryChart(page, 'O for a Thousand');
+  await expect(getChart(page)).toBeHidden();
+  await captureScreen(page, 'chart-empty');
+});

@@ -1,0 +1,65 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export function getChart(page: Page): Locator {
+  return page.getByRole('region', { name: 'Chart', exact: true });
+}
+
+export async function openSongDetail(page: Page, title: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+}
+
+export async function openLibraryChart(
+  page: Page,
+  title: string,
+): Promise<void> {
+  await openSongDetail(page, title);
+  await page.getByRole('button', { name: 'Open chart' }).click();
+}
+
+export async function chooseKey(page: Page, key: string): Promise<void> {
+  await page.getByRole('button', { name: /^Key [A-G]/ }).click();
+  await page.getByRole('radio', { name: new RegExp(`^${key}(,|$)`) }).click();
+}
+
+export async function chooseCapo(page: Page, capo: number): Promise<void> {
+  await page.getByRole('button', { name: /^Capo \d/ }).click();
+  await page.getByRole('radio', { name: `Capo ${capo},` }).click();
+}
+
+/** Closes the open sheet by pressing the backdrop above it. */
+export async function dismissSheet(page: Page): Promise<void> {
+  const backdrop = page.getByRole('button', { name: 'Dismiss' });
+  await backdrop.click({ position: { x: 10, y: 10 } });
+  await expect(backdrop).toBeHidden();
+}
+
+/** Returns the position on screen of the first occurrence of `text` in the chart. */
+function locateText(
+  page: Page,
+  text: string,
+): Promise<{ x: number; y: number }> {
+  return getChart(page)
+    .getByText(text)
+    .first()
+    .evaluate((element, searchText) => {
+      const textNode = element.firstChild!;
+      const range = document.createRange();
+      const offset = textNode.textContent!.indexOf(searchText);
+      range.setStart(textNode, offset);
+      range.setEnd(textNode, offset + 1);
+      const { x, y } = range.getBoundingClientRect();
+      return { x, y };
+    }, text);
+}
+
+export async function expectChordAbove(
+  page: Page,
+  chord: string,
+  syllable: string,
+): Promise<void> {
+  const chordPosition = await locateText(page, chord);
+  const syllablePosition = await locateText(page, syllable);
+  expect(chordPosition.x).toBeCloseTo(syllablePosition.x, 0);
+  expect(chordPosition.y).toBeLessThan(syllablePosition.y);
+}
