@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import path from 'node:path';
 import { context as createEsbuildContext } from 'esbuild';
 import { loadConfig, runBuild, runServer } from 'metro';
@@ -24,7 +25,11 @@ export async function serveDevPreview({
   await runServer(await loadPreviewConfig(port), {
     host: HOST,
     unstable_extraMiddleware: [
-      (request, response, next) => {
+      (
+        request: IncomingMessage,
+        response: ServerResponse,
+        next: () => void,
+      ) => {
         if (request.url !== '/') {
           return next();
         }
