@@ -23,6 +23,8 @@ type Props = {
   titleAction?: ReactNode;
   /** Buttons with `fill`, pinned under content that can scroll. */
   footer?: ReactNode;
+  /** Called once the sheet is on screen: the moment to focus an input. */
+  onOpened?: () => void;
   /** Called after a swipe, a press on the backdrop or Android's back button. */
   onClose: () => void;
   children: ReactNode;
@@ -34,6 +36,7 @@ export function Sheet({
   subtitle,
   titleAction,
   footer,
+  onOpened,
   onClose,
   children,
 }: Props): ReactElement {
@@ -63,6 +66,7 @@ export function Sheet({
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           footerComponent={footer ? SheetFooter : undefined}
+          onChange={index => index === 0 && onOpened?.()}
           onClose={onClose}
         >
           <BottomSheetScrollView
