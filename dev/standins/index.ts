@@ -33,7 +33,8 @@ export function createBrowserDevice(): Device {
     generateUuid: () => generateUuid(),
     getTimeZone,
     setColorScheme(colorScheme) {
-      document.documentElement.style.colorScheme = colorScheme;
+      document.documentElement.style.colorScheme =
+        colorScheme === 'system' ? 'light dark' : colorScheme;
     },
   };
 }

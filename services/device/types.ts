@@ -63,5 +63,5 @@ export interface Device {
   /** Returns the IANA name of the device's time zone. */
   getTimeZone(): string;
   /** Sets the appearance of system UI in the app: keyboard, pickers, dialogs. */
-  setColorScheme(colorScheme: 'dark' | 'light'): void;
+  setColorScheme(colorScheme: 'dark' | 'light' | 'system'): void;
 }

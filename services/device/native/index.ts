@@ -23,5 +23,8 @@ export const nativeDevice: Device = {
   splashScreen,
   generateUuid: () => generateUuid(),
   getTimeZone,
-  setColorScheme: colorScheme => Appearance.setColorScheme(colorScheme),
+  setColorScheme: colorScheme =>
+    Appearance.setColorScheme(
+      colorScheme === 'system' ? 'unspecified' : colorScheme,
+    ),
 };
