@@ -20,7 +20,7 @@ type Props = {
   metrics: ChartMetrics;
 };
 
-export const ChartHeading = memo(function ChartHeading({
+export const ChartHeading = memo(function ChartHeadingView({
   label,
   top,
   width,

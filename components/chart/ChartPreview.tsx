@@ -35,7 +35,7 @@ function findLineTop(page: ChartPage, lineIndex: number): number {
   return block?.top ?? page.height;
 }
 
-const ScrollingChart = memo(function ScrollingChart({
+const ScrollingChart = memo(function ScrollingChartView({
   chartText,
   fontSize = 16,
   focusedLineIndex,

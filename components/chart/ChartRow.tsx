@@ -42,7 +42,7 @@ export function createRowStyles(
 type Props = { chords: string; lyrics: string; top: number; styles: RowStyles };
 
 /** Chords above lyrics. The chart has its own font size, so the system font scale is off. */
-export const ChartRow = memo(function ChartRow({
+export const ChartRow = memo(function ChartRowView({
   chords,
   lyrics,
   top,

@@ -1,4 +1,12 @@
-import { captureScreen, createSong, expect, test } from '../support';
+import {
+  captureScreen,
+  createSong,
+  expect,
+  failRequests,
+  goOffline,
+  holdRequests,
+  test,
+} from '../support';
 import {
   chooseCapo,
   chooseKey,
@@ -36,4 +44,31 @@ test('chart with a long title and no text', async ({
   await openLibraryChart(page, 'O for a Thousand');
   await expect(getChart(page)).toBeHidden();
   await captureScreen(page, 'chart-empty');
+});
+
+test('chart while it downloads', async ({ openApp, leader, team }) => {
+  await createSong(leader, team, { title: 'Holy, Holy, Holy' });
+  const page = await openApp(leader);
+  await holdRequests(page, '/songs/*');
+  await openLibraryChart(page, 'Holy');
+  await captureScreen(page, 'chart-loading');
+});
+
+test('chart that failed to download', async ({ openApp, leader, team }) => {
+  await createSong(leader, team, { title: 'Holy, Holy, Holy' });
+  const page = await openApp(leader);
+  await failRequests(page, '/songs/*');
+  await openLibraryChart(page, 'Holy');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'chart-error');
+});
+
+test('chart that is not on the device', async ({ openApp, leader, team }) => {
+  await createSong(leader, team, { title: 'Holy, Holy, Holy' });
+  const page = await openApp(leader);
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await expect(page.getByText('Holy, Holy, Holy')).toBeVisible();
+  await goOffline(page);
+  await openLibraryChart(page, 'Holy');
+  await captureScreen(page, 'chart-not-cached');
 });
