@@ -77,6 +77,19 @@ module.exports = {
       rules: {
         '@typescript-eslint/ban-ts-comment': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          {
+            argsIgnorePattern: '^_',
+            destructuredArrayIgnorePattern: '^_',
+            ignoreRestSiblings: true,
+          },
+        ],
+        // Allows `const Row = memo(function Row() {})`.
+        '@typescript-eslint/no-shadow': [
+          'error',
+          { ignoreOnInitialization: true },
+        ],
       },
     },
     {
