@@ -1,4 +1,5 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const LEADING_PUNCTUATION = /^[\s!-/:-@[-`{-~¡¿«\u2010-\u2027]+/;
 const NON_ASCII = /[\u0080-\uffff]/;
 
 /** Returns `text` in lower case and without diacritics. */
@@ -18,13 +19,17 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-/** Returns `items` ordered by `getText`, ignoring case and diacritics. */
+function getSortKey(text: string): string {
+  return normalizeText(text).replace(LEADING_PUNCTUATION, '');
+}
+
+/** Orders `items` by text, ignoring case, diacritics and leading punctuation. */
 export function sortByText<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): Item[] {
   return items
-    .map(item => ({ item, sortKey: normalizeText(getText(item)) }))
+    .map(item => ({ item, sortKey: getSortKey(getText(item)) }))
     .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
     .map(({ item }) => item);
 }

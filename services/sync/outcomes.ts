@@ -45,7 +45,7 @@ export function acknowledgeMutation(
   return [...recordChanges, deleteRow('mutations', id)];
 }
 
-/** Returns the changes after the server rejected `mutation`, which is kept. */
+/** Returns the changes after the server rejected `mutation`. */
 export function rejectMutation(
   tables: Tables,
   mutation: Mutation,
@@ -71,5 +71,9 @@ export function rejectMutation(
       markFailed('deleted'),
     ];
   }
-  return [markFailed('refused')];
+  // Each mutation holds the whole record, and a later one may be acceptable.
+  const isSuperseded = getRecordMutations(tables, record.id).length > 1;
+  return [
+    isSuperseded ? deleteRow('mutations', mutation.id) : markFailed('refused'),
+  ];
 }

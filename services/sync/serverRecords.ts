@@ -26,13 +26,11 @@ export function storeServerRecord(
   }
   const isNewer =
     record.version > (tables[collection][record.id]?.version ?? 0);
-  if (collection !== 'songs') {
-    return isNewer ? [putRow(collection, record.id, record)] : [];
-  }
-  const song = record as Song;
+  const song = collection === 'songs' ? (record as Song) : null;
+  const row = song ? getSongSummary(song) : record;
   return [
-    ...(isNewer ? [putRow('songs', song.id, getSongSummary(song))] : []),
-    ...storeChart(tables, song),
+    ...(isNewer ? [putRow(collection, record.id, row)] : []),
+    ...(song ? storeChart(tables, song) : []),
   ];
 }
 

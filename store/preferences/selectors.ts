@@ -16,7 +16,13 @@ export const selectSettings = createSelector(
   (settings): Settings => ({ ...DEFAULT_SETTINGS, ...settings }),
 );
 
+const selectDefaultChartPrefs = createSelector(
+  [(state: RootState) => selectSettings(state).lastFontSize],
+  (fontSize): ChartPrefs => ({ ...DEFAULT_CHART_PREFS, fontSize }),
+);
+
 export const selectChartPrefs = (
   state: RootState,
   songId: string,
-): ChartPrefs => selectTables(state).chartPrefs[songId] ?? DEFAULT_CHART_PREFS;
+): ChartPrefs =>
+  selectTables(state).chartPrefs[songId] ?? selectDefaultChartPrefs(state);

@@ -1,0 +1,71 @@
+import type { FakeServer } from '../../dev/fakeServer';
+import type { User } from '../../model/types';
+import { type AppDispatch, createAppStore, type RootState } from '../../store';
+import { startApp } from '../../store/lifecycle';
+import { refresh } from '../../store/sync/thunks';
+import {
+  API_URL,
+  createTestDevice,
+  flushPromises,
+  seedSession,
+  type TestDevice,
+} from './TestDevice';
+
+export interface TestStore extends TestDevice {
+  dispatch: AppDispatch;
+  select<Args extends unknown[], Result>(
+    selector: (state: RootState, ...args: Args) => Result,
+    ...args: Args
+  ): Result;
+  sync(): Promise<void>;
+  setConnected(isConnected: boolean): Promise<void>;
+  /** Starts a new store on the same storage, keychain and connection. */
+  restart(): Promise<TestStore>;
+}
+
+const stopFunctions: (() => void)[] = [];
+
+afterEach(() => stopFunctions.splice(0).forEach(stop => stop()));
+
+export async function startStoreOn(testDevice: TestDevice): Promise<TestStore> {
+  const { device, connection } = testDevice;
+  const { dispatch, getState } = createAppStore({
+    device,
+    apiUrl: API_URL,
+    adapter: connection.adapter,
+  });
+  const stop = dispatch(startApp());
+  stopFunctions.push(stop);
+  await flushPromises();
+
+  return {
+    ...testDevice,
+    dispatch,
+    select: (selector, ...args) => selector(getState(), ...args),
+    async sync() {
+      await dispatch(refresh());
+      await flushPromises();
+    },
+    async setConnected(isConnected) {
+      device.network.setConnected(isConnected);
+      await flushPromises();
+    },
+    async restart() {
+      stop();
+      await flushPromises();
+      return startStoreOn(testDevice);
+    },
+  };
+}
+
+/** Starts the real store without screens, signed in as `user` and synced. */
+export async function startStore(
+  { server }: { server: FakeServer },
+  user: User | null,
+): Promise<TestStore> {
+  const testDevice = createTestDevice(server);
+  if (user) {
+    await seedSession(testDevice.device, server, user);
+  }
+  return startStoreOn(testDevice);
+}

@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  Collection,
+  FullRecords,
+  Member,
+  Schemas,
+  Team,
+  TeamRole,
+  User,
+} from '../../model/types';
+import { HttpError, throwNotFound } from './http';
+
+export type TeamRow = Omit<Team, 'role'>;
+
+interface Membership {
+  teamId: string;
+  userId: string;
+  role: TeamRole;
+  joinedAt: string;
+}
+
+export interface LoggedChange extends Readonly<Schemas['Deletion']> {
+  teamId: string;
+}
+
+/** The fake server's rows. Tests read them, and write as other users would. */
+export class FakeDatabase {
+  readonly users = new Map<string, User>();
+  readonly userIdsByToken = new Map<string, string>();
+  readonly teams = new Map<string, TeamRow>();
+  memberships: Membership[] = [];
+  readonly records: { [Name in Collection]: Map<string, FullRecords[Name]> } = {
+    songs: new Map(),
+  };
+  readonly deletedIds = new Set<string>();
+  /** A sync cursor is an index into this log. */
+  readonly changeLog: LoggedChange[] = [];
+
+  addUser(fields: Partial<User> = {}): User {
+    const user: User = {
+      id: randomUUID(),
+      email: `user${this.users.size + 1}@example.org`,
+      displayName: `User ${this.users.size + 1}`,
+      instruments: [],
+      accidentalPref: 'auto',
+      createdAt: new Date().toISOString(),
+      ...fields,
+    };
+    this.users.set(user.id, user);
+    return user;
+  }
+
+  createToken(userId: string): string {
+    const token = randomUUID();
+    this.userIdsByToken.set(token, userId);
+    return token;
+  }
+
+  addTeam(fields: Partial<TeamRow> = {}): TeamRow {
+    const team: TeamRow = {
+      id: randomUUID(),
+      name: 'Sunday Band',
+      timeZone: 'America/Chicago',
+      inviteCode: `BANDCDE${this.teams.size + 2}`,
+      createdAt: new Date().toISOString(),
+      ...fields,
+    };
+    this.teams.set(team.id, team);
+    return team;
+  }
+
+  /** Adds the user to the team, or changes their role. */
+  putMember(teamId: string, userId: string, role: TeamRole = 'member'): void {
+    this.removeMember(teamId, userId);
+    const joinedAt = new Date().toISOString();
+    this.memberships.push({ teamId, userId, role, joinedAt });
+  }
+
+  removeMember(teamId: string, userId: string): void {
+    const membership = this.findMembership(teamId, userId);
+    this.memberships = this.memberships.filter(row => row !== membership);
+    this.logChange({ teamId, collection: 'members', id: userId });
+  }
+
+  findMembership(teamId: string, userId: string): Membership | undefined {
+    return this.memberships.find(
+      row => row.teamId === teamId && row.userId === userId,
+    );
+  }
+
+  findMember(teamId: string, userId: string): Member | undefined {
+    const membership = this.findMembership(teamId, userId);
+    const user = this.users.get(userId);
+    if (!membership || !user) {
+      return undefined;
+    }
+    const { role, joinedAt } = membership;
+    const { displayName, instruments } = user;
+    return { userId, displayName, instruments, role, joinedAt };
+  }
+
+  /** Returns the team as `userId` sees it, or throws 404 for an outsider. */
+  getTeam(teamId: string, userId: string): Team {
+    const team = this.teams.get(teamId) ?? throwNotFound();
+    const { role } = this.findMembership(teamId, userId) ?? throwNotFound();
+    const inviteCode = role === 'leader' ? team.inviteCode : null;
+    return { ...team, role, inviteCode };
+  }
+
+  listTeams(userId: string): Team[] {
+    return this.memberships
+      .filter(row => row.userId === userId)
+      .map(row => this.getTeam(row.teamId, userId));
+  }
+
+  requireLeader(teamId: string, userId: string): void {
+    if (this.getTeam(teamId, userId).role !== 'leader') {
+      throw new HttpError(403, 'leader_required', 'Only leaders can do this.');
+    }
+  }
+
+  /** Stores `record` as its next version. */
+  putRecord<Name extends Collection>(
+    collection: Name,
+    teamId: string,
+    record: FullRecords[Name],
+  ): FullRecords[Name] {
+    const rows = this.records[collection];
+    const version = (rows.get(record.id)?.version ?? 0) + 1;
+    const savedRecord = { ...record, version };
+    rows.set(record.id, savedRecord);
+    this.logChange({ teamId, collection, id: record.id });
+    return savedRecord;
+  }
+
+  deleteRecord(collection: Collection, teamId: string, id: string): void {
+    this.records[collection].delete(id);
+    this.deletedIds.add(id);
+    this.logChange({ teamId, collection, id });
+  }
+
+  /** Throws 410 if the record was deleted, and 409 if `version` is stale. */
+  checkVersion(collection: Collection, id: string, version: number): void {
+    if (this.deletedIds.has(id)) {
+      throw new HttpError(410, 'record_deleted', 'Someone deleted this.');
+    }
+    const serverRecord = this.records[collection].get(id);
+    if (serverRecord && serverRecord.version !== version) {
+      throw new HttpError(409, 'version_conflict', 'Someone changed this.', {
+        serverRecord,
+      });
+    }
+  }
+
+  logChange(change: LoggedChange): void {
+    this.changeLog.push(change);
+  }
+}
