@@ -38,6 +38,20 @@ describe('layoutChart', () => {
     ]);
   });
 
+  it('balances two rows so that no word is left alone', () => {
+    expect(renderText('That saved a wretch like me', 25)).toEqual([
+      'That saved a',
+      '  wretch like me',
+    ]);
+  });
+
+  it('prefers a break after punctuation', () => {
+    expect(renderText('Was blind, but now I can see', 25)).toEqual([
+      'Was blind,',
+      '  but now I can see',
+    ]);
+  });
+
   it('keeps the word intact and trailing chords apart', () => {
     expect(renderText('re[D]joice [G][A]')).toEqual(['  D     G A', 'rejoice']);
   });

@@ -5,7 +5,14 @@ import type { LayoutRow } from './types';
 
 const HANGING_INDENT = 2;
 
-/** Cuts an aligned line into rows of at most `maxLineLength` columns. */
+const PHRASE_END = /[,.;:!?]/;
+/** Columns of imbalance that a break after punctuation is worth. */
+const PHRASE_END_BONUS = 5;
+
+/**
+ * Cuts an aligned line into rows of at most `maxLineLength` columns. Rows are
+ * filled in turn, except that the last two are balanced.
+ */
 export function wrapLine(
   line: AlignedLine,
   lineIndex: number,
@@ -13,6 +20,8 @@ export function wrapLine(
 ): LayoutRow[] {
   const cells = splitCells(line.lyrics.trimEnd());
   const chords = splitWideSymbols(line.chords, maxLineLength);
+  const lineEnd = Math.max(cells.length, chords.at(-1)?.end ?? 0);
+  const lastRowMinStart = lineEnd - (maxLineLength - HANGING_INDENT);
   const rows: LayoutRow[] = [];
   let chordIndex = 0;
   let start = 0;
@@ -28,6 +37,10 @@ export function wrapLine(
       end =
         findWordBoundary(cells, start, limit) ??
         findCharacterBoundary(cells, start, limit);
+    } else if (end < lineEnd && end >= lastRowMinStart) {
+      const middle = (start - indent + lineEnd + HANGING_INDENT) / 2;
+      const first = Math.max(start + 1, lastRowMinStart);
+      end = findBalancedBreak(cells, first, end, middle);
     }
 
     let chordText = '';
@@ -45,7 +58,7 @@ export function wrapLine(
     });
 
     const nextChordStart = chords[chordIndex]?.start ?? Infinity;
-    start = Math.min(findNextWord(cells, end), nextChordStart);
+    start = findNextRowStart(cells, end, nextChordStart);
   } while (start < Infinity);
 
   return rows;
@@ -95,13 +108,39 @@ function findCharacterBoundary(
   return cells[start + 1] === '' ? start + 2 : start + 1;
 }
 
-/** The first column from `start` that holds text, or Infinity when none does. */
-function findNextWord(cells: Cells, start: number): number {
+/** The word end from `first` to `last` nearest to `middle`, or else `last`. */
+function findBalancedBreak(
+  cells: Cells,
+  first: number,
+  last: number,
+  middle: number,
+): number {
+  let bestColumn = last;
+  let bestCost = Infinity;
+  for (let column = first; column <= last; column++) {
+    if (cells[column] === ' ' && cells[column - 1] !== ' ') {
+      const bonus = PHRASE_END.test(cells[column - 1]) ? PHRASE_END_BONUS : 0;
+      const cost = Math.abs(column - middle) - bonus;
+      if (cost <= bestCost) {
+        bestColumn = column;
+        bestCost = cost;
+      }
+    }
+  }
+  return bestColumn;
+}
+
+/** The first column from `start` with text or a chord; Infinity when there is none. */
+function findNextRowStart(
+  cells: Cells,
+  start: number,
+  nextChordStart: number,
+): number {
   let column = start;
-  while (cells[column] === ' ') {
+  while (column < nextChordStart && cells[column] === ' ') {
     column++;
   }
-  return column < cells.length ? column : Infinity;
+  return column < cells.length ? column : nextChordStart;
 }
 
 /** Splits each symbol that is wider than a row into words, so that it can wrap. */
