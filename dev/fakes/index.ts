@@ -11,6 +11,8 @@ import {
   FakeShareSheet,
   FakeSplashScreen,
 } from './recordingFakes';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeNotifications } from './FakeNotifications';
 
 export { FakeKeychain, FakeStorage };
 
@@ -23,6 +25,7 @@ export interface FakeDevice extends Device {
   shareSheet: FakeShareSheet;
   links: FakeLinks;
   splashScreen: FakeSplashScreen;
+  notifications: FakeNotifications;
 }
 
 /** To simulate a restart, pass the previous device's `storage` and `keychain`. */
@@ -30,6 +33,7 @@ export function createFakeDevice(
   overrides: Partial<FakeDevice> = {},
 ): FakeDevice {
   return {
+    platform: 'ios',
     storage: new FakeStorage(),
     keychain: new FakeKeychain(),
     network: new FakeNetwork(),
@@ -38,6 +42,8 @@ export function createFakeDevice(
     shareSheet: new FakeShareSheet(),
     links: new FakeLinks(),
     splashScreen: new FakeSplashScreen(),
+    notifications: new FakeNotifications(),
+    DateTimePicker: FakeDateTimePicker,
     generateUuid: () => randomUUID(),
     getTimeZone: () => 'America/Chicago',
     setColorScheme: () => {},

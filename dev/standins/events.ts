@@ -1,4 +1,7 @@
+import type { LocalNotification } from '../../services/device/types';
+
 export type StandInEvent =
+  | { type: 'notification'; notification: LocalNotification }
   | { type: 'shareText'; text: string }
   | { type: 'openUrl'; url: string }
   | { type: 'keepAwake'; isActive: boolean };

@@ -9,10 +9,13 @@ import { recordEvent } from './events';
 import { keychain } from './keychain';
 import { network } from './network';
 import { shareSheet } from './shareSheet';
+import { DateTimePicker } from './DateTimePicker';
+import { notifications } from './notifications';
 
 /** `storage` (on IndexedDB) and `appLifecycle` run in a browser unchanged. */
 export function createBrowserDevice(): Device {
   return {
+    platform: 'android',
     storage,
     keychain,
     network,
@@ -30,6 +33,8 @@ export function createBrowserDevice(): Device {
       },
     },
     splashScreen: { hide: async () => {} },
+    notifications,
+    DateTimePicker,
     generateUuid: () => generateUuid(),
     getTimeZone,
     setColorScheme(colorScheme) {

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -48,8 +50,43 @@ export interface SplashScreen {
   hide(): Promise<void>;
 }
 
+export type LocalNotification = {
+  id: string;
+  title: string;
+  body: string;
+  teamId: string;
+  serviceId: string | null;
+};
+
+export type NotificationTarget = Pick<
+  LocalNotification,
+  'teamId' | 'serviceId'
+>;
+
+export interface Notifications {
+  /** Prompts if the system still allows it; resolves true if permitted. */
+  requestPermission(): Promise<boolean>;
+  /** Has no effect without permission. */
+  show(notification: LocalNotification): Promise<void>;
+  /** Removes every notification of the app. */
+  clear(): Promise<void>;
+  /** Also delivers a tap that preceded the call, such as at a cold start. */
+  subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe;
+}
+
+/** A modal picker that is open while it is mounted. */
+export type DateTimePickerProps = {
+  mode: 'date' | 'time';
+  label: string;
+  /** `yyyy-MM-dd` for a date or `HH:mm` for a time, with no time zone. */
+  value: string;
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
+};
+
 /** The native capabilities that the entry point injects into the app. */
 export interface Device {
+  platform: 'ios' | 'android';
   storage: KeyValueStorage;
   keychain: Keychain;
   network: Network;
@@ -58,6 +95,8 @@ export interface Device {
   shareSheet: ShareSheet;
   links: Links;
   splashScreen: SplashScreen;
+  notifications: Notifications;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Returns a random version 4 UUID. */
   generateUuid(): string;
   /** Returns the IANA name of the device's time zone. */

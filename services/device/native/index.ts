@@ -11,8 +11,12 @@ import { shareSheet } from './shareSheet';
 import { splashScreen } from './splashScreen';
 import { storage } from './storage';
 import { getTimeZone } from './timeZone';
+import { DateTimePicker } from './DateTimePicker';
+import { createNotifications } from './notifications';
+import { getPlatform } from './platform';
 
 export const nativeDevice: Device = {
+  platform: getPlatform(),
   storage,
   keychain,
   network,
@@ -21,6 +25,8 @@ export const nativeDevice: Device = {
   shareSheet,
   links,
   splashScreen,
+  notifications: createNotifications(),
+  DateTimePicker,
   generateUuid: () => generateUuid(),
   getTimeZone,
   setColorScheme: colorScheme =>

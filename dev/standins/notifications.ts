@@ -1,0 +1,30 @@
+import { createEmitter } from '../../services/device/createEmitter';
+import type {
+  Notifications,
+  NotificationTarget,
+} from '../../services/device/types';
+import { recordEvent } from './events';
+import { showToast } from './toast';
+
+declare global {
+  interface Window {
+    /** Lets an end-to-end test tap a notification. */
+    tapNotification?: (target: NotificationTarget) => void;
+  }
+}
+
+const taps = createEmitter<NotificationTarget>();
+
+export const notifications: Notifications = {
+  requestPermission: async () => true,
+  async show(notification) {
+    const { title, body, teamId, serviceId } = notification;
+    recordEvent({ type: 'notification', notification });
+    showToast(`${title}\n${body}`, () => taps.emit({ teamId, serviceId }));
+  },
+  clear: async () => {},
+  subscribeToTaps(listener) {
+    window.tapNotification = taps.emit;
+    return taps.subscribe(listener);
+  },
+};

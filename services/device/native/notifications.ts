@@ -1,0 +1,120 @@
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type {
+  LocalNotification,
+  Notifications,
+  NotificationTarget,
+} from '../types';
+
+const UPDATES_CHANNEL = {
+  id: 'updates',
+  name: 'Service updates',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
+/** Call once at startup: notifee needs its background handler before React mounts. */
+export function createNotifications(): Notifications {
+  return {
+    async requestPermission() {
+      const { authorizationStatus } = await notifee.requestPermission();
+      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    },
+    async show(notification) {
+      const channelId = await notifee.createChannel(UPDATES_CHANNEL);
+      await notifee.displayNotification(
+        toNotifeeNotification(notification, channelId),
+      );
+    },
+    clear: () => notifee.cancelAllNotifications(),
+    subscribeToTaps: observeTaps(),
+  };
+}
+
+function toNotifeeNotification(
+  { id, title, body, teamId, serviceId }: LocalNotification,
+  channelId: string,
+): Notification {
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    // notifee rejects null in data.
+    data: serviceId === null ? { teamId } : { teamId, serviceId },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      color: '#5F9EA0',
+      // Without pressAction, a tap does not open the app.
+      pressAction: { id: 'default' },
+    },
+    ios: { sound: 'default' },
+  };
+}
+
+/** notifee renders the title and body as HTML on Android. */
+function escapeText(text: string): string {
+  if (Platform.OS !== 'android') {
+    return text;
+  }
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('\n', '<br>');
+}
+
+function observeTaps(): Notifications['subscribeToTaps'] {
+  // A cold start reports one tap both as an event and as the initial notification.
+  const tappedIds = new Set<string | undefined>();
+  let pendingTarget: NotificationTarget | null = null;
+  let listener: ((target: NotificationTarget) => void) | null = null;
+
+  function flushPendingTarget(): void {
+    const target = pendingTarget;
+    if (listener && target) {
+      pendingTarget = null;
+      listener(target);
+    }
+  }
+
+  function handleTap(notification: Notification | undefined): void {
+    const { teamId, serviceId } = notification?.data ?? {};
+    if (typeof teamId !== 'string' || tappedIds.has(notification?.id)) {
+      return;
+    }
+    tappedIds.add(notification?.id);
+    pendingTarget = {
+      teamId,
+      serviceId: typeof serviceId === 'string' ? serviceId : null,
+    };
+    flushPendingTarget();
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) {
+      handleTap(detail.notification);
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+
+  return newListener => {
+    listener = newListener;
+    flushPendingTarget();
+    // Android reads this from the activity, which does not exist at startup.
+    notifee
+      .getInitialNotification()
+      .then(initial => handleTap(initial?.notification));
+    return () => {
+      listener = null;
+    };
+  };
+}
