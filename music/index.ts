@@ -33,3 +33,9 @@ export {
 export type { AccidentalPref, KeyMode } from './theory/keys';
 export { transposeSymbol } from './theory/transposeSymbol';
 export type { KeyChange } from './theory/transposeSymbol';
+export { listChords } from './chart/chartSymbols';
+export { convertToNashville } from './chart/nashville';
+export { removeChords } from './chart/removeChords';
+export { applySectionOrder, listSectionLabels } from './chart/sectionOrder';
+export { getGuitarFingering } from './guitar/fingerings';
+export type { GuitarFingering } from './guitar/fingerings';

@@ -1,3 +1,4 @@
+import { formatChord, parseChords } from '../theory/symbols';
 import type { Chart, ChartChord } from './types';
 
 /** The text of every bracket in `chart`, in order. */
@@ -6,6 +7,12 @@ export function listSymbols(chart: Chart): string[] {
     .flatMap(section => section.lines)
     .flatMap(line => line.chords)
     .map(chord => chord.symbol);
+}
+
+/** The distinct chords of `chart` in order of first use, without annotations. */
+export function listChords(chart: Chart): string[] {
+  const symbols = [...new Set(listSymbols(chart))];
+  return [...new Set(symbols.flatMap(parseChords).map(formatChord))];
 }
 
 /** Copies `chart` with new symbols. `convertSymbol` runs once per distinct symbol. */

@@ -41,11 +41,18 @@ export function parseChart(chartText: string): Chart {
 
 function createSection(label: string | null, lineIndex: number): ChartSection {
   const shortLabel = label === null ? null : abbreviateLabel(label);
-  return { label, shortLabel, lineIndex, lines: [] };
+  return {
+    label,
+    shortLabel,
+    lineIndex,
+    repeatCount: 1,
+    isOutsideOrder: false,
+    lines: [],
+  };
 }
 
 /** An unmatched bracket stays in the lyrics. */
-export function parseLine(lineText: string, lineIndex: number): ChartLine {
+function parseLine(lineText: string, lineIndex: number): ChartLine {
   // Splitting on a capturing pattern alternates lyrics and symbols.
   const parts = lineText.split(BRACKET);
   const chords: ChartChord[] = [];

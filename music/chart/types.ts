@@ -16,6 +16,10 @@ export type SectionHeading = {
   shortLabel: string | null;
   /** Zero-based index in the chart text of the section's first line. */
   lineIndex: number;
+  /** Times that the section is played in a row: above 1 only by a section order. */
+  repeatCount: number;
+  /** True for a section that follows a section order which does not name it. */
+  isOutsideOrder: boolean;
 };
 
 export type ChartSection = SectionHeading & { lines: ChartLine[] };

@@ -25,15 +25,19 @@ const NOTATION_TOKEN =
 /** A word that may accompany chords: `(hold)`, `Intro:`. */
 const REMARK_TOKEN = /^(?:\(.+\)|.+:)$/;
 
+/** Bounds the cost of `CHORD_PARTS`, and fits several bars without spaces. */
+const MAX_TOKEN_LENGTH = 120;
+
 export type Chord = { root: string; suffix: string; bass: string | null };
 
 /** True when `token`, which has no spaces, is one chord or several joined. */
 export function isChordToken(token: string): boolean {
-  return CHORD_TOKEN.test(token);
+  return token.length <= MAX_TOKEN_LENGTH && CHORD_TOKEN.test(token);
 }
 
-export function isNotationToken(token: string): boolean {
-  return NOTATION_TOKEN.test(token);
+/** True when `token` is no chord but belongs among chords: `|`, `x2`, `(hold)`. */
+export function isAuxiliaryToken(token: string): boolean {
+  return NOTATION_TOKEN.test(token) || REMARK_TOKEN.test(token);
 }
 
 /** True when `symbol` holds chords, and false for an annotation. */
@@ -44,12 +48,7 @@ export function isChordSymbol(symbol: string): boolean {
   const tokens = symbol.split(' ').filter(token => token !== '');
   return (
     tokens.some(isChordToken) &&
-    tokens.every(
-      token =>
-        isChordToken(token) ||
-        isNotationToken(token) ||
-        REMARK_TOKEN.test(token),
-    )
+    tokens.every(token => isChordToken(token) || isAuxiliaryToken(token))
   );
 }
 
