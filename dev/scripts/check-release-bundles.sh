@@ -16,7 +16,7 @@ for platform in ios android; do
   mkdir -p "build/$platform"
   npx react-native bundle --platform "$platform" --dev false --minify false \
     --entry-file index.js --bundle-output "$bundle" \
-    --sourcemap-output "$bundle.map" --sourcemap-sources-root "$PWD"
+    --sourcemap-output "$bundle.map"
   "$hermesc" -O -w -emit-binary -out "build/$platform/index.hbc" "$bundle"
   npx tsx dev/scripts/checkBundleSources.ts "$bundle.map"
 done
