@@ -1,6 +1,11 @@
 import type { FakeServer } from '../../dev/fakeServer';
 import type { User } from '../../model/types';
-import { type AppDispatch, createAppStore, type RootState } from '../../store';
+import {
+  type AppDispatch,
+  type AppStore,
+  createAppStore,
+  type RootState,
+} from '../../store';
 import { startApp } from '../../store/lifecycle';
 import { refresh } from '../../store/sync/thunks';
 import {
@@ -12,6 +17,7 @@ import {
 } from './TestDevice';
 
 export interface TestStore extends TestDevice {
+  appStore: AppStore;
   dispatch: AppDispatch;
   select<Args extends unknown[], Result>(
     selector: (state: RootState, ...args: Args) => Result,
@@ -29,17 +35,19 @@ afterEach(() => stopFunctions.splice(0).forEach(stop => stop()));
 
 export async function startStoreOn(testDevice: TestDevice): Promise<TestStore> {
   const { device, connection } = testDevice;
-  const { dispatch, getState } = createAppStore({
+  const appStore = createAppStore({
     device,
     apiUrl: API_URL,
     adapter: connection.adapter,
   });
+  const { dispatch, getState } = appStore;
   const stop = dispatch(startApp());
   stopFunctions.push(stop);
   await flushPromises();
 
   return {
     ...testDevice,
+    appStore,
     dispatch,
     select: (selector, ...args) => selector(getState(), ...args),
     async sync() {
