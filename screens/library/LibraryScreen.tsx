@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { ScrollContent } from '../../components/ScrollContent';
-import { useAppSelector } from '../../store/hooks';
-import { selectSongs } from '../../store/songs/selectors';
+import type { SongSummary } from '../../model/types';
+import { SongBrowser } from '../shared/songBrowser/SongBrowser';
 import { TabScreen } from '../shared/TabScreen';
-import { EmptyLibrary } from './list/EmptyLibrary';
-import { SongBrowser } from './list/SongBrowser';
+import { SongRow } from './list/SongRow';
+
+function renderSong(song: SongSummary): ReactElement {
+  return <SongRow song={song} />;
+}
 
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
-  const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
   const addSong = (): void => navigation.navigate('SongEditor', {});
 
   return (
@@ -18,13 +19,7 @@ export function LibraryScreen(): ReactElement {
       title="Library"
       action={<Button label="+ Song" onPress={addSong} />}
     >
-      {hasSongs ? (
-        <SongBrowser />
-      ) : (
-        <ScrollContent>
-          <EmptyLibrary onAddSong={addSong} />
-        </ScrollContent>
-      )}
+      <SongBrowser renderSong={renderSong} onAddSong={addSong} />
     </TabScreen>
   );
 }

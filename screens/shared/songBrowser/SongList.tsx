@@ -10,7 +10,6 @@ import type { SongSummary } from '../../../model/types';
 import { useRefresh } from '../../../store/sync/useRefresh';
 import { contentContainerStyle, Label } from '../../../theme';
 import { NoMatches } from './NoMatches';
-import { SongRow } from './SongRow';
 
 const IndexLetter = styled(Label)`
   padding-top: 10px;
@@ -18,12 +17,14 @@ const IndexLetter = styled(Label)`
 
 type Props = {
   songs: SongSummary[];
+  renderSong: (song: SongSummary) => ReactElement;
   isAlphabetical: boolean;
   onClearQuery: () => void;
 };
 
 export const SongList = memo(function SongListContent({
   songs,
+  renderSong,
   isAlphabetical,
   onClearQuery,
 }: Props): ReactElement {
@@ -36,7 +37,7 @@ export const SongList = memo(function SongListContent({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [firstSongId, isAlphabetical]);
 
-  function renderSong({
+  function renderItem({
     item,
     index,
   }: ListRenderItemInfo<SongSummary>): ReactElement {
@@ -48,7 +49,7 @@ export const SongList = memo(function SongListContent({
         {isAlphabetical && isFirstOfLetter && (
           <IndexLetter role="heading">{letter}</IndexLetter>
         )}
-        <SongRow song={item} />
+        {renderSong(item)}
       </>
     );
   }
@@ -57,7 +58,7 @@ export const SongList = memo(function SongListContent({
     <FlatList
       ref={listRef}
       data={songs}
-      renderItem={renderSong}
+      renderItem={renderItem}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,12 +1,35 @@
 import type { ReactElement } from 'react';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { SearchField } from '../../../components/SearchField';
+import type { SongSummary } from '../../../model/types';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSongs } from '../../../store/songs/selectors';
 import { Content, Row } from '../../../theme';
+import { EmptyLibrary } from './EmptyLibrary';
 import { SongFilterBar } from './SongFilterBar';
 import { SongList } from './SongList';
 import { useSongQuery } from './useSongQuery';
 
-export function SongBrowser(): ReactElement {
+type Props = {
+  /** Keep its identity stable: a new function renders every visible row again. */
+  renderSong: (song: SongSummary) => ReactElement;
+  /** The next step in an empty library. */
+  onAddSong: () => void;
+};
+
+/** The team's songs with search and filters. */
+export function SongBrowser({ renderSong, onAddSong }: Props): ReactElement {
+  const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
   const songQuery = useSongQuery();
+
+  if (!hasSongs) {
+    return (
+      <ScrollContent>
+        <EmptyLibrary onAddSong={onAddSong} />
+      </ScrollContent>
+    );
+  }
+
   return (
     <>
       <Content $gap={8}>
@@ -26,6 +49,7 @@ export function SongBrowser(): ReactElement {
       </Content>
       <SongList
         songs={songQuery.songs}
+        renderSong={renderSong}
         isAlphabetical={songQuery.isAlphabetical}
         onClearQuery={songQuery.clearQuery}
       />
