@@ -1,0 +1,40 @@
+import { splitLines } from '../chart/syntax';
+import { buildSong } from './buildSong';
+import { isChordLine } from './chordLines';
+import { classifyLines } from './classifyLines';
+import { parseSectionLabel } from './headings';
+import { readExportedSong } from './readExportedSong';
+import { buildParsedSong } from './readTextSongs';
+import type { ImportedSong } from './types';
+import { normalizeWhitespace } from './whitespace';
+
+const CHORDPRO_DIRECTIVE =
+  /^\{(?:[a-z_]+ *:.*|[se]o[cvb]|(?:start|end)_of_.*)\}$/;
+
+function needsConversion(line: string): boolean {
+  return (
+    isChordLine(line) ||
+    CHORDPRO_DIRECTIVE.test(line) ||
+    parseSectionLabel(line) !== null
+  );
+}
+
+/**
+ * Converts pasted chords-over-lyrics or ChordPro to bracket syntax. Returns null
+ * when there is nothing to convert. A paste may be a fragment, so its first line
+ * is never taken as the title: `title` is empty unless the text states one.
+ */
+export function convertPastedText(pastedText: string): ImportedSong | null {
+  const text = normalizeWhitespace(pastedText);
+  if (
+    !splitLines(text).some(line =>
+      needsConversion(line.replace(/\t/g, ' ').trim()),
+    )
+  ) {
+    return null;
+  }
+  return (
+    readExportedSong(text) ??
+    buildSong(buildParsedSong([...classifyLines(text)]))
+  );
+}
