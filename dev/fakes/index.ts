@@ -13,6 +13,9 @@ import {
 } from './recordingFakes';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeNotifications } from './FakeNotifications';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeMicrophone } from './FakeMicrophone';
+import { FakePedal } from './FakePedal';
 
 export { FakeKeychain, FakeStorage };
 
@@ -25,6 +28,9 @@ export interface FakeDevice extends Device {
   shareSheet: FakeShareSheet;
   links: FakeLinks;
   splashScreen: FakeSplashScreen;
+  microphone: FakeMicrophone;
+  audioPlayer: FakeAudioPlayer;
+  pedal: FakePedal;
   notifications: FakeNotifications;
 }
 
@@ -32,6 +38,7 @@ export interface FakeDevice extends Device {
 export function createFakeDevice(
   overrides: Partial<FakeDevice> = {},
 ): FakeDevice {
+  const pedal = new FakePedal();
   return {
     platform: 'ios',
     storage: new FakeStorage(),
@@ -44,6 +51,10 @@ export function createFakeDevice(
     splashScreen: new FakeSplashScreen(),
     notifications: new FakeNotifications(),
     DateTimePicker: FakeDateTimePicker,
+    microphone: new FakeMicrophone(),
+    audioPlayer: new FakeAudioPlayer(),
+    pedal,
+    PedalInput: pedal.Input,
     generateUuid: () => randomUUID(),
     getTimeZone: () => 'America/Chicago',
     setColorScheme: () => {},

@@ -23,6 +23,11 @@ export class FakeShareSheet implements ShareSheet {
 
 export class FakeLinks implements Links {
   readonly openedUrls: string[] = [];
+  hasOpenedSettings = false;
+
+  async openSettings(): Promise<void> {
+    this.hasOpenedSettings = true;
+  }
 
   async openUrl(url: string): Promise<void> {
     this.openedUrls.push(url);

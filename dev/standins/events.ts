@@ -1,6 +1,9 @@
 import type { LocalNotification } from '../../services/device/types';
 
 export type StandInEvent =
+  | { type: 'openSettings' }
+  | { type: 'microphone'; isRecording: boolean }
+  | { type: 'playback'; isPlaying: boolean }
   | { type: 'notification'; notification: LocalNotification }
   | { type: 'shareText'; text: string }
   | { type: 'openUrl'; url: string }

@@ -11,6 +11,10 @@ import { network } from './network';
 import { shareSheet } from './shareSheet';
 import { DateTimePicker } from './DateTimePicker';
 import { notifications } from './notifications';
+import { audioPlayer } from './audioPlayer';
+import { microphone } from './microphone';
+import { PedalInput } from './PedalInput';
+import { links } from './links';
 
 /** `storage` (on IndexedDB) and `appLifecycle` run in a browser unchanged. */
 export function createBrowserDevice(): Device {
@@ -24,17 +28,13 @@ export function createBrowserDevice(): Device {
       recordEvent({ type: 'keepAwake', isActive }),
     ),
     shareSheet,
-    links: {
-      async openUrl(url) {
-        recordEvent({ type: 'openUrl', url });
-        if (!navigator.webdriver) {
-          window.open(url, '_blank', 'noopener');
-        }
-      },
-    },
+    links,
     splashScreen: { hide: async () => {} },
     notifications,
     DateTimePicker,
+    microphone,
+    audioPlayer,
+    PedalInput,
     generateUuid: () => generateUuid(),
     getTimeZone,
     setColorScheme(colorScheme) {

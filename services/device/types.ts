@@ -44,6 +44,8 @@ export interface ShareSheet {
 export interface Links {
   /** Opens `url` in its app or the browser; rejects if neither can. */
   openUrl(url: string): Promise<void>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
 }
 
 export interface SplashScreen {
@@ -84,6 +86,38 @@ export type DateTimePickerProps = {
   onCancel: () => void;
 };
 
+export interface Microphone {
+  readonly sampleRate: number;
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
+  /** Prompts if the system still allows it; resolves true if permitted. */
+  requestPermission(): Promise<boolean>;
+  /**
+   * Delivers consecutive mono chunks of about 2,048 samples in [-1, 1] until
+   * the returned function is called. Requires permission.
+   */
+  start(onChunk: (chunk: Float32Array) => void): () => void;
+}
+
+export interface Playback {
+  /** Resolves with the position in the file, in seconds. */
+  getPosition(): Promise<number>;
+  stop(): void;
+}
+
+export interface AudioPlayer {
+  /** Loops the WAV file `wavBytes`; resolves once playback has started. */
+  play(wavBytes: Uint8Array): Promise<Playback>;
+}
+
+export type PedalDirection = 'forward' | 'back';
+
+/** An invisible view that holds the keyboard focus while it is mounted. */
+export type PedalInputProps = {
+  /** Called once per press, however long the pedal is held. */
+  onPress: (direction: PedalDirection) => void;
+};
+
 /** The native capabilities that the entry point injects into the app. */
 export interface Device {
   platform: 'ios' | 'android';
@@ -97,6 +131,9 @@ export interface Device {
   splashScreen: SplashScreen;
   notifications: Notifications;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  microphone: Microphone;
+  audioPlayer: AudioPlayer;
+  PedalInput: ComponentType<PedalInputProps>;
   /** Returns a random version 4 UUID. */
   generateUuid(): string;
   /** Returns the IANA name of the device's time zone. */

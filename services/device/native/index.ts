@@ -14,6 +14,9 @@ import { getTimeZone } from './timeZone';
 import { DateTimePicker } from './DateTimePicker';
 import { createNotifications } from './notifications';
 import { getPlatform } from './platform';
+import { audioPlayer } from './audioPlayer';
+import { microphone } from './microphone';
+import { PedalInput } from './PedalInput';
 
 export const nativeDevice: Device = {
   platform: getPlatform(),
@@ -27,6 +30,9 @@ export const nativeDevice: Device = {
   splashScreen,
   notifications: createNotifications(),
   DateTimePicker,
+  microphone,
+  audioPlayer,
+  PedalInput,
   generateUuid: () => generateUuid(),
   getTimeZone,
   setColorScheme: colorScheme =>

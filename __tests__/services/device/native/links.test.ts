@@ -7,3 +7,9 @@ test('openUrl passes the URL to the system', async () => {
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://youtu.be/abc');
 });
+
+test('openSettings opens the settings of the app', async () => {
+  await links.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});

@@ -3,6 +3,10 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
+
+    <!-- RECORD_AUDIO would otherwise hide the app from devices with no microphone. -->
+    <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
     <!-- Added by libraries for features that the app does not use. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
