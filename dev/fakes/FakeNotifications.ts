@@ -3,12 +3,14 @@ import type {
   LocalNotification,
   Notifications,
   NotificationTarget,
+  Reminder,
 } from '../../services/device/types';
 
 export class FakeNotifications implements Notifications {
   isPermitted = true;
   permissionRequestCount = 0;
   shown: LocalNotification[] = [];
+  reminders: Reminder[] = [];
   private readonly taps = createEmitter<NotificationTarget>();
   readonly subscribeToTaps = this.taps.subscribe;
 
@@ -23,7 +25,12 @@ export class FakeNotifications implements Notifications {
     }
   }
 
+  async setReminders(reminders: Reminder[]): Promise<void> {
+    this.reminders = reminders.filter(({ fireAt }) => fireAt > Date.now());
+  }
+
   async clear(): Promise<void> {
+    this.reminders = [];
     this.shown = [];
   }
 

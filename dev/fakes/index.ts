@@ -16,8 +16,11 @@ import { FakeNotifications } from './FakeNotifications';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeMicrophone } from './FakeMicrophone';
 import { FakePedal } from './FakePedal';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeFileStore } from './FakeFileStore';
+import { FakePdfViewer } from './FakePdfViewer';
 
-export { FakeKeychain, FakeStorage };
+export { FakeFileStore, FakeKeychain, FakeStorage };
 
 export interface FakeDevice extends Device {
   storage: FakeStorage;
@@ -28,17 +31,22 @@ export interface FakeDevice extends Device {
   shareSheet: FakeShareSheet;
   links: FakeLinks;
   splashScreen: FakeSplashScreen;
+  files: FakeFileStore;
+  documentPicker: FakeDocumentPicker;
+  pdfViewer: FakePdfViewer;
   microphone: FakeMicrophone;
   audioPlayer: FakeAudioPlayer;
   pedal: FakePedal;
   notifications: FakeNotifications;
 }
 
-/** To simulate a restart, pass the previous device's `storage` and `keychain`. */
+/** To simulate a restart, pass the previous device's `storage`, `keychain` and `files`. */
 export function createFakeDevice(
   overrides: Partial<FakeDevice> = {},
 ): FakeDevice {
   const pedal = new FakePedal();
+  const files = overrides.files ?? new FakeFileStore();
+  const pdfViewer = new FakePdfViewer(files);
   return {
     platform: 'ios',
     storage: new FakeStorage(),
@@ -55,6 +63,10 @@ export function createFakeDevice(
     audioPlayer: new FakeAudioPlayer(),
     pedal,
     PedalInput: pedal.Input,
+    files,
+    documentPicker: new FakeDocumentPicker(files),
+    pdfViewer,
+    PdfView: pdfViewer.View,
     generateUuid: () => randomUUID(),
     getTimeZone: () => 'America/Chicago',
     setColorScheme: () => {},

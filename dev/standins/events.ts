@@ -1,6 +1,7 @@
 import type { LocalNotification } from '../../services/device/types';
 
 export type StandInEvent =
+  | { type: 'saveFile'; name: string; text: string }
   | { type: 'openSettings' }
   | { type: 'microphone'; isRecording: boolean }
   | { type: 'playback'; isPlaying: boolean }

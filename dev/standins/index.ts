@@ -15,6 +15,9 @@ import { audioPlayer } from './audioPlayer';
 import { microphone } from './microphone';
 import { PedalInput } from './PedalInput';
 import { links } from './links';
+import { documentPicker } from './documentPicker';
+import { files } from './files';
+import { PdfView } from './PdfView';
 
 /** `storage` (on IndexedDB) and `appLifecycle` run in a browser unchanged. */
 export function createBrowserDevice(): Device {
@@ -35,6 +38,9 @@ export function createBrowserDevice(): Device {
     microphone,
     audioPlayer,
     PedalInput,
+    files,
+    documentPicker,
+    PdfView,
     generateUuid: () => generateUuid(),
     getTimeZone,
     setColorScheme(colorScheme) {

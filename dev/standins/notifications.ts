@@ -2,12 +2,15 @@ import { createEmitter } from '../../services/device/createEmitter';
 import type {
   Notifications,
   NotificationTarget,
+  Reminder,
 } from '../../services/device/types';
 import { recordEvent } from './events';
 import { showToast } from './toast';
 
 declare global {
   interface Window {
+    /** The reminders that a phone would have scheduled. They never fire. */
+    scheduledReminders?: Reminder[];
     /** Lets an end-to-end test tap a notification. */
     tapNotification?: (target: NotificationTarget) => void;
   }
@@ -22,7 +25,14 @@ export const notifications: Notifications = {
     recordEvent({ type: 'notification', notification });
     showToast(`${title}\n${body}`, () => taps.emit({ teamId, serviceId }));
   },
-  clear: async () => {},
+  async setReminders(reminders) {
+    window.scheduledReminders = reminders.filter(
+      ({ fireAt }) => fireAt > Date.now(),
+    );
+  },
+  async clear() {
+    window.scheduledReminders = [];
+  },
   subscribeToTaps(listener) {
     window.tapNotification = taps.emit;
     return taps.subscribe(listener);

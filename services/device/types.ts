@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { DocumentPicker, FileStore } from './fileTypes';
+import type { PdfViewProps } from './pdf/types';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -65,12 +68,19 @@ export type NotificationTarget = Pick<
   'teamId' | 'serviceId'
 >;
 
+export type Reminder = LocalNotification & {
+  /** Milliseconds since the epoch. */
+  fireAt: number;
+};
+
 export interface Notifications {
   /** Prompts if the system still allows it; resolves true if permitted. */
   requestPermission(): Promise<boolean>;
   /** Has no effect without permission. */
   show(notification: LocalNotification): Promise<void>;
-  /** Removes every notification of the app. */
+  /** Replaces all scheduled reminders. Those in the past are skipped. */
+  setReminders(reminders: Reminder[]): Promise<void>;
+  /** Removes every shown notification and scheduled reminder. */
   clear(): Promise<void>;
   /** Also delivers a tap that preceded the call, such as at a cold start. */
   subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe;
@@ -134,6 +144,9 @@ export interface Device {
   microphone: Microphone;
   audioPlayer: AudioPlayer;
   PedalInput: ComponentType<PedalInputProps>;
+  files: FileStore;
+  documentPicker: DocumentPicker;
+  PdfView: ComponentType<PdfViewProps>;
   /** Returns a random version 4 UUID. */
   generateUuid(): string;
   /** Returns the IANA name of the device's time zone. */

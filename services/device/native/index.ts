@@ -17,6 +17,9 @@ import { getPlatform } from './platform';
 import { audioPlayer } from './audioPlayer';
 import { microphone } from './microphone';
 import { PedalInput } from './PedalInput';
+import { documentPicker } from './documentPicker';
+import { files } from './files';
+import { PdfView } from './PdfView';
 
 export const nativeDevice: Device = {
   platform: getPlatform(),
@@ -33,6 +36,9 @@ export const nativeDevice: Device = {
   microphone,
   audioPlayer,
   PedalInput,
+  files,
+  documentPicker,
+  PdfView,
   generateUuid: () => generateUuid(),
   getTimeZone,
   setColorScheme: colorScheme =>

@@ -2,6 +2,7 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
 } from '@notifee/react-native';
@@ -11,6 +12,7 @@ import type {
   LocalNotification,
   Notifications,
   NotificationTarget,
+  Reminder,
 } from '../types';
 
 const UPDATES_CHANNEL = {
@@ -20,8 +22,25 @@ const UPDATES_CHANNEL = {
   sound: 'default',
 };
 
+const REMINDERS_CHANNEL = {
+  id: 'reminders',
+  name: 'Reminders',
+  importance: AndroidImportance.DEFAULT,
+  sound: 'default',
+};
+
+// notifee allows 50 pending notifications on Android and 64 on iOS.
+const MAX_REMINDER_COUNT = 50;
+
 /** Call once at startup: notifee needs its background handler before React mounts. */
 export function createNotifications(): Notifications {
+  // Overlapping updates could reschedule a reminder that a later one removed.
+  let lastUpdate = Promise.resolve();
+  function enqueueUpdate(update: () => Promise<void>): Promise<void> {
+    lastUpdate = lastUpdate.then(update, update);
+    return lastUpdate;
+  }
+
   return {
     async requestPermission() {
       const { authorizationStatus } = await notifee.requestPermission();
@@ -33,9 +52,41 @@ export function createNotifications(): Notifications {
         toNotifeeNotification(notification, channelId),
       );
     },
-    clear: () => notifee.cancelAllNotifications(),
+    setReminders: reminders =>
+      enqueueUpdate(() => scheduleReminders(reminders)),
+    clear: () => enqueueUpdate(() => notifee.cancelAllNotifications()),
     subscribeToTaps: observeTaps(),
   };
+}
+
+async function scheduleReminders(reminders: Reminder[]): Promise<void> {
+  const channelId = await notifee.createChannel(REMINDERS_CHANNEL);
+  const scheduledIds = await notifee.getTriggerNotificationIds();
+  const nextReminders = reminders
+    .filter(({ fireAt }) => fireAt > Date.now())
+    .sort((first, second) => first.fireAt - second.fireAt)
+    .slice(0, MAX_REMINDER_COUNT)
+    // A moved reminder needs a new id, because taps are deduplicated by id.
+    .map(reminder => ({
+      ...reminder,
+      id: `${reminder.id}@${reminder.fireAt}`,
+    }));
+  const staleIds = scheduledIds.filter(
+    id => !nextReminders.some(reminder => reminder.id === id),
+  );
+
+  await Promise.all(staleIds.map(id => notifee.cancelTriggerNotification(id)));
+  await Promise.all(
+    nextReminders.map(reminder =>
+      notifee.createTriggerNotification(
+        toNotifeeNotification(reminder, channelId),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: reminder.fireAt,
+        },
+      ),
+    ),
+  );
 }
 
 function toNotifeeNotification(

@@ -1,0 +1,2 @@
+export const scroller = document.getElementById('scroller')!;
+export const pageList = document.getElementById('pages')!;

@@ -1,0 +1,2 @@
+/** `npm run build:pdf-viewer` generates viewerHtml.js from pdfViewer/. */
+export const VIEWER_HTML: string;
