@@ -1,20 +1,28 @@
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { ChartHeading } from './ChartHeading';
-import type { ChartBlock, ChartPage } from './chartPage';
+import type { ChartBlock, ChartPage, SlotId } from './chartPage';
 import { ChartRow, createRowStyles } from './ChartRow';
 
 /** Height in points that stays mounted above and below the viewport. */
 const OVERSCAN = 500;
 
-type Props = { page: ChartPage; scrollOffset: number; viewportHeight: number };
+const styles = StyleSheet.create({ slot: { position: 'absolute' } });
+
+type Props = {
+  page: ChartPage;
+  scrollOffset: number;
+  viewportHeight: number;
+  renderSlot?: (slotId: SlotId) => ReactNode;
+};
 
 /** A view as tall as the whole page that mounts only the blocks near the viewport. */
 export function ChartCanvas({
   page,
   scrollOffset,
   viewportHeight,
+  renderSlot,
 }: Props): ReactElement {
   const theme = useTheme();
   const { metrics, columnWidth } = page;
@@ -22,33 +30,43 @@ export function ChartCanvas({
     () => createRowStyles(metrics, columnWidth, theme),
     [metrics, columnWidth, theme],
   );
+  // Slots stay mounted, so that their heights are known before they scroll into view.
   const mountedBlocks = page.blocks.filter(
-    ({ top, height }) =>
-      top + height > scrollOffset - OVERSCAN &&
-      top < scrollOffset + viewportHeight + OVERSCAN,
+    ({ content, top, height }) =>
+      content.kind === 'slot' ||
+      (top + height > scrollOffset - OVERSCAN &&
+        top < scrollOffset + viewportHeight + OVERSCAN),
   );
 
-  function renderBlock(block: ChartBlock): ReactElement {
-    if (block.kind === 'heading') {
-      return (
-        <ChartHeading
-          key={block.key}
-          label={block.section.label ?? ''}
-          top={block.top}
-          width={columnWidth}
-          metrics={metrics}
-        />
-      );
+  function renderBlock({ content, key, top }: ChartBlock): ReactElement {
+    switch (content.kind) {
+      case 'heading':
+        return (
+          <ChartHeading
+            key={key}
+            label={content.section.label ?? ''}
+            top={top}
+            width={columnWidth}
+            metrics={metrics}
+          />
+        );
+      case 'row':
+        return (
+          <ChartRow
+            key={key}
+            chords={content.row.chords}
+            lyrics={content.row.lyrics}
+            top={top}
+            styles={rowStyles}
+          />
+        );
+      case 'slot':
+        return (
+          <View key={key} style={[styles.slot, { top, width: columnWidth }]}>
+            {renderSlot?.(content.slotId)}
+          </View>
+        );
     }
-    return (
-      <ChartRow
-        key={block.key}
-        chords={block.row.chords}
-        lyrics={block.row.lyrics}
-        top={block.top}
-        styles={rowStyles}
-      />
-    );
   }
 
   return (

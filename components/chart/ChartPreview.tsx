@@ -29,8 +29,8 @@ type Props = {
 
 function findLineTop(page: ChartPage, lineIndex: number): number {
   const block = page.blocks.find(
-    candidate =>
-      candidate.kind === 'row' && candidate.row.lineIndex >= lineIndex,
+    ({ content }) =>
+      content.kind === 'row' && content.row.lineIndex >= lineIndex,
   );
   return block?.top ?? page.height;
 }

@@ -11,10 +11,16 @@ import {
   type ChartMetrics,
 } from './chartMetrics';
 
+/** Space for content other than chart text: around the chart, or under the heading of a section index. */
+export type SlotId = 'top' | 'bottom' | number;
+
+export type SlotMap<Value> = Partial<Record<SlotId, Value>>;
+
 type BlockContent =
   { kind: 'heading'; section: LayoutSection } | { kind: 'row'; row: LayoutRow };
 
-export type ChartBlock = BlockContent & {
+export type ChartBlock = {
+  content: BlockContent;
   /** Identifies the source line in every layout; its wrapped rows share it. */
   lineId: string;
   /** Unique within a page. */
@@ -33,11 +39,15 @@ export type ChartPage = {
   height: number;
 };
 
-export type PageOptions = { width: number; fontSize: number };
+export type PageOptions = {
+  width: number;
+  fontSize: number;
+  slotHeights?: SlotMap<number>;
+};
 
 export function buildChartPage(
   chart: Chart,
-  { width, fontSize }: PageOptions,
+  { width, fontSize, slotHeights = {} }: PageOptions,
 ): ChartPage {
   const metrics = getChartMetrics(fontSize);
   const { sections } = layoutChart(chart, {
@@ -45,30 +55,40 @@ export function buildChartPage(
   });
   const blocks: ChartBlock[] = [];
   let top = 0;
+  let sectionIndex = 0;
 
-  sections.forEach((section, sectionIndex) => {
-    if (section.label !== null) {
-      const lineId = `${sectionIndex}:heading`;
-      const height = metrics.headingHeight;
-      blocks.push({
-        kind: 'heading',
-        section,
-        lineId,
-        key: lineId,
-        sectionIndex,
-        top,
-        height,
-      });
-      top += height;
+  function addBlock(
+    content: BlockContent,
+    lineName: string | number,
+    height: number,
+  ): void {
+    const lineId = `${sectionIndex}:${lineName}`;
+    const previous = blocks[blocks.length - 1];
+    const key =
+      previous?.lineId === lineId ? `${lineId}:${blocks.length}` : lineId;
+    blocks.push({ content, lineId, key, sectionIndex, top, height });
+    top += height;
+  }
+
+  function addSlot(slotId: SlotId): void {
+    const height = slotHeights[slotId];
+    if (height !== undefined) {
+      addBlock({ kind: 'slot', slotId }, `slot-${slotId}`, height);
     }
-    section.rows.forEach((row, rowIndex) => {
-      const lineId = `${sectionIndex}:${row.lineIndex}`;
-      const key = `${sectionIndex}:row:${rowIndex}`;
-      const height = getRowHeight(row, metrics);
-      blocks.push({ kind: 'row', row, lineId, key, sectionIndex, top, height });
-      top += height;
-    });
+  }
+
+  addSlot('top');
+  sections.forEach((section, index) => {
+    sectionIndex = index;
+    if (section.label !== null) {
+      addBlock({ kind: 'heading', section }, 'heading', metrics.headingHeight);
+    }
+    addSlot(sectionIndex);
+    for (const row of section.rows) {
+      addBlock({ kind: 'row', row }, row.lineIndex, getRowHeight(row, metrics));
+    }
   });
+  addSlot('bottom');
 
   return { blocks, metrics, columnWidth: width, height: top };
 }

@@ -24,21 +24,26 @@ export function useReadingPosition(
   scrollViewRef: RefObject<Scrollable | null>,
 ): ReadingPositionTracker {
   const positionRef = useRef<ReadingPosition | null>(null);
-  const restoredOffsetRef = useRef(0);
+  const scrollOffsetRef = useRef(0);
+  const pendingOffsetRef = useRef<number | null>(null);
   const [renderPosition, setRenderPosition] = useState<ReadingPosition | null>(
     null,
   );
   const renderOffset = getScrollOffset(page, renderPosition);
 
   useLayoutEffect(() => {
-    restoredOffsetRef.current = getScrollOffset(page, positionRef.current);
-    scrollViewRef.current?.scrollTo({
-      y: restoredOffsetRef.current,
-      animated: false,
-    });
+    const y = getScrollOffset(page, positionRef.current);
+    // Scrolling to the current offset would stop a fling.
+    if (Math.abs(y - scrollOffsetRef.current) >= 1) {
+      pendingOffsetRef.current = y;
+      scrollViewRef.current?.scrollTo({ y, animated: false });
+    } else {
+      pendingOffsetRef.current = null;
+    }
   }, [page, scrollViewRef]);
 
   function trackScrollOffset(scrollOffset: number): void {
+    scrollOffsetRef.current = scrollOffset;
     positionRef.current = getReadingPosition(page, scrollOffset);
     if (Math.abs(scrollOffset - renderOffset) > RENDER_STEP) {
       setRenderPosition(positionRef.current);
@@ -47,10 +52,11 @@ export function useReadingPosition(
 
   // A native scroll view can clamp the first scrollTo to its previous content size.
   function handleContentSizeChange(): void {
-    scrollViewRef.current?.scrollTo({
-      y: restoredOffsetRef.current,
-      animated: false,
-    });
+    const y = pendingOffsetRef.current;
+    pendingOffsetRef.current = null;
+    if (y !== null) {
+      scrollViewRef.current?.scrollTo({ y, animated: false });
+    }
   }
 
   return { renderOffset, trackScrollOffset, handleContentSizeChange };

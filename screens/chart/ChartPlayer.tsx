@@ -1,87 +1,126 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { formatKeySetting } from '../../model/chartKey';
 import type { Song } from '../../model/types';
-import { isSameKey, spellKey, stepKey } from '../../music';
 import { useAppSelector } from '../../store/hooks';
 import { selectChartPrefs } from '../../store/preferences/selectors';
-import { selectUser } from '../../store/session/selectors';
-import { Column } from '../../theme';
+import { Column, metrics, Row } from '../../theme';
+import { Callout } from './Callout';
+import { ChartFooter } from './ChartFooter';
 import { ChartHeader } from './ChartHeader';
 import { ChartToolbar } from './ChartToolbar';
 import { EmptyChart } from './EmptyChart';
+import { useAccidentalPref } from './hooks/useAccidentalPref';
 import { useDisplayedChart } from './hooks/useDisplayedChart';
 import { useKeySetting } from './hooks/useKeySetting';
 import { KeyControls } from './KeyControls';
+import { SwipeArea } from './setlist/SwipeArea';
+import type { SetlistRow } from './setlist/types';
 import { DisplaySheet } from './sheets/DisplaySheet';
 import { KeySheet } from './sheets/KeySheet';
 import { TextChart } from './TextChart';
 
-type Props = { song: Song; onBack: () => void };
+const RoleRow = styled(Row)`
+  padding: 4px ${metrics.gutter}px;
+`;
+
+const Slot = styled(Column)`
+  gap: 6px;
+  padding: 4px 0 6px;
+`;
+
+type Props = {
+  song: Song;
+  row?: SetlistRow;
+  setlistBar?: ReactNode;
+  headerActions?: ReactNode;
+  onBack?: () => void;
+};
 
 function formatTempo({ bpm, timeSig }: Song): string {
   return [bpm && `${bpm} BPM`, timeSig].filter(Boolean).join(' · ');
 }
 
 /** A loaded chart with its header, toolbar and sheets. */
-export function ChartPlayer({ song, onBack }: Props): ReactElement {
-  const accidentalPref = useAppSelector(
-    state => selectUser(state)?.accidentalPref ?? 'auto',
-  );
+export function ChartPlayer({
+  song,
+  row,
+  setlistBar,
+  headerActions,
+  onBack,
+}: Props): ReactElement {
+  const accidentalPref = useAccidentalPref();
   const { fontSize } = useAppSelector(state =>
     selectChartPrefs(state, song.id),
   );
-  const [{ key, capo }, changeKeySetting] = useKeySetting(song);
-  const keySetting = { key: spellKey(key, accidentalPref), capo };
-  const chart = useDisplayedChart(song, keySetting, accidentalPref);
+  const keyControl = useKeySetting(song, row);
+  const chart = useDisplayedChart(song, keyControl.setting, accidentalPref);
   const [openSheet, setOpenSheet] = useState<'key' | 'display' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const rowNote = row?.item.notes ? (
+    <Slot>
+      <Callout
+        icon="account-group-outline"
+        tone="accent"
+        text={row.item.notes}
+      />
+    </Slot>
+  ) : null;
 
   return (
     <Column $fill>
       <ChartHeader
         title={song.title}
-        keyText={formatKeySetting(keySetting)}
+        keyText={formatKeySetting(keyControl.setting)}
         tempoText={formatTempo(song)}
         onBack={onBack}
       >
         <IconButton
           icon="restore"
-          label="Reset to original key"
-          disabled={isSameKey(key, song.originalKey)}
-          onPress={() => changeKeySetting({ key: song.originalKey })}
+          label={keyControl.resetLabel}
+          disabled={!keyControl.canReset}
+          onPress={keyControl.reset}
         />
+        {headerActions}
       </ChartHeader>
-      {chart.sections.length > 0 ? (
-        <TextChart chart={chart} fontSize={fontSize} />
-      ) : (
-        <EmptyChart />
-      )}
-      <ChartToolbar
-        keyControls={
-          <KeyControls
-            keySetting={keySetting}
-            onStepKey={semitones =>
-              changeKeySetting({ key: stepKey(key, semitones) })
-            }
-            onOpenKeySheet={() => setOpenSheet('key')}
+      {row?.roleText ? (
+        <RoleRow>
+          <Badge label={row.roleText} />
+        </RoleRow>
+      ) : null}
+      <SwipeArea onPrevious={row?.onPrevious} onNext={row?.onNext}>
+        {chart.sections.length > 0 ? (
+          <TextChart
+            chart={chart}
+            fontSize={fontSize}
+            slots={{ top: rowNote }}
           />
-        }
-      >
-        <IconButton
-          icon="format-size"
-          label="Display"
-          onPress={() => setOpenSheet('display')}
-        />
-      </ChartToolbar>
+        ) : (
+          <EmptyChart />
+        )}
+      </SwipeArea>
+      <ChartFooter>
+        {setlistBar}
+        <ChartToolbar
+          keyControls={
+            <KeyControls
+              keySetting={keyControl.setting}
+              onStepKey={keyControl.step}
+              onOpenKeySheet={() => setOpenSheet('key')}
+            />
+          }
+        >
+          <IconButton
+            icon="format-size"
+            label="Display"
+            onPress={() => setOpenSheet('display')}
+          />
+        </ChartToolbar>
+      </ChartFooter>
       {openSheet === 'key' && (
-        <KeySheet
-          keySetting={keySetting}
-          originalKey={song.originalKey}
-          accidentalPref={accidentalPref}
-          onChange={changeKeySetting}
-          onClose={closeSheet}
-        />
+        <KeySheet keyControl={keyControl} onClose={closeSheet} />
       )}
       {openSheet === 'display' && (
         <DisplaySheet songId={song.id} onClose={closeSheet} />

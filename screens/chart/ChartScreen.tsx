@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { AppScreen } from '../shared/AppScreen';
 import { ChartPane } from './ChartPane';
+import { useKeepAwake } from './hooks/useKeepAwake';
 
 type Props = StaticScreenProps<{ songId: string }>;
 
@@ -12,6 +13,7 @@ type Props = StaticScreenProps<{ songId: string }>;
 export function ChartScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
   const { songId } = route.params;
+  useKeepAwake();
   return (
     <AppScreen hasBottomInset={false}>
       <ChartPane

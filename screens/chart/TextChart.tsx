@@ -1,8 +1,9 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChartCanvas } from '../../components/chart/ChartCanvas';
-import { buildChartPage } from '../../components/chart/chartPage';
+import { buildChartPage, type SlotMap } from '../../components/chart/chartPage';
 import { useReadingPosition } from '../../components/chart/useReadingPosition';
+import { useSlots } from '../../components/chart/useSlots';
 import { useViewSize } from '../../components/chart/useViewSize';
 import type { Chart } from '../../music';
 import { metrics } from '../../theme';
@@ -12,15 +13,16 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: metrics.gutter, paddingBottom: metrics.gutter },
 });
 
-type Props = { chart: Chart; fontSize: number };
+type Props = { chart: Chart; fontSize: number; slots: SlotMap<ReactNode> };
 
-export function TextChart({ chart, fontSize }: Props): ReactElement {
+export function TextChart({ chart, fontSize, slots }: Props): ReactElement {
   const { size, viewProps } = useViewSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const width = size.width - 2 * metrics.gutter;
+  const { slotHeights, renderSlot } = useSlots(slots);
   const page = useMemo(
-    () => buildChartPage(chart, { width, fontSize }),
-    [chart, width, fontSize],
+    () => buildChartPage(chart, { width, fontSize, slotHeights }),
+    [chart, width, fontSize, slotHeights],
   );
   const { renderOffset, trackScrollOffset, handleContentSizeChange } =
     useReadingPosition(page, scrollViewRef);
@@ -40,6 +42,7 @@ export function TextChart({ chart, fontSize }: Props): ReactElement {
           page={page}
           scrollOffset={renderOffset}
           viewportHeight={size.height}
+          renderSlot={renderSlot}
         />
       </ScrollView>
     </View>

@@ -1,29 +1,25 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { KeyGrid } from '../../../components/KeyGrid';
+import { KeyGrid, type KeyCaption } from '../../../components/KeyGrid';
 import { Sheet } from '../../../components/sheet/Sheet';
 import type { KeySetting } from '../../../model/chartKey';
-import { isSameKey, type AccidentalPref } from '../../../music';
 import { Secondary } from '../../../theme';
+import { useAccidentalPref } from '../hooks/useAccidentalPref';
+import type { KeyControl } from '../hooks/useKeySetting';
 import { CapoGrid } from './CapoGrid';
 
-type Props = {
-  keySetting: KeySetting;
-  originalKey: string;
-  accidentalPref: AccidentalPref;
-  onChange: (change: Partial<KeySetting>) => void;
-  onClose: () => void;
-};
+type Props = { keyControl: KeyControl; onClose: () => void };
 
-export function KeySheet({
-  keySetting,
-  originalKey,
-  accidentalPref,
-  onChange,
-  onClose,
-}: Props): ReactElement {
+export function KeySheet({ keyControl, onClose }: Props): ReactElement {
+  const accidentalPref = useAccidentalPref();
+  const { setting, originalKey, serviceKey } = keyControl;
+  const captions: KeyCaption[] = [
+    ...(serviceKey ? [{ key: serviceKey, caption: 'service' }] : []),
+    { key: originalKey, caption: 'original' },
+  ];
+
   function changeAndClose(change: Partial<KeySetting>): void {
-    onChange(change);
+    keyControl.change(change);
     onClose();
   }
 
@@ -34,21 +30,21 @@ export function KeySheet({
         <Button
           variant="text"
           icon="restore"
-          label="Reset to original key"
-          disabled={isSameKey(keySetting.key, originalKey)}
-          onPress={() => changeAndClose({ key: originalKey })}
+          label={keyControl.resetLabel}
+          disabled={!keyControl.canReset}
+          onPress={keyControl.reset}
         />
       }
       onClose={onClose}
     >
       <KeyGrid
-        value={keySetting.key}
+        value={setting.key}
         accidentalPref={accidentalPref}
-        captions={[{ key: originalKey, caption: 'original' }]}
+        captions={captions}
         onChange={key => changeAndClose({ key })}
       />
       <CapoGrid
-        keySetting={keySetting}
+        keySetting={setting}
         accidentalPref={accidentalPref}
         onChange={capo => changeAndClose({ capo })}
       />

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Icon, type IconName } from '../../components/Icon';
+import { TONE_COLORS, type Tone } from '../../components/tones';
+import { Body, metrics, type ColorName } from '../../theme';
+
+const Container = styled.View<{ $background: ColorName }>`
+  flex-direction: row;
+  gap: 8px;
+  padding: 8px 10px;
+  border-radius: ${metrics.controlRadius}px;
+  background-color: ${({ theme, $background }) => theme.colors[$background]};
+`;
+
+const IconCell = styled.View`
+  padding-top: 2px;
+`;
+
+type Props = { text: string; icon: IconName; tone: Tone };
+
+/** A highlighted line inside a chart. */
+export function Callout({ text, icon, tone }: Props): ReactElement {
+  const colors = TONE_COLORS[tone];
+  return (
+    <Container $background={colors.background}>
+      <IconCell>
+        <Icon name={icon} size={18} color={colors.text} />
+      </IconCell>
+      <Body $font="medium" $color={colors.text}>
+        {text}
+      </Body>
+    </Container>
+  );
+}

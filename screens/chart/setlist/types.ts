@@ -1,0 +1,16 @@
+import type { KeySetting } from '../../../model/chartKey';
+import type { SetlistItem } from '../../../model/types';
+
+/** What a chart knows about the setlist row that it was opened from. */
+export type SetlistRow = {
+  item: SetlistItem;
+  /** True when this user made the last change to the service, so it needs no confirmation. */
+  isOwnEdit: boolean;
+  /** Such as "You: Keys"; null when the user is not assigned. */
+  roleText: string | null;
+  /** The keys and capos that the player has chosen in this set, kept while swiping. */
+  keySettings: Record<string, KeySetting>;
+  onKeySettingsChange: (keySettings: Record<string, KeySetting>) => void;
+  onPrevious: (() => void) | undefined;
+  onNext: (() => void) | undefined;
+};
