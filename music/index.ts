@@ -48,3 +48,25 @@ export { ImportError, MAX_SONG_FILE_BYTES } from './import/ImportError';
 export type { ImportErrorCode } from './import/ImportError';
 export { importSongs, iterateSongs } from './import/importSongs';
 export type { ImportedSong, SongFields } from './import/types';
+export { createClickTrack } from './metronome/clickTrack';
+export type { ClickTrack } from './metronome/clickTrack';
+export {
+  appendTap,
+  getBeatIndex,
+  getBeatsPerBar,
+  getTappedBpm,
+  MAX_BEATS_PER_BAR,
+  MAX_BPM,
+  MIN_BEATS_PER_BAR,
+  MIN_BPM,
+} from './metronome/tempo';
+export type { Meter } from './metronome/tempo';
+export {
+  DEFAULT_REFERENCE_HZ,
+  getNearestNote,
+  MAX_REFERENCE_HZ,
+  MIN_REFERENCE_HZ,
+} from './pitch/nearestNote';
+export type { NoteReading } from './pitch/nearestNote';
+export { createPitchDetector } from './pitch/pitchDetector';
+export { createPitchSmoother } from './pitch/pitchSmoother';

@@ -8,7 +8,7 @@ const MIN_FREQUENCY_HZ = 27;
 /** The power of a sine at about -75 dBFS. */
 const MIN_POWER = 2e-9;
 /** The share of the signal's power that the harmonics must hold. */
-const MIN_HARMONICITY = 0.7;
+const MIN_HARMONICITY = 0.65;
 
 export type PitchDetector = {
   /** Takes consecutive chunks of any length. Returns Hz, or `null` without a clear pitch. */

@@ -7,7 +7,7 @@ const BIN_COUNT = FRAME_LENGTH / 2;
 const WINDOW_EXPONENT = 3;
 const MAX_PEAK_COUNT = 16;
 /** A peak's minimum power relative to the median bin and to the strongest bin. */
-const MIN_PEAK_TO_NOISE = 16;
+const MIN_PEAK_TO_NOISE = 25;
 const MIN_PEAK_TO_STRONGEST = 0.001;
 /** The decimator's passband ends here. */
 const LAST_BIN = Math.floor(BIN_COUNT * 0.8);
