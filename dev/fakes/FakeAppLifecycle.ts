@@ -1,4 +1,4 @@
-import { createEmitter } from '../../services/device/createEmitter';
+import { createEmitter } from './createEmitter';
 import type { AppLifecycle, Unsubscribe } from '../../services/device/types';
 
 export class FakeAppLifecycle implements AppLifecycle {

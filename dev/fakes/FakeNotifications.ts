@@ -1,4 +1,4 @@
-import { createEmitter } from '../../services/device/createEmitter';
+import { createEmitter } from './createEmitter';
 import type {
   LocalNotification,
   Notifications,

@@ -1,9 +1,6 @@
 import { useEffect, type ComponentType } from 'react';
 
-import {
-  createEmitter,
-  type Emitter,
-} from '../../services/device/createEmitter';
+import { createEmitter, type Emitter } from './createEmitter';
 import type {
   PedalDirection,
   PedalInputProps,

@@ -21,28 +21,30 @@ import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { PdfView } from './PdfView';
 
-export const nativeDevice: Device = {
-  platform: getPlatform(),
-  storage,
-  keychain,
-  network,
-  appLifecycle,
-  keepAwake,
-  shareSheet,
-  links,
-  splashScreen,
-  notifications: createNotifications(),
-  DateTimePicker,
-  microphone,
-  audioPlayer,
-  PedalInput,
-  files,
-  documentPicker,
-  PdfView,
-  generateUuid: () => generateUuid(),
-  getTimeZone,
-  setColorScheme: colorScheme =>
-    Appearance.setColorScheme(
-      colorScheme === 'system' ? 'unspecified' : colorScheme,
-    ),
-};
+export function createNativeDevice(): Device {
+  return {
+    platform: getPlatform(),
+    storage,
+    keychain,
+    network,
+    appLifecycle,
+    keepAwake,
+    shareSheet,
+    links,
+    splashScreen,
+    notifications: createNotifications(),
+    DateTimePicker,
+    microphone,
+    audioPlayer,
+    PedalInput,
+    files,
+    documentPicker,
+    PdfView,
+    generateUuid: () => generateUuid(),
+    getTimeZone,
+    setColorScheme: colorScheme =>
+      Appearance.setColorScheme(
+        colorScheme === 'system' ? 'unspecified' : colorScheme,
+      ),
+  };
+}

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './types';
+import type { Unsubscribe } from '../../services/device/types';
 
 export interface Emitter<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
