@@ -3,8 +3,10 @@ import threading
 import pytest
 import uvicorn
 
+from dev import outbox
 from teams.models import TeamRole
-from tests.factories import MembershipFactory, TeamFactory, UserFactory
+from tests.api import build_item, post_service_action, put_service
+from tests.factories import MembershipFactory, SongFactory, TeamFactory, UserFactory
 from tests.polling import wait_until
 
 
@@ -33,6 +35,28 @@ def outsider(db):
 def user(db):
     """A user with no team."""
     return UserFactory()
+
+
+@pytest.fixture
+def song(team):
+    return SongFactory(team=team)
+
+
+@pytest.fixture
+def draft(team, leader, member, song):
+    """The response body of a draft service in which `member` plays keys."""
+    return put_service(leader, team, items=[build_item(song, (member, "keys"))]).json()
+
+
+@pytest.fixture
+def published(leader, draft):
+    return post_service_action(leader, draft, "publish").json()
+
+
+@pytest.fixture
+def pushes():
+    outbox.pushes.clear()
+    return outbox.pushes
 
 
 @pytest.fixture

@@ -296,6 +296,448 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+    delete:
+      operationId: deleteMe
+      description: Deletes the account, and any team with no other member. Refuses
+        a team's last leader.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/device-token:
+    put:
+      operationId: registerDeviceToken
+      description: Registers the device for pushes until it signs out.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /services/{serviceId}:
+    put:
+      operationId: saveService
+      description: Leaders only. Creates a draft when `version` is 0, and updates
+        the service otherwise.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveServiceRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceConflict'
+          description: ''
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: deleteService
+      description: Leaders only. A published service must be cancelled first.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: version
+        schema:
+          type: integer
+          minimum: 0
+        description: When given, a newer record is not deleted.
+      tags:
+      - services
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceConflict'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /services/{serviceId}/cancel:
+    post:
+      operationId: cancelService
+      description: Leaders only. Notifies the assigned members, unless the status
+        is unchanged.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ServiceVersionRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceConflict'
+          description: ''
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /services/{serviceId}/publish:
+    post:
+      operationId: publishService
+      description: Leaders only. Notifies the assigned members, unless the status
+        is unchanged.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ServiceVersionRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceConflict'
+          description: ''
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /songs/{songId}:
     get:
       operationId: getSong
@@ -431,7 +873,8 @@ paths:
           description: ''
     delete:
       operationId: deleteSong
-      description: Leaders only.
+      description: Leaders only. Answers 409 `song_in_use` while an upcoming service
+        has the song.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -585,6 +1028,281 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /teams/{teamId}:
+    patch:
+      operationId: updateTeam
+      description: Leaders only.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateTeamRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /teams/{teamId}/invite-code:
+    post:
+      operationId: regenerateInviteCode
+      description: Leaders only. The previous code stops working.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /teams/{teamId}/members/{userId}:
+    patch:
+      operationId: updateMember
+      description: Leaders only. The last leader cannot be demoted.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateMemberRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: removeMember
+      description: Leaves the team, or as a leader removes someone else and replaces
+        the invite code.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /teams/{teamId}/sync:
     get:
       operationId: syncTeam
@@ -596,7 +1314,7 @@ paths:
         schema:
           oneOf:
           - type: string
-            pattern: ^[0-9]{1,18}$
+            pattern: ^[0-9]{1,18}(-[0-9]{1,18})?$
           - type: string
             maxLength: 0
         description: The cursor of the previous response. Omit it for the first sync.
@@ -719,6 +1437,28 @@ components:
       - flat
       - auto
       type: string
+    Assignment:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - role
+      - userId
+    AssignmentRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - role
+      - userId
     ChartType:
       enum:
       - text
@@ -728,6 +1468,8 @@ components:
       enum:
       - members
       - songs
+      - services
+      - notifications
       type: string
     CreateTeamRequest:
       type: object
@@ -755,6 +1497,18 @@ components:
       required:
       - collection
       - id
+    DeviceTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 500
+        platform:
+          $ref: '#/components/schemas/Platform'
+      required:
+      - platform
+      - token
     Error:
       type: object
       properties:
@@ -785,6 +1539,9 @@ components:
       - invalid_invite_code
       - method_not_allowed
       - version_conflict
+      - last_leader
+      - song_in_use
+      - service_published
       - record_deleted
       - body_too_large
       - unsupported_media_type
@@ -833,6 +1590,37 @@ components:
       - joinedAt
       - role
       - userId
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        serviceId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - createdAt
+      - id
+      - serviceId
+      - teamId
+      - title
+    Platform:
+      enum:
+      - ios
+      - android
+      type: string
     Role:
       enum:
       - lead
@@ -844,6 +1632,65 @@ components:
       - drums
       - other
       type: string
+    SaveServiceRequest:
+      type: object
+      description: An omitted optional field keeps its value.
+      properties:
+        teamId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The version that the edit is based on; 0 for a new record.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        startsAt:
+          type: string
+          format: date-time
+        notes:
+          type: string
+          nullable: true
+          maxLength: 2000
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/SaveSetlistItemRequest'
+      required:
+      - items
+      - startsAt
+      - teamId
+      - title
+      - version
+    SaveSetlistItemRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        songId:
+          type: string
+          format: uuid
+        key:
+          type: string
+          minLength: 1
+          pattern: ^[A-G][#b]?m?$
+        notes:
+          type: string
+          nullable: true
+          maxLength: 500
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssignmentRequest'
+      required:
+      - assignments
+      - id
+      - key
+      - songId
     SaveSongRequest:
       type: object
       description: An omitted optional field keeps its value.
@@ -913,6 +1760,88 @@ components:
           maxLength: 254
       required:
       - email
+    Service:
+      type: object
+      properties:
+        title:
+          type: string
+        startsAt:
+          type: string
+          format: date-time
+        notes:
+          type: string
+          nullable: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetlistItem'
+          description: In setlist order.
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ServiceStatus'
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        updatedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null when the account was deleted.
+      required:
+      - id
+      - items
+      - notes
+      - startsAt
+      - status
+      - teamId
+      - title
+      - updatedAt
+      - updatedBy
+      - version
+    ServiceConflict:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        message:
+          type: string
+          description: Fit to show to the user.
+        serverRecord:
+          allOf:
+          - $ref: '#/components/schemas/Service'
+          description: Set for `version_conflict`.
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+    ServiceStatus:
+      enum:
+      - draft
+      - published
+      - cancelled
+      type: string
+    ServiceVersionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The version that the edit is based on; 0 for a new record.
+      required:
+      - version
     Session:
       type: object
       properties:
@@ -923,6 +1852,30 @@ components:
       required:
       - token
       - user
+    SetlistItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        songId:
+          type: string
+          format: uuid
+        key:
+          type: string
+        notes:
+          type: string
+          nullable: true
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
+      required:
+      - assignments
+      - id
+      - key
+      - notes
+      - songId
     Song:
       type: object
       properties:
@@ -999,7 +1952,9 @@ components:
           type: string
           description: Fit to show to the user.
         serverRecord:
-          $ref: '#/components/schemas/Song'
+          allOf:
+          - $ref: '#/components/schemas/Song'
+          description: Set for `version_conflict`.
         fields:
           type: object
           additionalProperties:
@@ -1009,7 +1964,6 @@ components:
       required:
       - code
       - message
-      - serverRecord
     SongSummary:
       type: object
       properties:
@@ -1093,6 +2047,15 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SongSummary'
+        services:
+          type: array
+          items:
+            $ref: '#/components/schemas/Service'
+        notifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+          description: The caller's, from the last 7 days. A first sync has none.
         deletions:
           type: array
           items:
@@ -1102,6 +2065,8 @@ components:
       - deletions
       - hasMore
       - members
+      - notifications
+      - services
       - songs
       - team
     Team:
@@ -1136,6 +2101,13 @@ components:
       - leader
       - member
       type: string
+    UpdateMemberRequest:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/TeamRole'
+      required:
+      - role
     UpdateProfileRequest:
       type: object
       properties:
@@ -1150,6 +2122,21 @@ components:
           maxItems: 8
         accidentalPref:
           $ref: '#/components/schemas/AccidentalPref'
+        emailNotifications:
+          type: boolean
+    UpdateTeamRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+        timeZone:
+          type: string
+          minLength: 1
+          description: An IANA name, such as Pacific/Auckland. A new team defaults
+            to UTC.
+          maxLength: 64
     User:
       type: object
       properties:
@@ -1167,6 +2154,8 @@ components:
             $ref: '#/components/schemas/Role'
         accidentalPref:
           $ref: '#/components/schemas/AccidentalPref'
+        emailNotifications:
+          type: boolean
         createdAt:
           type: string
           format: date-time
@@ -1175,6 +2164,7 @@ components:
       - createdAt
       - displayName
       - email
+      - emailNotifications
       - id
       - instruments
     VerifyCodeRequest:

@@ -35,6 +35,7 @@ class User(AbstractBaseUser):
     display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, blank=True)
     instruments = ArrayField(models.CharField(choices=Role.choices), default=list)
     accidental_pref = models.CharField(choices=AccidentalPref.choices, default=AccidentalPref.AUTO)
+    email_notifications = models.BooleanField(default=True)
     created_at = models.DateTimeField(default=timezone.now)
 
     USERNAME_FIELD = "email"

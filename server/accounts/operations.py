@@ -4,6 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import DeviceSession, User
+from realtime.events import signal_access_changed
 from sync.changes import record_changes
 from sync.models import Collection
 from teams.access import lock_user_teams
@@ -15,6 +16,7 @@ def renew_session(*, session: DeviceSession) -> None:
 
 def sign_out(*, session: DeviceSession) -> None:
     session.delete()
+    signal_access_changed(session.user_id)
 
 
 @transaction.atomic

@@ -25,6 +25,7 @@ class UserSerializer(ApiSerializer):
     display_name = serializers.CharField(help_text="Empty until the user chooses one.")
     instruments = serializers.ListField(child=serializers.ChoiceField(Role.choices))
     accidental_pref = serializers.ChoiceField(AccidentalPref.choices)
+    email_notifications = serializers.BooleanField()
     created_at = serializers.DateTimeField()
 
 
@@ -39,6 +40,7 @@ class UpdateProfileSerializer(ApiSerializer):
         child=serializers.ChoiceField(Role.choices), max_length=len(Role), required=False
     )
     accidental_pref = serializers.ChoiceField(AccidentalPref.choices, required=False)
+    email_notifications = serializers.BooleanField(required=False)
 
     def validate_instruments(self, instruments: list[str]) -> list[str]:
         return list(dict.fromkeys(instruments))

@@ -6,6 +6,7 @@ from rest_framework.views import APIView
 
 from accounts import operations
 from accounts.authentication import AuthenticatedRequest
+from accounts.deletion import delete_account
 from accounts.models import DeviceSession
 from accounts.serializers import (
     SendCodeSerializer,
@@ -77,3 +78,9 @@ class MeView(APIView):
         changes = UpdateProfileSerializer.parse(request.data)
         user = operations.update_profile(user=request.user, changes=changes)
         return Response(UserSerializer(user).data)
+
+    @extend_schema(operation_id="deleteMe", responses={204: None, 409: ErrorSerializer})
+    def delete(self, request: AuthenticatedRequest) -> Response:
+        """Deletes the account, and any team with no other member. Refuses a team's last leader."""
+        delete_account(user=request.user)
+        return Response(status=204)

@@ -1,9 +1,21 @@
 import os
 
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import path
 
 from core.body_limit import BodyLimitMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+http_application = get_asgi_application()
 
-application = BodyLimitMiddleware(get_asgi_application())
+# The consumer imports models, which need the set-up that get_asgi_application performs.
+from realtime.consumer import DeviceConsumer  # noqa: E402
+
+# There is no origin check: native clients send no usable Origin, and no cookie authenticates.
+application = ProtocolTypeRouter(
+    {
+        "http": BodyLimitMiddleware(http_application),
+        "websocket": URLRouter([path("socket", DeviceConsumer.as_asgi())]),
+    }
+)

@@ -18,6 +18,8 @@ INSTALLED_APPS = [
     "teams",
     "sync",
     "songs",
+    "schedule",
+    "notifications",
 ]
 
 MIDDLEWARE = [
@@ -85,12 +87,26 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "Role": "accounts.models.Role",
         "TeamRole": "teams.models.TeamRole",
+        "ServiceStatus": "schedule.models.ServiceStatus",
         "ErrorCode": "core.errors.ErrorCode",
     },
 }
 
 MAX_SIGN_IN_CODES_PER_HOUR = 6
 EMAIL_TIMEOUT = 8
+
+# Each task reads its work from PostgreSQL, so a lost message only delays it until the next run.
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": seconds, "options": {"expires": seconds}}
+    for task, seconds in {
+        "notifications.tasks.deliver_outbox": 10,
+        "schedule.tasks.send_merged_updates": 10,
+        "accounts.tasks.delete_expired_credentials": 3600,
+        "notifications.tasks.delete_expired_notifications": 3600,
+        "sync.tasks.delete_expired_idempotency_records": 3600,
+    }.items()
+}
 
 LOGGING: dict[str, Any] = {
     "version": 1,

@@ -16,6 +16,20 @@ ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 vars().update(env.email_url("EMAIL_URL"))
 
+REDIS_URL = env.str("REDIS_URL")
+PUSH_GATEWAY = env.str("PUSH_GATEWAY", default="notifications.gateway.SocketPushGateway")
+# Unlike the queue-based layer, this one keeps its groups when Redis restarts.
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL]},
+    }
+}
+CELERY_BROKER_URL = REDIS_URL
+# A request must not wait for a broker that is down. A worker keeps reconnecting.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 1}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+
 # The server runs behind a reverse proxy that terminates TLS and sets the X-Forwarded headers.
 REST_FRAMEWORK["NUM_PROXIES"] = env.int("NUM_PROXIES", default=1)
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")

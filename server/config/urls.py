@@ -8,6 +8,8 @@ urlpatterns = [
     path("", include("teams.urls")),
     path("", include("sync.urls")),
     path("", include("songs.urls")),
+    path("", include("schedule.urls")),
+    path("", include("notifications.urls")),
 ]
 
 handler400 = "core.error_handlers.handle_bad_request"

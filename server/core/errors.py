@@ -18,6 +18,9 @@ class ErrorCode(models.TextChoices):
     INVALID_INVITE_CODE = "invalid_invite_code", "Code not valid"
     METHOD_NOT_ALLOWED = "method_not_allowed", "That action isn't available."
     VERSION_CONFLICT = "version_conflict", "Someone else changed this while you were editing."
+    LAST_LEADER = "last_leader", "The team needs a leader. Promote someone else first."
+    SONG_IN_USE = "song_in_use", "Used in an upcoming service"
+    SERVICE_PUBLISHED = "service_published", "Cancel this service before you delete it."
     RECORD_DELETED = "record_deleted", "Someone deleted this while you were editing."
     BODY_TOO_LARGE = "body_too_large", "That's too large to send."
     UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type", "That request couldn't be read."
@@ -39,6 +42,9 @@ STATUS_BY_CODE = {
     ErrorCode.INVALID_INVITE_CODE: HTTPStatus.NOT_FOUND,
     ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
     ErrorCode.VERSION_CONFLICT: HTTPStatus.CONFLICT,
+    ErrorCode.LAST_LEADER: HTTPStatus.CONFLICT,
+    ErrorCode.SONG_IN_USE: HTTPStatus.CONFLICT,
+    ErrorCode.SERVICE_PUBLISHED: HTTPStatus.CONFLICT,
     ErrorCode.RECORD_DELETED: HTTPStatus.GONE,
     ErrorCode.BODY_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.UNSUPPORTED_MEDIA_TYPE: HTTPStatus.UNSUPPORTED_MEDIA_TYPE,

@@ -3,9 +3,13 @@
 import logging
 from collections import deque
 from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
 
 from django.core.mail import EmailMessage
 from django.core.mail.backends.base import BaseEmailBackend
+
+from notifications.gateway import SocketPushGateway
 
 logger = logging.getLogger(__name__)
 
@@ -23,3 +27,11 @@ class RecordingEmailBackend(BaseEmailBackend):
                 emails.append({"to": recipient, "subject": subject, "body": body})
                 logger.info("Email to %s: %s", recipient, body.partition("\n")[0])
         return len(email_messages)
+
+
+class RecordingPushGateway(SocketPushGateway):
+    def send(self, user_ids: list[UUID], title: str, body: str, data: dict[str, Any]) -> None:
+        super().send(user_ids, title, body, data)
+        pushes.extend(
+            {"userId": str(user_id), "title": title, "body": body} for user_id in user_ids
+        )

@@ -7,6 +7,7 @@ from uuid import uuid4
 from django.db import transaction
 
 from accounts.models import Role, User
+from dev.seed_services import seed_services
 from songs.models import Song
 from songs.operations import save_song
 from songs.serializers import SongContentSerializer
@@ -53,8 +54,12 @@ def seed_team(*, email_suffix: str = "") -> tuple[Team, dict[str, User]]:
         membership = join_team(user=users[name], code=team.invite_code)
         membership.role = person.role
         membership.save()
-    for path in sorted(HYMN_DIRECTORY.glob("*.txt")):
-        _seed_hymn(path=path, team=team, user=users["maya"])
+    songs = {
+        path.stem: _seed_hymn(path=path, team=team, user=users["maya"])
+        for path in sorted(HYMN_DIRECTORY.glob("*.txt"))
+    }
+    seed_services(team=team, users=users, songs=songs)
+
     return team, users
 
 

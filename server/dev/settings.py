@@ -18,6 +18,10 @@ INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 
 EMAIL_BACKEND = "dev.outbox.RecordingEmailBackend"
 DEFAULT_FROM_EMAIL = "Psalmkey <psalmkey@example.org>"
+PUSH_GATEWAY = "dev.outbox.RecordingPushGateway"
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CELERY_BROKER_URL = "memory://"
+CELERY_TASK_ALWAYS_EAGER = True
 
 # Only the browser preview needs CORS.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

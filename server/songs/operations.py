@@ -3,9 +3,11 @@ from uuid import UUID
 
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.template.defaultfilters import pluralize
 
 from accounts.models import User
 from core.errors import ApiError, ErrorCode
+from schedule.selectors import count_upcoming_services
 from songs.models import Song
 from sync.changes import record_changes
 from sync.models import Collection
@@ -38,6 +40,8 @@ def delete_song(*, user: User, song_id: UUID, version: int | None = None) -> Non
     if song.is_deleted:
         return
     check_delete_version(song, version)
+    if count := count_upcoming_services(team=team, song=song):
+        raise ApiError(ErrorCode.SONG_IN_USE, f"Used in {count} upcoming service{pluralize(count)}")
     song.save_next_version(updated_by=user, is_deleted=True)
     record_changes(team, Collection.SONGS, [song.id], is_deleted=True)
 

@@ -58,7 +58,7 @@ class SongSerializer(SongSummarySerializer):
 
 
 class SongConflictSerializer(ErrorSerializer):
-    server_record = SongSerializer()
+    server_record = SongSerializer(required=False, help_text="Set for `version_conflict`.")
 
 
 class SongContentSerializer(ApiSerializer):

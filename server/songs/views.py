@@ -38,7 +38,7 @@ class SongView(APIView):
     )
     @idempotent
     def delete(self, request: AuthenticatedRequest, song_id: UUID) -> Response:
-        """Leaders only."""
+        """Leaders only. Answers 409 `song_in_use` while an upcoming service has the song."""
         query = DeleteQuerySerializer.parse(request.query_params)
         operations.delete_song(user=request.user, song_id=song_id, **query)
         return Response(status=204)

@@ -10,6 +10,8 @@ class Collection(models.TextChoices):
 
     MEMBERS = "members"
     SONGS = "songs"
+    SERVICES = "services"
+    NOTIFICATIONS = "notifications"
 
 
 class Change(models.Model):

@@ -6,7 +6,9 @@ from uuid import UUID
 
 from django.db.models import Model, Q, QuerySet
 
+from schedule.selectors import select_service_documents
 from songs.models import Song
+from sync.cursor import Cursor
 from sync.models import Change, Collection
 from teams.models import Membership
 
@@ -16,30 +18,31 @@ PAGE_SIZE = 1000
 @dataclass
 class SyncPage:
     membership: Membership
-    cursor: int
+    cursor: Cursor
     has_more: bool = False
     records: dict[str, Iterable[Model]] = field(default_factory=lambda: defaultdict(list))
     deletions: list[Change] = field(default_factory=list)
 
 
-def get_sync_page(*, membership: Membership, since: int = 0) -> SyncPage:
+def get_sync_page(*, membership: Membership, since: Cursor) -> SyncPage:
     team = membership.team
-    if since == team.revision:
+    if since.revision == team.revision:
         return SyncPage(membership, cursor=since)
-    if since > team.revision:
-        # The cursor was issued by a database that has since been restored from a backup.
-        since = 0
+    # A cursor is ahead of the counter when the database has been restored from a backup.
+    if since.revision == 0 or since.revision > team.revision:
+        since = Cursor(first_sync_revision=team.revision)
 
     changes = list(
-        team.changes.filter(revision__gt=since, revision__lte=team.revision)
+        team.changes.filter(revision__gt=since.revision, revision__lte=team.revision)
         .filter(Q(owner=None) | Q(owner_id=membership.user_id))
+        .exclude(collection=Collection.NOTIFICATIONS, revision__lte=since.first_sync_revision)
         .order_by("revision")[: PAGE_SIZE + 1]
     )
     has_more = len(changes) > PAGE_SIZE
     changes = changes[:PAGE_SIZE]
     return SyncPage(
         membership,
-        cursor=changes[-1].revision if has_more else team.revision,
+        cursor=since._replace(revision=changes[-1].revision if has_more else team.revision),
         has_more=has_more,
         records=_select_changed_records(membership, changes),
         deletions=[change for change in changes if change.is_deleted],
@@ -69,3 +72,8 @@ def _select_records(
             return team.memberships.filter(user_id__in=ids).select_related("user")
         case Collection.SONGS:
             return Song.objects.filter(team=team, id__in=ids, is_deleted=False).defer("chart_text")
+        case Collection.SERVICES:
+            return select_service_documents().filter(team=team, id__in=ids, is_deleted=False)
+        case Collection.NOTIFICATIONS:
+            notifications = team.notifications.filter(user_id=membership.user_id, id__in=ids)
+            return notifications.order_by("created_at")

@@ -1,14 +1,17 @@
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer
+from notifications.serializers import NotificationSerializer
+from schedule.serializers import ServiceSerializer
 from songs.serializers import SongSummarySerializer
+from sync.cursor import CURSOR_PATTERN
 from sync.models import Collection
 from teams.serializers import MemberSerializer, TeamSerializer
 
 
 class SyncQuerySerializer(ApiSerializer):
     since = serializers.RegexField(
-        r"^[0-9]{1,18}$",
+        CURSOR_PATTERN,
         required=False,
         allow_blank=True,
         help_text="The cursor of the previous response. Omit it for the first sync.",
@@ -28,4 +31,10 @@ class SyncPageSerializer(ApiSerializer):
     team = TeamSerializer(source="membership")
     members = MemberSerializer(source="records.members", many=True)
     songs = SongSummarySerializer(source="records.songs", many=True)
+    services = ServiceSerializer(source="records.services", many=True)
+    notifications = NotificationSerializer(
+        source="records.notifications",
+        many=True,
+        help_text="The caller's, from the last 7 days. A first sync has none.",
+    )
     deletions = DeletionSerializer(many=True)

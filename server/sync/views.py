@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 from accounts.authentication import AuthenticatedRequest
 from core.errors import ApiError, ErrorCode
 from core.serializers import ErrorSerializer
+from sync.cursor import Cursor
 from sync.selectors import get_sync_page
 from sync.serializers import SyncPageSerializer, SyncQuerySerializer
 from teams.access import find_membership
@@ -20,9 +21,9 @@ class SyncView(APIView):
     )
     def get(self, request: AuthenticatedRequest, team_id: UUID) -> Response:
         """Answers 403 `not_a_member` when the caller is not on the team, or it no longer exists."""
-        since = SyncQuerySerializer.parse(request.query_params).get("since")
+        since = SyncQuerySerializer.parse(request.query_params).get("since", "")
         membership = find_membership(request.user, team_id)
         if membership is None:
             raise ApiError(ErrorCode.NOT_A_MEMBER)
-        page = get_sync_page(membership=membership, since=int(since or 0))
+        page = get_sync_page(membership=membership, since=Cursor.parse(since))
         return Response(SyncPageSerializer(page).data)

@@ -1,5 +1,7 @@
 import secrets
 import uuid
+from datetime import datetime
+from zoneinfo import ZoneInfo
 
 from django.db import models
 from django.utils import timezone
@@ -28,6 +30,14 @@ class Team(models.Model):
     revision = models.PositiveBigIntegerField(default=0)
     created_by = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
+
+    def get_start_of_today(self) -> datetime:
+        now = timezone.now().astimezone(ZoneInfo(self.time_zone))
+        return now.replace(hour=0, minute=0, second=0, microsecond=0, fold=0)
+
+    def replace_invite_code(self) -> None:
+        self.invite_code = generate_invite_code()
+        self.save(update_fields=["invite_code"])
 
 
 class TeamRole(models.TextChoices):

@@ -1,10 +1,13 @@
+from uuid import UUID
+
 from django.db import transaction
 
 from accounts.models import User
 from core.errors import ApiError, ErrorCode
+from realtime.events import signal_access_changed, signal_team_changed
 from sync.changes import record_changes
 from sync.models import Collection
-from teams.access import find_membership, select_teams_for_update
+from teams.access import find_membership, lock_team_as_leader, select_teams_for_update
 from teams.models import Membership, Team, TeamRole
 
 MAX_TEAMS_PER_USER = 50
@@ -26,6 +29,24 @@ def join_team(*, user: User, code: str) -> Membership:
     return find_membership(user, team.id) or _add_member(team=team, user=user, role=TeamRole.MEMBER)
 
 
+@transaction.atomic
+def update_team(*, user: User, team_id: UUID, changes: dict[str, str]) -> Membership:
+    membership = lock_team_as_leader(user, team_id)
+    for name, value in changes.items():
+        setattr(membership.team, name, value)
+    membership.team.save(update_fields=changes.keys())
+    signal_team_changed(team_id)
+    return membership
+
+
+@transaction.atomic
+def regenerate_invite_code(*, user: User, team_id: UUID) -> Membership:
+    membership = lock_team_as_leader(user, team_id)
+    membership.team.replace_invite_code()
+    signal_team_changed(team_id)
+    return membership
+
+
 def _add_member(*, team: Team, user: User, role: TeamRole) -> Membership:
     if user.memberships.count() >= MAX_TEAMS_PER_USER:
         raise ApiError(ErrorCode.LIMIT_REACHED, f"You can be on up to {MAX_TEAMS_PER_USER} teams.")
@@ -35,4 +56,5 @@ def _add_member(*, team: Team, user: User, role: TeamRole) -> Membership:
         )
     membership = Membership.objects.create(team=team, user=user, role=role)
     record_changes(team, Collection.MEMBERS, [user.id])
+    signal_access_changed(user.id)
     return membership

@@ -52,5 +52,15 @@ class CreateTeamSerializer(ApiSerializer):
     )
 
 
+class UpdateTeamSerializer(CreateTeamSerializer):
+    name = serializers.CharField(
+        min_length=MIN_TEAM_NAME_LENGTH, max_length=MAX_TEAM_NAME_LENGTH, required=False
+    )
+
+
+class UpdateMemberSerializer(ApiSerializer):
+    role = serializers.ChoiceField(TeamRole.choices)
+
+
 class JoinTeamSerializer(ApiSerializer):
     code = serializers.CharField(max_length=40, help_text="Case and spaces are ignored.")

@@ -1,7 +1,9 @@
 """Requests that the tests of several apps make."""
 
+from datetime import timedelta
 from uuid import uuid4
 
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from accounts.models import DeviceSession
@@ -41,3 +43,39 @@ def put_song(user, team, song_id=None, *, headers=None, **fields):
 
 def get_sync_page(user, team, since=""):
     return create_client(user).get(f"/teams/{team.id}/sync", {"since": since}).json()
+
+
+def build_item(song, *assignments, **fields):
+    """Each of `assignments` is a (user, role) pair."""
+    return {
+        "id": str(uuid4()),
+        "songId": str(song.id),
+        "key": "E",
+        "assignments": [{"userId": str(user.id), "role": role} for user, role in assignments],
+        **fields,
+    }
+
+
+def build_service_body(team, **fields):
+    return {
+        "teamId": str(team.id),
+        "title": "Sunday Morning",
+        "startsAt": (timezone.now() + timedelta(days=3)).isoformat(),
+        "items": [],
+        "version": 0,
+        **fields,
+    }
+
+
+def put_service(user, team, **fields):
+    return create_client(user).put(f"/services/{uuid4()}", build_service_body(team, **fields))
+
+
+def edit_service(user, service, **fields):
+    """`service` is the body of an earlier response."""
+    return create_client(user).put(f"/services/{service['id']}", {**service, **fields})
+
+
+def post_service_action(user, service, action):
+    path = f"/services/{service['id']}/{action}"
+    return create_client(user).post(path, {"version": service["version"]})

@@ -9,6 +9,7 @@ ENVIRONMENT = {
     "SECRET_KEY": secrets.token_urlsafe(50),
     "ALLOWED_HOSTS": "api.example.org",
     "DATABASE_URL": "postgres://localhost/psalmkey",
+    "REDIS_URL": "redis://localhost",
     "EMAIL_URL": "smtp://localhost:25",
     "DEFAULT_FROM_EMAIL": "psalmkey@example.org",
 }

@@ -24,11 +24,10 @@ class Command(BaseCommand):
                 f"Cannot listen on port {port}: stop what uses it, or set API_PORT"
             ) from error
         uvicorn.run(
-            "config.asgi:application",
+            "dev.asgi:application",
             host=host,
             port=port,
             reload=reload,
-            lifespan="off",
             log_level="warning",
             timeout_keep_alive=75,
             timeout_graceful_shutdown=2,

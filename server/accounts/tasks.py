@@ -1,0 +1,14 @@
+from datetime import timedelta
+
+from celery import shared_task
+from django.utils import timezone
+from rest_framework_simplejwt.tokens import AccessToken
+
+from accounts.models import DeviceSession, SignInCode
+
+
+@shared_task
+def delete_expired_credentials() -> None:
+    now = timezone.now()
+    SignInCode.objects.filter(created_at__lt=now - timedelta(days=1)).delete()
+    DeviceSession.objects.filter(renewed_at__lt=now - AccessToken().lifetime).delete()

@@ -1,0 +1,141 @@
+"""One socket per device, for all of its user's teams."""
+
+import asyncio
+import time
+from collections import deque
+from enum import IntEnum
+from typing import Any
+from uuid import UUID
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncJsonWebsocketConsumer
+
+from accounts.models import DeviceSession
+from accounts.tokens import find_session
+from realtime.events import get_team_group, get_user_group
+from realtime.messages import InvalidMessageError, parse_message
+from teams.models import Membership
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10.0
+MAX_MESSAGES_PER_WINDOW = 100
+RATE_WINDOW_SECONDS = 5
+
+
+class CloseCode(IntEnum):
+    INVALID_MESSAGE = 4400
+    NOT_AUTHENTICATED = 4401
+    AUTHENTICATION_TIMEOUT = 4408
+    RATE_LIMITED = 4429
+
+
+@database_sync_to_async
+def find_team_ids(session: DeviceSession) -> set[UUID] | None:
+    """Returns None when `session` has been revoked."""
+    if not DeviceSession.objects.filter(id=session.id).exists():
+        return None
+    return set(Membership.objects.filter(user_id=session.user_id).values_list("team_id", flat=True))
+
+
+class DeviceConsumer(AsyncJsonWebsocketConsumer):
+    def __init__(self) -> None:
+        super().__init__()
+        self.session: DeviceSession | None = None
+        self.team_ids: set[UUID] = set()
+        self.is_closed = False
+        self.message_times: deque[float] = deque(maxlen=MAX_MESSAGES_PER_WINDOW + 1)
+
+    async def connect(self) -> None:
+        self.authentication_timer = asyncio.create_task(self._close_after_timeout())
+        await self.accept()
+
+    async def disconnect(self, code: int) -> None:
+        self.authentication_timer.cancel()
+        if self.session:
+            await self._subscribe_to_teams(set())
+            user_group = get_user_group(self.session.user_id)
+            await self.channel_layer.group_discard(user_group, self.channel_name)
+
+    async def send_json(self, content: Any, close: bool = False) -> None:
+        # Group events keep arriving between a close and the peer's acknowledgement of it.
+        if not self.is_closed:
+            await super().send_json(content, close)
+
+    async def receive(
+        self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
+    ) -> None:
+        if self.is_closed:
+            return
+        if self._exceeds_rate_limit():
+            await self._close_with(CloseCode.RATE_LIMITED)
+            return
+        try:
+            message_type, values = parse_message(text_data)
+        except InvalidMessageError:
+            await self._close_with(CloseCode.INVALID_MESSAGE)
+            return
+        await self._handle_message(message_type, values)
+
+    async def _handle_message(self, message_type: str, values: dict[str, Any]) -> None:
+        match message_type:
+            case "authenticate" if self.session is None:
+                await self._authenticate(**values)
+            case _ if self.session is None:
+                await self._close_with(CloseCode.NOT_AUTHENTICATED)
+            case "ping":
+                await self.send_json({"type": "pong"})
+            case _:
+                await self._close_with(CloseCode.INVALID_MESSAGE)
+
+    # Channels calls these by the type of a group event.
+
+    async def team_changed(self, event: dict[str, Any]) -> None:
+        await self.send_json({"type": "sync", "teamId": event["team_id"]})
+
+    async def access_changed(self, event: dict[str, Any]) -> None:
+        previous_team_ids = self.team_ids
+        await self._refresh_access()
+        for team_id in previous_team_ids ^ self.team_ids:
+            await self.send_json({"type": "sync", "teamId": str(team_id)})
+
+    async def notification_pushed(self, event: dict[str, Any]) -> None:
+        # The access_changed event is lost if Redis is down when a session is revoked.
+        await self._refresh_access()
+        await self.send_json({"type": "notification", "notification": event["notification"]})
+
+    async def _authenticate(self, token: str) -> None:
+        self.authentication_timer.cancel()
+        self.session = await database_sync_to_async(find_session)(token)
+        if self.session:
+            user_group = get_user_group(self.session.user_id)
+            await self.channel_layer.group_add(user_group, self.channel_name)
+        await self._refresh_access()
+        await self.send_json({"type": "ready"})
+
+    async def _refresh_access(self) -> None:
+        team_ids = await find_team_ids(self.session) if self.session else None
+        await self._subscribe_to_teams(team_ids or set())
+        if team_ids is None:
+            await self._close_with(CloseCode.NOT_AUTHENTICATED)
+
+    async def _subscribe_to_teams(self, team_ids: set[UUID]) -> None:
+        for team_id in self.team_ids - team_ids:
+            await self.channel_layer.group_discard(get_team_group(team_id), self.channel_name)
+        for team_id in team_ids - self.team_ids:
+            await self.channel_layer.group_add(get_team_group(team_id), self.channel_name)
+        self.team_ids = team_ids
+
+    def _exceeds_rate_limit(self) -> bool:
+        self.message_times.append(time.monotonic())
+        return (
+            len(self.message_times) > MAX_MESSAGES_PER_WINDOW
+            and self.message_times[-1] - self.message_times[0] < RATE_WINDOW_SECONDS
+        )
+
+    async def _close_after_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await self._close_with(CloseCode.AUTHENTICATION_TIMEOUT)
+
+    async def _close_with(self, code: CloseCode) -> None:
+        if not self.is_closed:
+            self.is_closed = True
+            await self.close(code.value)

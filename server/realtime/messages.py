@@ -1,0 +1,35 @@
+"""The messages that a device may send. docs/api.md describes the protocol."""
+
+import json
+from typing import Any
+
+from rest_framework import serializers
+
+from core.serializers import ApiSerializer
+
+MAX_MESSAGE_LENGTH = 2048
+
+
+class AuthenticateSerializer(ApiSerializer):
+    token = serializers.CharField()
+
+
+SERIALIZER_BY_TYPE: dict[str, type[ApiSerializer]] = {
+    "authenticate": AuthenticateSerializer,
+    "ping": ApiSerializer,
+}
+
+
+class InvalidMessageError(Exception):
+    pass
+
+
+def parse_message(text: str | None) -> tuple[str, dict[str, Any]]:
+    """Returns the message's type and its validated values."""
+    if text is None or len(text) > MAX_MESSAGE_LENGTH:
+        raise InvalidMessageError(f"expected text of at most {MAX_MESSAGE_LENGTH} characters")
+    try:
+        message = json.loads(text)
+        return message["type"], SERIALIZER_BY_TYPE[message["type"]].parse(message)
+    except (ValueError, RecursionError, TypeError, KeyError, serializers.ValidationError) as error:
+        raise InvalidMessageError("expected a JSON object of a known type") from error

@@ -1,0 +1,82 @@
+from uuid import UUID
+
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+
+from accounts.models import Role, User
+from core.models import VersionedRecord
+from songs.models import KEY_PATTERN, Song
+from teams.models import Team
+
+MAX_TITLE_LENGTH = 80
+
+
+class ServiceStatus(models.TextChoices):
+    DRAFT = "draft"
+    PUBLISHED = "published"
+    CANCELLED = "cancelled"
+
+
+class Service(VersionedRecord):
+    """A church service. With its items and assignments, it is one versioned document."""
+
+    team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="services")
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    starts_at = models.DateTimeField()
+    notes = models.TextField(null=True)
+    status = models.CharField(choices=ServiceStatus.choices, default=ServiceStatus.DRAFT)
+    updated_by = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+    # When "Setlist updated" was last sent, and who has not been told of the edits since.
+    update_notified_at = models.DateTimeField(null=True)
+    unnotified_user_ids = ArrayField(models.UUIDField(), default=list)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                name="service_has_pending_update",
+                fields=["update_notified_at"],
+                condition=~models.Q(unnotified_user_ids=[]),
+            )
+        ]
+
+    def get_assignments(self) -> list["Assignment"]:
+        return [assignment for item in self.items.all() for assignment in item.assignments.all()]
+
+    def get_assigned_user_ids(self) -> set[UUID]:
+        return {assignment.user_id for assignment in self.get_assignments()}
+
+    def get_roles(self, user_id: UUID) -> list[Role]:
+        roles = {entry.role for entry in self.get_assignments() if entry.user_id == user_id}
+        return [role for role in Role if role in roles]
+
+
+class SetlistItem(models.Model):
+    service = models.ForeignKey(Service, on_delete=models.CASCADE, related_name="items")
+    # The id that devices know. It is unique within the service only.
+    public_id = models.UUIDField()
+    song = models.ForeignKey(Song, on_delete=models.CASCADE, related_name="setlist_items")
+    position = models.PositiveSmallIntegerField()
+    key = models.CharField()
+    notes = models.TextField(null=True)
+
+    class Meta:
+        ordering = ["position"]
+        constraints = [
+            models.UniqueConstraint(name="item_id_is_unique", fields=["service", "public_id"]),
+            models.UniqueConstraint(name="item_position_is_unique", fields=["service", "position"]),
+            models.CheckConstraint(
+                name="item_key_is_valid", condition=models.Q(key__regex=KEY_PATTERN)
+            ),
+        ]
+
+
+class Assignment(models.Model):
+    item = models.ForeignKey(SetlistItem, on_delete=models.CASCADE, related_name="assignments")
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    role = models.CharField(choices=Role.choices)
+
+    class Meta:
+        ordering = ["id"]
+        constraints = [
+            models.UniqueConstraint(name="assignment_is_unique", fields=["item", "user", "role"])
+        ]

@@ -1,0 +1,92 @@
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.shortcuts import get_object_or_404
+
+from accounts.models import User
+from core.errors import ApiError, ErrorCode
+from schedule import notices
+from schedule.models import Assignment, Service, ServiceStatus
+from schedule.selectors import filter_assigned, select_service_documents, select_upcoming_services
+from schedule.serializers import ServiceContentSerializer
+from schedule.setlist import Values, replace_items
+from sync.changes import record_changes
+from sync.models import Collection
+from sync.versions import check_base_version, check_delete_version
+from teams.access import lock_team_as_leader
+from teams.models import Team
+
+MAX_SERVICES_PER_TEAM = 20_000
+
+
+@transaction.atomic
+def save_service(
+    *, user: User, service_id: UUID, team_id: UUID, version: int, items: list[Values], **fields: Any
+) -> Service:
+    team = lock_team_as_leader(user, team_id).team
+    service = select_service_documents().filter(id=service_id).first()
+    if service and service.team_id != team.id:
+        raise ApiError(ErrorCode.NOT_FOUND)
+    check_base_version(service, version)
+
+    service = service or _build_service(team=team, service_id=service_id)
+    previous_content = ServiceContentSerializer(service).data
+    previous_user_ids = service.get_assigned_user_ids()
+    service.save_next_version(updated_by=user, **fields)
+    replace_items(team=team, service=service, items=items)
+    record_changes(team, Collection.SERVICES, [service.id])
+
+    service = select_service_documents().get(id=service_id)
+    is_published = service.status == ServiceStatus.PUBLISHED
+    if is_published and ServiceContentSerializer(service).data != previous_content:
+        user_ids = previous_user_ids | service.get_assigned_user_ids()
+        notices.notify_update(team=team, service=service, user_ids=user_ids)
+    return service
+
+
+@transaction.atomic
+def change_service_status(
+    *, user: User, service_id: UUID, version: int, status: ServiceStatus
+) -> Service:
+    team, service = _lock_service_as_leader(user=user, service_id=service_id)
+    check_base_version(service, version)
+    if service.status == status:
+        return service
+    service.save_next_version(updated_by=user, status=status)
+    record_changes(team, Collection.SERVICES, [service.id])
+    notices.notify_status_change(team=team, service=service)
+    return service
+
+
+@transaction.atomic
+def delete_service(*, user: User, service_id: UUID, version: int | None = None) -> None:
+    team, service = _lock_service_as_leader(user=user, service_id=service_id)
+    if service.is_deleted:
+        return
+    check_delete_version(service, version)
+    if service.status == ServiceStatus.PUBLISHED:
+        raise ApiError(ErrorCode.SERVICE_PUBLISHED)
+    service.save_next_version(updated_by=user, is_deleted=True)
+    record_changes(team, Collection.SERVICES, [service.id], is_deleted=True)
+
+
+def unassign_from_upcoming_services(*, team: Team, user: User) -> None:
+    """Leaves each version as it is, so that a leader's edit in progress does not conflict."""
+    services = filter_assigned(select_upcoming_services(team), user)
+    service_ids = list(services.values_list("id", flat=True))
+    Assignment.objects.filter(user=user, item__service__in=service_ids).delete()
+    record_changes(team, Collection.SERVICES, service_ids)
+
+
+def _lock_service_as_leader(*, user: User, service_id: UUID) -> tuple[Team, Service]:
+    team = lock_team_as_leader(user, get_object_or_404(Service, id=service_id).team_id).team
+    return team, select_service_documents().get(id=service_id)
+
+
+def _build_service(*, team: Team, service_id: UUID) -> Service:
+    if team.services.filter(is_deleted=False).count() >= MAX_SERVICES_PER_TEAM:
+        raise ApiError(
+            ErrorCode.LIMIT_REACHED, f"A team can have up to {MAX_SERVICES_PER_TEAM:,} services."
+        )
+    return Service(id=service_id, team=team)

@@ -1,0 +1,92 @@
+from datetime import datetime
+from typing import Any
+
+from rest_framework import serializers
+
+from accounts.models import Role
+from core.serializers import ApiSerializer, ErrorSerializer, OptionalTextField, VersionField
+from schedule.models import MAX_TITLE_LENGTH, ServiceStatus
+from songs.serializers import KeyField
+
+MAX_SERVICE_NOTES_LENGTH = 2000
+MAX_ITEM_NOTES_LENGTH = 500
+MAX_ITEM_COUNT = 50
+MAX_ASSIGNMENT_COUNT = 150
+MIN_YEAR = 2000
+MAX_YEAR = 2100
+
+
+def validate_year(value: datetime) -> None:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise serializers.ValidationError(f"Choose a date from {MIN_YEAR} to {MAX_YEAR}.")
+
+
+class AssignmentSerializer(ApiSerializer):
+    user_id = serializers.UUIDField()
+    role = serializers.ChoiceField(Role.choices)
+
+
+class SetlistItemSerializer(ApiSerializer):
+    id = serializers.UUIDField(source="public_id")
+    song_id = serializers.UUIDField()
+    key = serializers.CharField()
+    notes = serializers.CharField(allow_null=True)
+    assignments = AssignmentSerializer(many=True)
+
+
+class ServiceContentSerializer(ApiSerializer):
+    title = serializers.CharField()
+    starts_at = serializers.DateTimeField()
+    notes = serializers.CharField(allow_null=True)
+    items = SetlistItemSerializer(many=True, help_text="In setlist order.")
+
+
+class ServiceSerializer(ServiceContentSerializer):
+    id = serializers.UUIDField()
+    team_id = serializers.UUIDField()
+    status = serializers.ChoiceField(ServiceStatus.choices)
+    version = serializers.IntegerField()
+    updated_at = serializers.DateTimeField()
+    updated_by = serializers.UUIDField(
+        source="updated_by_id", allow_null=True, help_text="Null when the account was deleted."
+    )
+
+
+class ServiceConflictSerializer(ErrorSerializer):
+    server_record = ServiceSerializer(required=False, help_text="Set for `version_conflict`.")
+
+
+class SaveSetlistItemSerializer(ApiSerializer):
+    id = serializers.UUIDField(source="public_id")
+    song_id = serializers.UUIDField()
+    key = KeyField()
+    notes = OptionalTextField(max_length=MAX_ITEM_NOTES_LENGTH)
+    assignments = serializers.ListSerializer[Any](
+        child=AssignmentSerializer(), max_length=MAX_ASSIGNMENT_COUNT
+    )
+
+
+class SaveServiceSerializer(ApiSerializer):
+    """An omitted optional field keeps its value."""
+
+    team_id = serializers.UUIDField()
+    version = VersionField()
+    title = serializers.CharField(
+        max_length=MAX_TITLE_LENGTH, error_messages={"blank": "Enter a title."}
+    )
+    starts_at = serializers.DateTimeField(validators=[validate_year])
+    notes = OptionalTextField(max_length=MAX_SERVICE_NOTES_LENGTH)
+    items = serializers.ListSerializer[Any](
+        child=SaveSetlistItemSerializer(),
+        max_length=MAX_ITEM_COUNT,
+        error_messages={"max_length": f"A setlist can have up to {MAX_ITEM_COUNT} songs."},
+    )
+
+    def validate_items(self, items: list[dict[str, Any]]) -> list[dict[str, Any]]:
+        if len({item["public_id"] for item in items}) < len(items):
+            raise serializers.ValidationError("Two rows of this setlist have the same id.")
+        return items
+
+
+class ServiceVersionSerializer(ApiSerializer):
+    version = VersionField()
