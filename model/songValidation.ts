@@ -1,13 +1,11 @@
 import { z } from 'zod';
-import { findChartProblems, KEY_PATTERN } from '../music';
+import { findChartProblems, KEY_PATTERN, MAX_BPM, MIN_BPM } from '../music';
 import type { SongFields } from './types';
 
 /** These rules mirror server/songs/serializers.py, so that a song saved offline is not refused later. */
-export const SONG_LIMITS = {
+const SONG_LIMITS = {
   titleLength: 120,
   authorLength: 200,
-  minBpm: 30,
-  maxBpm: 250,
   tagCount: 20,
   tagLength: 40,
   urlLength: 500,
@@ -25,7 +23,7 @@ const YOUTUBE_HOSTS = [
   'youtu.be',
 ];
 const SPOTIFY_HOSTS = ['open.spotify.com'];
-const BPM_MESSAGE = `Use a tempo from ${SONG_LIMITS.minBpm} to ${SONG_LIMITS.maxBpm}.`;
+const BPM_MESSAGE = `Use a tempo from ${MIN_BPM} to ${MAX_BPM}.`;
 
 /** Includes any user name or port in the result, so neither passes for a bare host. */
 function getAuthority(url: string): string {
@@ -58,8 +56,8 @@ const songSchema = z.object({
   originalKey: z.string().regex(KEY_PATTERN, 'Choose the key of the chords.'),
   bpm: z
     .int(BPM_MESSAGE)
-    .min(SONG_LIMITS.minBpm, BPM_MESSAGE)
-    .max(SONG_LIMITS.maxBpm, BPM_MESSAGE)
+    .min(MIN_BPM, BPM_MESSAGE)
+    .max(MAX_BPM, BPM_MESSAGE)
     .nullable(),
   timeSig: z
     .string()

@@ -1,9 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/sheet/Sheet';
 import { useShowToast } from '../../../components/toast/ToastProvider';
+import { describeUpcomingUse } from '../../../model/services';
 import type { SongSummary } from '../../../model/types';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectUpcomingUseCount } from '../../../store/services/selectors';
 import { deleteSong } from '../../../store/songs/thunks';
+import { Body } from '../../../theme';
 import { ConfirmActionSheet } from '../../shared/ConfirmActionSheet';
 
 type Props = { song: SongSummary; onClose: () => void };
@@ -12,6 +17,9 @@ export function DeleteSongSheet({ song, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const upcomingUseCount = useAppSelector(state =>
+    selectUpcomingUseCount(state, song.id),
+  );
 
   async function deleteAndGoBack(): Promise<void> {
     await dispatch(deleteSong(song.id));
@@ -19,6 +27,16 @@ export function DeleteSongSheet({ song, onClose }: Props): ReactElement {
     navigation.goBack();
   }
 
+  if (upcomingUseCount > 0) {
+    return (
+      <Sheet title={describeUpcomingUse(upcomingUseCount)} onClose={onClose}>
+        <Body $color="textSecondary">
+          To delete “{song.title}”, first take it off every upcoming setlist.
+        </Body>
+        <Button label="OK" onPress={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <ConfirmActionSheet
       title="Delete this song?"

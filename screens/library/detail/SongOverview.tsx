@@ -11,6 +11,7 @@ import {
 import { Body, Column, Row, Secondary, Title } from '../../../theme';
 import { SongFacts } from './SongFacts';
 import { SongLinks } from './SongLinks';
+import { SongServices } from './SongServices';
 
 export function SongOverview({ song }: { song: SongSummary }): ReactElement {
   const timeZone = useAppSelector(selectTimeZone);
@@ -32,6 +33,7 @@ export function SongOverview({ song }: { song: SongSummary }): ReactElement {
       )}
       <SongFacts song={song} />
       <SongLinks song={song} />
+      <SongServices songId={song.id} />
       <Secondary>
         Edited by {editorName} on {formatShortDate(song.updatedAt, timeZone)}
       </Secondary>

@@ -54,6 +54,10 @@ export function SongEditor({ songId, initialDraft }: Props): ReactElement {
   });
 
   const saving = useAsyncAction(async () => {
+    if (songId && !isDirty) {
+      navigation.goBack();
+      return;
+    }
     const fields = getDraftFields(draft);
     const invalidFields = Object.keys(validateSong(fields));
     if (invalidFields.length > 0) {
