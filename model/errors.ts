@@ -18,6 +18,8 @@ const LOCAL_ERROR_MESSAGES = {
     'Couldn’t save on this device. Free up some space and try again.',
   session_changed: 'You’re no longer signed in to this team.',
   not_found: 'This was deleted.',
+  unsent_edits:
+    'Your latest changes haven’t been saved to the team yet. Sort those out first.',
   unexpected: 'Something went wrong. Try again.',
 };
 

@@ -19,9 +19,20 @@ export type SongFields = Omit<
   'id' | 'teamId' | 'version' | 'updatedAt' | 'updatedBy'
 >;
 
+export type Service = Schemas['Service'];
+export type SetlistItem = Schemas['SetlistItem'];
+export type Assignment = Schemas['Assignment'];
+export type ServiceFields = Omit<
+  Service,
+  'id' | 'teamId' | 'status' | 'version' | 'updatedAt' | 'updatedBy'
+>;
+
+export type Notification = Schemas['Notification'];
+
 /** The versioned records that sync delivers, by collection. */
 export interface SyncedRecords {
   songs: SongSummary;
+  services: Service;
 }
 
 /** The same records in the form that a save sends and returns. */

@@ -1,14 +1,17 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { AxiosAdapter } from 'axios';
 import { ApiClient } from '../services/api/ApiClient';
+import { getSocketUrl } from '../services/api/socketMessages';
 import type { Device } from '../services/device/types';
 import { CacheStorage } from '../services/sync/CacheStorage';
+import { LiveSocket, type Socket } from '../services/sync/LiveSocket';
 import { Mutex } from '../services/sync/Mutex';
 import { RetryingTask } from '../services/sync/RetryingTask';
 import { rootReducer } from './reducer';
 import { refreshAccount } from './session/refreshAccount';
 import { expireSession } from './session/thunks';
 import { runSync } from './sync/runSync';
+import { handleConnectionLoss, handleSocketMessage } from './sync/socketThunks';
 import { reportReachability } from './sync/thunks';
 import type { AppStore, Dependencies } from './types';
 
@@ -19,12 +22,15 @@ export interface AppStoreOptions {
   apiUrl: string;
   /** Replaces the HTTP transport. */
   adapter?: AxiosAdapter;
+  /** Replaces the WebSocket transport. */
+  createSocket?: (url: string) => Socket;
 }
 
 export function createAppStore({
   device,
   apiUrl,
   adapter,
+  createSocket = url => new WebSocket(url) as Socket,
 }: AppStoreOptions): AppStore {
   const dependencies: Dependencies = {
     device,
@@ -34,6 +40,13 @@ export function createAppStore({
       onReachability: isReachable =>
         store.dispatch(reportReachability(isReachable)),
       onSessionExpired: () => store.dispatch(expireSession()),
+    }),
+    socket: new LiveSocket({
+      url: getSocketUrl(apiUrl),
+      createSocket,
+      getToken: () => dependencies.api.getToken(),
+      onMessage: message => store.dispatch(handleSocketMessage(message)),
+      onConnectionLost: () => store.dispatch(handleConnectionLoss()),
     }),
     cacheStorage: new CacheStorage(device.storage),
     cacheMutex: new Mutex(),

@@ -7,6 +7,7 @@ import type {
 import type { ApiClient } from '../services/api/ApiClient';
 import type { Device } from '../services/device/types';
 import type { CacheStorage } from '../services/sync/CacheStorage';
+import type { LiveSocket } from '../services/sync/LiveSocket';
 import type { Mutex } from '../services/sync/Mutex';
 import type { RetryingTask } from '../services/sync/RetryingTask';
 import type { rootReducer } from './reducer';
@@ -17,6 +18,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 export interface Dependencies {
   device: Device;
   api: ApiClient;
+  socket: LiveSocket;
   cacheStorage: CacheStorage;
   /** Held from reading the cache until its changes are stored and dispatched. */
   cacheMutex: Mutex;

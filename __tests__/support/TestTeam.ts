@@ -1,6 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { FakeServer, type TeamRow } from '../../dev/fakeServer';
-import type { Song, TeamRole, User } from '../../model/types';
-import { buildSong } from './factories';
+import type {
+  Notification,
+  Service,
+  Song,
+  TeamRole,
+  User,
+} from '../../model/types';
+import { buildService, buildSong } from './factories';
 
 /** A team on a fake server. Its methods write as another device would. */
 export class TestTeam {
@@ -25,6 +32,10 @@ export class TestTeam {
     return [...this.db.records.songs.values()];
   }
 
+  get services(): Service[] {
+    return [...this.db.records.services.values()];
+  }
+
   addMember(fields: Partial<User> = {}, role: TeamRole = 'member'): User {
     const user = this.db.addUser(fields);
     this.db.putMember(this.id, user.id, role);
@@ -47,5 +58,45 @@ export class TestTeam {
 
   deleteSong(songId: string): void {
     this.db.deleteRecord('songs', this.id, songId);
+  }
+
+  /** Adds a published service three days from now, unless `fields` differ. */
+  addService(fields: Partial<Service> = {}): Service {
+    const service = buildService({
+      teamId: this.id,
+      updatedBy: this.leader.id,
+      ...fields,
+    });
+    return this.db.putRecord('services', this.id, service);
+  }
+
+  editService(serviceId: string, fields: Partial<Service>): Service {
+    const service = this.db.records.services.get(serviceId);
+    return this.addService({ ...service, ...fields });
+  }
+
+  /** Sends the socket signal that makes the team's devices sync. */
+  notifyDevices(): void {
+    this.server.sockets.sendToTeam(this.id, { type: 'sync', teamId: this.id });
+  }
+
+  /** Delivers a notification over the socket and in the next sync. */
+  pushNotification(user: User, service: Service, title: string): Notification {
+    const notification: Notification = {
+      id: randomUUID(),
+      teamId: this.id,
+      serviceId: service.id,
+      title,
+      body: service.title,
+      createdAt: new Date().toISOString(),
+    };
+    const { id, teamId } = notification;
+    this.db.notifications.set(id, { ...notification, userId: user.id });
+    this.db.logChange({ teamId, collection: 'notifications', id });
+    this.server.sockets.sendToUser(user.id, {
+      type: 'notification',
+      notification,
+    });
+    return notification;
   }
 }

@@ -46,7 +46,12 @@ export async function renderApp(
   }
   const mount = async () => {
     render(
-      <App device={device} apiUrl={API_URL} adapter={connection.adapter} />,
+      <App
+        device={device}
+        apiUrl={API_URL}
+        adapter={connection.adapter}
+        createSocket={connection.createSocket}
+      />,
     );
     await actAndFlush();
   };

@@ -39,6 +39,7 @@ export async function startStoreOn(testDevice: TestDevice): Promise<TestStore> {
     device,
     apiUrl: API_URL,
     adapter: connection.adapter,
+    createSocket: connection.createSocket,
   });
   const { dispatch, getState } = appStore;
   const stop = dispatch(startApp());

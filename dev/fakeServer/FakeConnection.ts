@@ -1,5 +1,6 @@
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 import type { FakeServer } from './FakeServer';
+import { FakeSocket } from './FakeSocket';
 import type { FakeRequest, FakeResponse } from './http';
 
 /** Replaces the delivery of a request; `deliver` passes it to the server. */
@@ -20,7 +21,7 @@ function parseRequest(config: InternalAxiosRequestConfig): FakeRequest {
   };
 }
 
-/** One device's transport to a FakeServer, as an axios adapter. */
+/** One device's transport to a FakeServer, for axios and for the socket. */
 export class FakeConnection {
   /** Applies to every request while set. */
   fault: Fault | null = null;
@@ -37,6 +38,9 @@ export class FakeConnection {
     const data = typeof body === 'string' ? body : JSON.stringify(body);
     return { status, statusText: '', data, headers: {}, config };
   };
+
+  readonly createSocket = (): FakeSocket =>
+    new FakeSocket(this.server, () => this.network.isConnected);
 
   async send(request: FakeRequest): Promise<FakeResponse> {
     this.requestLog.push(`${request.method} ${request.path}`);

@@ -3,6 +3,7 @@ import type {
   Collection,
   FullRecords,
   Member,
+  Notification,
   Schemas,
   Team,
   TeamRole,
@@ -19,9 +20,7 @@ interface Membership {
   joinedAt: string;
 }
 
-export interface LoggedChange extends Readonly<Schemas['Deletion']> {
-  teamId: string;
-}
+export type LoggedChange = Schemas['Deletion'] & { teamId: string };
 
 /** The fake server's rows. Tests read them, and write as other users would. */
 export class FakeDatabase {
@@ -31,7 +30,10 @@ export class FakeDatabase {
   memberships: Membership[] = [];
   readonly records: { [Name in Collection]: Map<string, FullRecords[Name]> } = {
     songs: new Map(),
+    services: new Map(),
   };
+  readonly notifications = new Map<string, Notification & { userId: string }>();
+  readonly deviceTokens = new Map<string, Schemas['DeviceTokenRequest']>();
   readonly deletedIds = new Set<string>();
   /** A sync cursor is an index into this log. */
   readonly changeLog: LoggedChange[] = [];
@@ -43,6 +45,7 @@ export class FakeDatabase {
       displayName: `User ${this.users.size + 1}`,
       instruments: [],
       accidentalPref: 'auto',
+      emailNotifications: true,
       createdAt: new Date().toISOString(),
       ...fields,
     };
@@ -116,6 +119,21 @@ export class FakeDatabase {
   requireLeader(teamId: string, userId: string): void {
     if (this.getTeam(teamId, userId).role !== 'leader') {
       throw new HttpError(403, 'leader_required', 'Only leaders can do this.');
+    }
+  }
+
+  /** Throws 409 if the team would be left without a leader. */
+  requireOtherLeader(teamId: string, userId: string): void {
+    const hasOtherLeader = this.memberships.some(
+      row =>
+        row.teamId === teamId && row.role === 'leader' && row.userId !== userId,
+    );
+    if (!hasOtherLeader) {
+      throw new HttpError(
+        409,
+        'last_leader',
+        'Make someone else a leader first.',
+      );
     }
   }
 

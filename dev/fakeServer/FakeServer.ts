@@ -1,12 +1,14 @@
 import type { User } from '../../model/types';
 import { createAccountRoutes } from './accountRoutes';
 import { FakeDatabase } from './FakeDatabase';
+import { FakeSocketHub } from './FakeSocketHub';
 import {
   type FakeRequest,
   type FakeResponse,
   HttpError,
   type Routes,
 } from './http';
+import { createServiceRoutes } from './serviceRoutes';
 import { createSongRoutes } from './songRoutes';
 import { createSyncRoutes } from './syncRoutes';
 import { createTeamRoutes } from './teamRoutes';
@@ -16,11 +18,13 @@ const PUBLIC_PATHS = ['/auth/request', '/auth/verify'];
 /** An in-memory API with the real routes and versioning, and no validation. */
 export class FakeServer {
   readonly db = new FakeDatabase();
+  readonly sockets = new FakeSocketHub(this.db);
   private readonly routes: Routes = {
     ...createAccountRoutes(this.db),
     ...createTeamRoutes(this.db),
     ...createSyncRoutes(this.db),
     ...createSongRoutes(this.db),
+    ...createServiceRoutes(this.db),
   };
   private readonly receipts = new Map<
     string,

@@ -33,6 +33,18 @@ export function createAccountRoutes(db: FakeDatabase): Routes {
 
     'GET /me': ({ user }): User => user,
 
+    'DELETE /me': ({ user }) => {
+      db.listTeams(user.id).forEach(team => db.removeMember(team.id, user.id));
+      db.users.delete(user.id);
+    },
+
+    'PUT /me/device-token': ({
+      user,
+      body,
+    }: RouteContext<Schemas['DeviceTokenRequest']>) => {
+      db.deviceTokens.set(user.id, body);
+    },
+
     'PATCH /me': ({
       user,
       body,

@@ -37,13 +37,17 @@ export function createSyncRoutes(db: FakeDatabase): Routes {
         });
       }
 
-      const { songs } = db.records;
+      const { songs, services } = db.records;
       return {
         cursor: String(end),
         hasMore: end < teamLog.length,
         team: db.getTeam(teamId, user.id),
         members: collect('members', id => db.findMember(teamId, id)),
         songs: collect('songs', id => songs.get(id)).map(getSongSummary),
+        services: collect('services', id => services.get(id)),
+        notifications: changes
+          .flatMap(({ id }) => db.notifications.get(id) ?? [])
+          .filter(({ userId }) => userId === user.id),
         deletions,
       };
     },

@@ -1,8 +1,16 @@
-import type { Schemas, Team } from '../../model/types';
+import type { Member, Schemas, Team, User } from '../../model/types';
 import type { FakeDatabase } from './FakeDatabase';
 import { HttpError, type RouteContext, type Routes } from './http';
 
+const REGENERATED_INVITE_CODE = 'NEWK7M2X';
+
 export function createTeamRoutes(db: FakeDatabase): Routes {
+  function updateTeam(teamId: string, user: User, fields: object): Team {
+    db.requireLeader(teamId, user.id);
+    db.addTeam({ ...db.teams.get(teamId), ...fields });
+    return db.getTeam(teamId, user.id);
+  }
+
   return {
     'GET /teams': ({ user }): Team[] => db.listTeams(user.id),
 
@@ -13,6 +21,35 @@ export function createTeamRoutes(db: FakeDatabase): Routes {
       const team = db.addTeam(body);
       db.putMember(team.id, user.id, 'leader');
       return db.getTeam(team.id, user.id);
+    },
+
+    'PATCH /teams/:id': ({
+      user,
+      ids: [teamId],
+      body,
+    }: RouteContext<Schemas['UpdateTeamRequest']>): Team =>
+      updateTeam(teamId, user, body),
+
+    'POST /teams/:id/invite-code': ({ user, ids: [teamId] }): Team =>
+      updateTeam(teamId, user, { inviteCode: REGENERATED_INVITE_CODE }),
+
+    'PATCH /teams/:id/members/:id': ({
+      user,
+      ids: [teamId, userId],
+      body,
+    }: RouteContext<Pick<Member, 'role'>>) => {
+      db.requireLeader(teamId, user.id);
+      db.requireOtherLeader(teamId, userId);
+      db.putMember(teamId, userId, body.role);
+      return db.findMember(teamId, userId);
+    },
+
+    'DELETE /teams/:id/members/:id': ({ user, ids: [teamId, userId] }) => {
+      if (userId !== user.id) {
+        updateTeam(teamId, user, { inviteCode: REGENERATED_INVITE_CODE });
+      }
+      db.requireOtherLeader(teamId, userId);
+      db.removeMember(teamId, userId);
     },
 
     'POST /teams/join': ({

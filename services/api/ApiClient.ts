@@ -64,6 +64,10 @@ export class ApiClient {
     }
   }
 
+  getToken(): string | null {
+    return this.session?.token ?? null;
+  }
+
   getAuthHeaders(): Record<string, string> {
     return this.session
       ? { Authorization: `Bearer ${this.session.token}` }

@@ -45,3 +45,14 @@ export function updateUser(api: ApiClient, data: ProfileFields): Promise<User> {
     expectedProperty: 'email',
   });
 }
+
+export function deleteUser(api: ApiClient): Promise<void> {
+  return api.request({ method: 'DELETE', url: '/me' });
+}
+
+export function registerDeviceToken(
+  api: ApiClient,
+  data: Schemas['DeviceTokenRequest'],
+): Promise<void> {
+  return api.request({ method: 'PUT', url: '/me/device-token', data });
+}

@@ -1,6 +1,7 @@
-import type { Schemas, Team } from '../../model/types';
+import type { Member, Schemas, Team, TeamRole } from '../../model/types';
 import type { ApiClient } from './ApiClient';
 
+export type TeamFields = Schemas['UpdateTeamRequest'];
 export type SyncPage = Schemas['SyncPage'];
 
 /** `token` authenticates the request before its session has started. */
@@ -43,5 +44,54 @@ export function getSyncPage(
     url: `/teams/${teamId}/sync`,
     params: { since: cursor },
     expectedProperty: 'cursor',
+  });
+}
+
+export function updateTeam(
+  api: ApiClient,
+  teamId: string,
+  data: TeamFields,
+): Promise<Team> {
+  return api.request({
+    method: 'PATCH',
+    url: `/teams/${teamId}`,
+    data,
+    expectedProperty: 'timeZone',
+  });
+}
+
+export function regenerateInviteCode(
+  api: ApiClient,
+  teamId: string,
+): Promise<Team> {
+  return api.request({
+    method: 'POST',
+    url: `/teams/${teamId}/invite-code`,
+    expectedProperty: 'inviteCode',
+  });
+}
+
+export function setMemberRole(
+  api: ApiClient,
+  teamId: string,
+  userId: string,
+  role: TeamRole,
+): Promise<Member> {
+  return api.request({
+    method: 'PATCH',
+    url: `/teams/${teamId}/members/${userId}`,
+    data: { role },
+    expectedProperty: 'role',
+  });
+}
+
+export function removeMember(
+  api: ApiClient,
+  teamId: string,
+  userId: string,
+): Promise<void> {
+  return api.request({
+    method: 'DELETE',
+    url: `/teams/${teamId}/members/${userId}`,
   });
 }

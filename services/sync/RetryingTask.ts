@@ -29,6 +29,11 @@ export class RetryingTask {
     return this.nextRun;
   }
 
+  /** Runs `otherTask` between two runs of this task. */
+  runExclusive(otherTask: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(otherTask);
+  }
+
   scheduleRetry(): void {
     if (this.isStarted && this.retryTimer === null) {
       const delayMs = getRetryDelayMs(this.retryCount++);

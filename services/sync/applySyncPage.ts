@@ -1,5 +1,6 @@
 import type { Collection } from '../../model/types';
 import type { SyncPage } from '../api/teams';
+import { storeNotifications } from './notifications';
 import { deleteServerRecord } from './serverRecords';
 import {
   type Change,
@@ -9,7 +10,7 @@ import {
   type Tables,
 } from './tables';
 
-const COLLECTIONS: Collection[] = ['songs'];
+const COLLECTIONS: Collection[] = ['songs', 'services'];
 
 function storeCollection(
   tables: Tables,
@@ -41,10 +42,11 @@ export function applySyncPage(
     ),
     ...page.deletions.flatMap(({ collection, id }) =>
       // A removed member can join again, so members leave no tombstone.
-      collection === 'members'
-        ? [deleteRow('members', id)]
+      collection === 'members' || collection === 'notifications'
+        ? [deleteRow(collection, id)]
         : deleteServerRecord(collection, id),
     ),
+    ...storeNotifications(tables, page.notifications),
     ...putRowIfChanged(tables, 'syncStates', teamId, {
       cursor: page.cursor,
       hasCompleted,

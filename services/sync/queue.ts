@@ -1,4 +1,5 @@
 import { getValues, groupBy } from '../../model/byId';
+import { getSongIds } from '../../model/services';
 import type { ById, Collection, SyncedRecords } from '../../model/types';
 import type { Edit, Mutation, SyncState } from './mutations';
 import { rebaseRecord } from './rebase';
@@ -68,20 +69,34 @@ export function enqueueEdits(
   });
 }
 
+function getReferencedSongIds(mutation: Mutation): string[] {
+  return mutation.action === 'save' && mutation.collection === 'services'
+    ? getSongIds([mutation.record])
+    : [];
+}
+
 /**
  * Returns the oldest mutation that can be sent. A failed mutation, or one in
- * `deferredIds`, blocks only the later mutations of its own record.
+ * `deferredIds`, blocks only the later mutations of its own record, and those
+ * that refer to a song that it would have created.
  */
 export function findSendableMutation(
   tables: Tables,
   deferredIds: ReadonlySet<string>,
 ): Mutation | undefined {
+  const mutations = sortMutations(tables.mutations);
+  const uncreatedIds = new Set(
+    mutations
+      .filter(({ record }) => record.version === 0)
+      .map(({ record }) => record.id),
+  );
   const blockedRecordIds = new Set<string>();
-  for (const mutation of sortMutations(tables.mutations)) {
+  for (const mutation of mutations) {
     const isBlocked =
       mutation.failure !== null ||
       deferredIds.has(mutation.id) ||
-      blockedRecordIds.has(mutation.record.id);
+      blockedRecordIds.has(mutation.record.id) ||
+      getReferencedSongIds(mutation).some(id => uncreatedIds.has(id));
     if (!isBlocked) {
       return mutation;
     }

@@ -5,6 +5,7 @@ import type { Mutation } from './mutations';
 
 const COLLECTION_PATHS: Record<Collection, string> = {
   songs: '/songs',
+  services: '/services',
 };
 
 /** Resolves with the saved record, or with null for a deletion. */

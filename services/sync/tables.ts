@@ -7,6 +7,7 @@ import type {
   Team,
 } from '../../model/types';
 import type { Mutation } from './mutations';
+import type { StoredNotification } from './notifications';
 import type { VersionRange } from './rebase';
 
 /** The row type of each table in one team's cache. */
@@ -24,6 +25,7 @@ export interface TableRows extends SyncedRecords {
   chartVersions: number;
   mutations: Mutation;
   ownVersions: VersionRange;
+  notifications: StoredNotification;
   chartPrefs: ChartPrefs;
   drafts: unknown;
 }
@@ -44,11 +46,13 @@ export const EMPTY_TABLES: Tables = {
   syncStates: {},
   members: {},
   songs: {},
+  services: {},
   tombstones: {},
   charts: {},
   chartVersions: {},
   mutations: {},
   ownVersions: {},
+  notifications: {},
   chartPrefs: {},
   drafts: {},
 };

@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../model/dates';
 import * as accountApi from '../../services/api/account';
 import { persistAccount } from '../cache/thunks';
+import { registerDevice } from '../notifications/thunks';
 import { refreshTeams } from '../teams/thunks';
 import type { AppThunk } from '../types';
 import { tokenRenewed, userUpdated } from './slice';
@@ -30,15 +31,17 @@ function refreshUser(): AppThunk {
   };
 }
 
-/** Pulls what belongs to the user and not to a team. */
+/** Connects the socket, and syncs what belongs to the user and not to a team. */
 export function refreshAccount(): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { socket }) => {
     const { user, tokenRenewedAt } = getState().session;
     if (!user) {
       return;
     }
+    socket.connect();
     await dispatch(refreshTeams());
     await dispatch(refreshUser());
+    await dispatch(registerDevice());
     if (Date.now() - tokenRenewedAt > DAY_MS) {
       await dispatch(renewToken());
     }

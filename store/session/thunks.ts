@@ -98,8 +98,10 @@ export function updateProfile(fields: accountApi.ProfileFields): AppThunk {
 }
 
 function endSession(expiredEmail: string | null): AppThunk {
-  return async (dispatch, _getState, { api, device }) => {
+  return async (dispatch, _getState, { api, device, socket }) => {
     api.endSession();
+    socket.disconnect();
+    device.notifications.clear().catch(() => {});
     await dispatch(
       writeInBackground(() => {
         dispatch(sessionEnded({ expiredEmail }));
@@ -131,4 +133,13 @@ export function signOut(): AppThunk {
     accountApi.revokeToken(api).catch(() => {});
     return dispatch(removeUser());
   };
+}
+
+export function deleteAccount(): AppThunk {
+  return (dispatch, _getState, { api, tasks }) =>
+    // A concurrent sync would report the deletion as an expired session.
+    tasks.sync.runExclusive(async () => {
+      await accountApi.deleteUser(api);
+      await dispatch(removeUser());
+    });
 }

@@ -1,4 +1,5 @@
-import { createLocalError, hasErrorCode } from '../../model/errors';
+import { AppError, createLocalError, hasErrorCode } from '../../model/errors';
+import { describeUpcomingUse } from '../../model/services';
 import type { Song, SongFields } from '../../model/types';
 import { getSong } from '../../services/api/songs';
 import { storeServerRecord } from '../../services/sync/serverRecords';
@@ -6,6 +7,7 @@ import { deleteRow, putRow } from '../../services/sync/tables';
 import { cacheChanged } from '../cache/reducer';
 import { selectTeamTables } from '../cache/selectors';
 import { commitChanges } from '../cache/thunks';
+import { selectUpcomingUseCount } from '../services/selectors';
 import { requireTeamId, requireUserId } from '../session/selectors';
 import { storageFailed } from '../sync/slice';
 import { queueEdits } from '../sync/thunks';
@@ -40,6 +42,10 @@ export function saveSong(edit: SongEdit): AppThunk<Promise<string>> {
 
 export function deleteSong(songId: string): AppThunk {
   return queueEdits(state => {
+    const useCount = selectUpcomingUseCount(state, songId);
+    if (useCount > 0) {
+      throw new AppError('song_in_use', describeUpcomingUse(useCount));
+    }
     const record = selectSong(state, songId);
     return record ? [{ action: 'delete', collection: 'songs', record }] : [];
   });

@@ -3,6 +3,10 @@ import { getSyncPage } from '../../services/api/teams';
 import { applySyncPage } from '../../services/sync/applySyncPage';
 import { selectTeamTables } from '../cache/selectors';
 import { commitChanges } from '../cache/thunks';
+import {
+  requestNotificationPermission,
+  showNotifications,
+} from '../notifications/thunks';
 import { revokeTeam } from '../teams/thunks';
 import type { AppThunk, RootState } from '../types';
 import { sendQueue } from './sendQueue';
@@ -28,6 +32,7 @@ function syncTeam(teamId: string): AppThunk<Promise<boolean>> {
     try {
       const isQueueSent = await dispatch(sendQueue(teamId));
       await dispatch(pullChanges(teamId));
+      await dispatch(showNotifications(teamId));
       return isQueueSent;
     } catch (error) {
       if (hasErrorCode(error, 'offline')) {
@@ -56,6 +61,7 @@ function getTeamIdsActiveFirst({ cache, session }: RootState): string[] {
 /** Syncs every team of the user. Rejects if a retry is needed. */
 export function runSync(): AppThunk {
   return async (dispatch, getState) => {
+    dispatch(requestNotificationPermission());
     const failedTeamIds = new Set(getTeamIdsActiveFirst(getState()));
     try {
       for (const teamId of [...failedTeamIds]) {

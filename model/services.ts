@@ -1,0 +1,31 @@
+import type { Service, ServiceFields } from './types';
+
+export function getServiceFields(service: Service): ServiceFields {
+  const { id, teamId, status, version, updatedAt, updatedBy, ...fields } =
+    service;
+  return fields;
+}
+
+export function getStartTime(service: Service): number {
+  return Date.parse(service.startsAt);
+}
+
+export function sortServices(services: readonly Service[]): Service[] {
+  return services
+    .map(service => ({ service, startTime: getStartTime(service) }))
+    .sort((left, right) => left.startTime - right.startTime)
+    .map(({ service }) => service);
+}
+
+/** Returns the ids of the songs in `services`, each once, in setlist order. */
+export function getSongIds(services: readonly Service[]): string[] {
+  const songIds = services.flatMap(({ items }) =>
+    items.map(item => item.songId),
+  );
+  return [...new Set(songIds)];
+}
+
+export function describeUpcomingUse(serviceCount: number): string {
+  const noun = serviceCount === 1 ? 'service' : 'services';
+  return `Used in ${serviceCount} upcoming ${noun}`;
+}
