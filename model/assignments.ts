@@ -58,3 +58,42 @@ export function toggleAssignment(
     ? subtractAssignments(assignments, [assignment])
     : [...assignments, assignment];
 }
+
+/** Applies the difference between `before` and `after` to `assignments`, and keeps the rest. */
+export function applyAssignmentChange(
+  assignments: readonly Assignment[],
+  before: readonly Assignment[],
+  after: readonly Assignment[],
+): Assignment[] {
+  const kept = subtractAssignments(
+    assignments,
+    subtractAssignments(before, after),
+  );
+  const added = subtractAssignments(after, before);
+  return [...kept, ...subtractAssignments(added, kept)];
+}
+
+/** Orders `members` for `role`: those in `assignments`, then those who play it, then the rest. */
+export function sortCandidates(
+  members: readonly Member[],
+  role: Role,
+  assignments: readonly Assignment[],
+): Member[] {
+  const getRank = ({ userId, instruments }: Member): number => {
+    if (hasAssignment(assignments, { userId, role })) {
+      return 0;
+    }
+    return instruments.includes(role) ? 1 : 2;
+  };
+  return [...members].sort((left, right) => getRank(left) - getRank(right));
+}
+
+export function isSameAssignments(
+  left: readonly Assignment[],
+  right: readonly Assignment[],
+): boolean {
+  return (
+    left.length === right.length &&
+    subtractAssignments(left, right).length === 0
+  );
+}

@@ -1,29 +1,48 @@
-import type { ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { ScrollContent } from '../../components/ScrollContent';
-import { canManageServices } from '../../model/permissions';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppSelector } from '../../store/hooks';
-import { selectActiveTeam } from '../../store/teams/selectors';
+import { selectCanManageServices } from '../../store/schedule/selectors';
+import { Content } from '../../theme';
 import { TabScreen } from '../shared/TabScreen';
-import { InviteButton } from '../teams/InviteButton';
+import { ServiceList } from './home/ServiceList';
+
+const TABS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+] as const;
+
+const TabRow = styled(Content)`
+  padding-bottom: 12px;
+`;
 
 export function HomeScreen(): ReactElement {
-  const team = useAppSelector(selectActiveTeam);
+  const navigation = useNavigation();
+  const canManage = useAppSelector(selectCanManageServices);
+  const [tab, setTab] = useState<'upcoming' | 'past'>('upcoming');
   return (
-    <TabScreen title="Services">
-      <ScrollContent>
-        <EmptyState
-          icon="calendar-blank"
-          title="No services scheduled"
-          message={
-            canManageServices(team)
-              ? 'Invite your musicians and singers, and add your songs to the library.'
-              : 'When your leader plans a service, it shows up here.'
-          }
-        >
-          <InviteButton />
-        </EmptyState>
-      </ScrollContent>
+    <TabScreen
+      title="Services"
+      action={
+        canManage && (
+          <Button
+            label="+ Service"
+            onPress={() => navigation.navigate('ServiceEditor', {})}
+          />
+        )
+      }
+    >
+      <TabRow>
+        <SegmentedControl
+          label="Services to show"
+          options={TABS}
+          value={tab}
+          onChange={setTab}
+        />
+      </TabRow>
+      <ServiceList key={tab} isPast={tab === 'past'} />
     </TabScreen>
   );
 }

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+/** These limits mirror server/schedule, so that a service saved offline is not refused later. */
+export const SERVICE_LIMITS = {
+  titleLength: 80,
+  notesLength: 2000,
+  itemCount: 50,
+  itemNotesLength: 500,
+  minYear: 2000,
+  maxYear: 2100,
+} as const;
+
+function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+export const itemNotesSchema = createTextSchema(SERVICE_LIMITS.itemNotesLength);
+
+const titleSchema = createTextSchema(SERVICE_LIMITS.titleLength).min(
+  1,
+  'Enter a title.',
+);
+const notesSchema = createTextSchema(SERVICE_LIMITS.notesLength);
+
+export type ServiceErrors = Record<
+  'title' | 'date' | 'notes',
+  string | undefined
+>;
+
+function getDateError(localDate: string): string | undefined {
+  const { minYear, maxYear } = SERVICE_LIMITS;
+  const year = Number(localDate.slice(0, 4));
+  return year >= minYear && year <= maxYear
+    ? undefined
+    : `Choose a year from ${minYear} to ${maxYear}.`;
+}
+
+/** Returns the error message of each field; undefined means valid. */
+export function validateService({
+  title,
+  date,
+  notes,
+}: Record<keyof ServiceErrors, string>): ServiceErrors {
+  return {
+    title: titleSchema.safeParse(title).error?.issues[0].message,
+    date: getDateError(date),
+    notes: notesSchema.safeParse(notes).error?.issues[0].message,
+  };
+}

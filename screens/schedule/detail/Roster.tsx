@@ -1,0 +1,61 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import styled from 'styled-components/native';
+import { Avatar } from '../../../components/Avatar';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import {
+  getServiceAssignments,
+  getUserRoles,
+} from '../../../model/assignments';
+import { formatRoles } from '../../../model/roles';
+import type { Member, Role, Service } from '../../../model/types';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMembers } from '../../../store/teams/selectors';
+import { Content } from '../../../theme';
+
+const Container = styled(Content)`
+  padding-top: 8px;
+`;
+
+type RosterEntry = { member: Member; roles: Role[] };
+
+/** Returns every member with their roles in `service`, the assigned ones first. */
+function getRosterEntries(service: Service, members: Member[]): RosterEntry[] {
+  const assignments = getServiceAssignments(service);
+  const entries = members.map(member => ({
+    member,
+    roles: getUserRoles(assignments, member.userId),
+  }));
+  return [
+    ...entries.filter(({ roles }) => roles.length > 0),
+    ...entries.filter(({ roles }) => roles.length === 0),
+  ];
+}
+
+/** The whole team. It is virtualized by the list that contains it. */
+export function Roster({ service }: { service: Service }): ReactElement {
+  const members = useAppSelector(selectMembers);
+  const entries = useMemo(
+    () => getRosterEntries(service, members),
+    [service, members],
+  );
+  return (
+    <Container>
+      <SectionHeader title="Team" />
+      <FlatList
+        data={entries}
+        keyExtractor={({ member }) => member.userId}
+        renderItem={({ item: { member, roles } }) => (
+          <ListRow
+            size="medium"
+            title={member.displayName}
+            titleColor={roles.length > 0 ? 'text' : 'textSecondary'}
+            subtitle={formatRoles(roles) || 'Not assigned'}
+            leading={<Avatar name={member.displayName} />}
+          />
+        )}
+      />
+    </Container>
+  );
+}

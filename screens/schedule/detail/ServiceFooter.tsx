@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/Button';
+import { FooterBar } from '../../../components/FooterBar';
+import type { Service } from '../../../model/types';
+import { Column } from '../../../theme';
+import { PublishSheet } from './PublishSheet';
+
+type Props = { service: Service; isEditable: boolean; onPlaySet: () => void };
+
+/** The main actions of Service detail. It applies the bottom inset, even with no action. */
+export function ServiceFooter({
+  service,
+  isEditable,
+  onPlaySet,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [isPublishSheetOpen, setIsPublishSheetOpen] = useState(false);
+  const hasSongs = service.items.length > 0;
+  const canPublish = isEditable && service.status === 'draft';
+
+  if (!hasSongs && !isEditable) {
+    return <Column style={{ height: insets.bottom }} />;
+  }
+  return (
+    <>
+      <FooterBar>
+        {hasSongs ? (
+          <Button
+            label="Play set"
+            icon="play"
+            variant={canPublish ? 'outlined' : 'filled'}
+            fill
+            onPress={onPlaySet}
+          />
+        ) : (
+          <Button
+            label="Pick songs"
+            icon="playlist-plus"
+            variant="filled"
+            fill
+            onPress={() =>
+              navigation.navigate('AddSongs', { serviceId: service.id })
+            }
+          />
+        )}
+        {canPublish && (
+          <Button
+            label="Publish"
+            icon="send"
+            variant={hasSongs ? 'filled' : 'outlined'}
+            fill
+            onPress={() => setIsPublishSheetOpen(true)}
+          />
+        )}
+      </FooterBar>
+      {isPublishSheetOpen && (
+        <PublishSheet
+          service={service}
+          onClose={() => setIsPublishSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,171 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { KeyBadge } from '../../../components/KeyBadge';
+import { Touchable } from '../../../components/Touchable';
+import { formatOwnRoles } from '../../../model/assignments';
+import { formatAssignedPeople, getSongTitle } from '../../../model/serviceText';
+import type { SetlistItem } from '../../../model/types';
+import { useAppSelector } from '../../../store/hooks';
+import { selectOwnUserId } from '../../../store/schedule/selectors';
+import { selectSong } from '../../../store/songs/selectors';
+import { selectMembersById } from '../../../store/teams/selectors';
+import {
+  Body,
+  Column,
+  COMPACT_FONT_SCALE,
+  ListTitle,
+  metrics,
+  Row,
+  Secondary,
+} from '../../../theme';
+
+export const DRAG_HANDLE_WIDTH = 62;
+
+const Container = styled(Row)<{ $isHighlighted: boolean }>`
+  background-color: ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'surface' : 'background']};
+`;
+
+const BottomRule = styled.View`
+  position: absolute;
+  left: ${metrics.gutter}px;
+  right: ${metrics.gutter}px;
+  bottom: 0;
+  height: 1px;
+  background-color: ${({ theme }) => theme.colors.divider};
+`;
+
+const DragHandle = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  align-self: stretch;
+  width: ${DRAG_HANDLE_WIDTH}px;
+  padding-left: 10px;
+`;
+
+const Position = styled(Body).attrs({
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+})`
+  flex-shrink: 0;
+  min-width: 14px;
+`;
+
+const OpenButton = styled(Touchable)<{ $hasGutters: boolean }>`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  min-height: 68px;
+  padding: 10px ${({ $hasGutters }) => ($hasGutters ? metrics.gutter : 0)}px;
+`;
+
+const Controls = styled(Row)`
+  padding-left: 8px;
+`;
+
+export type RowControls = {
+  onDrag: () => void;
+  onMove: (offset: number) => void;
+  onPressKey: () => void;
+  onPressMenu: () => void;
+};
+
+type Props = {
+  item: SetlistItem;
+  index: number;
+  isDragging: boolean;
+  /** Undefined for a read-only row. */
+  controls?: RowControls;
+  onOpen: () => void;
+};
+
+const MOVE_ACTIONS = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+export function SetlistRow({
+  item,
+  index,
+  isDragging,
+  controls,
+  onOpen,
+}: Props): ReactElement {
+  const song = useAppSelector(state => selectSong(state, item.songId));
+  const userId = useAppSelector(selectOwnUserId);
+  const membersById = useAppSelector(selectMembersById);
+  const title = getSongTitle(song);
+  const people = formatAssignedPeople(item.assignments, membersById, userId);
+  const ownRoles = formatOwnRoles(item.assignments, userId);
+  const subtitle = people || ownRoles ? people : 'No one assigned';
+  const label = [
+    `${index + 1}. ${title}`,
+    `key ${item.key}`,
+    subtitle,
+    ownRoles,
+    item.notes,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const position = (
+    <Position $font="mono" $color="textSecondary">
+      {index + 1}
+    </Position>
+  );
+
+  return (
+    <Container $gap={0} $isHighlighted={isDragging}>
+      {controls && (
+        <DragHandle
+          aria-label={`Reorder ${title}`}
+          accessibilityActions={MOVE_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            controls.onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+          }
+          onPressIn={controls.onDrag}
+        >
+          <Icon name="drag-vertical" color="textSecondary" />
+          {position}
+        </DragHandle>
+      )}
+      <OpenButton aria-label={label} $hasGutters={!controls} onPress={onOpen}>
+        {!controls && position}
+        <Column $fill $gap={1}>
+          <ListTitle numberOfLines={2}>{title}</ListTitle>
+          {subtitle ? (
+            <Secondary numberOfLines={3}>{subtitle}</Secondary>
+          ) : null}
+          {ownRoles && (
+            <Secondary $font="semiBold" $color="accentText">
+              {ownRoles}
+            </Secondary>
+          )}
+          {item.notes ? (
+            <Secondary $color="warning" numberOfLines={2}>
+              {item.notes}
+            </Secondary>
+          ) : null}
+        </Column>
+        {!controls && <KeyBadge musicalKey={item.key} />}
+      </OpenButton>
+      {controls && (
+        <Controls $gap={0}>
+          <Touchable
+            aria-label={`Change key of ${title}`}
+            onPress={controls.onPressKey}
+          >
+            <KeyBadge musicalKey={item.key} />
+          </Touchable>
+          <IconButton
+            icon="dots-vertical"
+            label={`Options for ${title}`}
+            color="textSecondary"
+            onPress={controls.onPressMenu}
+          />
+        </Controls>
+      )}
+      <BottomRule />
+    </Container>
+  );
+}

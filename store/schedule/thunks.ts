@@ -1,0 +1,40 @@
+import { AppError } from '../../model/errors';
+import { SERVICE_LIMITS } from '../../model/serviceValidation';
+import type { Service, SetlistItem, SongSummary } from '../../model/types';
+import { updateService } from '../services/thunks';
+import { selectSong } from '../songs/selectors';
+import type { AppThunk } from '../types';
+import { selectLastUsedKey } from './selectors';
+
+/** Appends a row for each of `songIds`, in the key that the song last had. */
+export function addSongsToService(
+  serviceId: string,
+  songIds: readonly string[],
+): AppThunk {
+  return (dispatch, getState, { device }) => {
+    const createItem = (song: SongSummary, service: Service): SetlistItem => ({
+      id: device.generateUuid(),
+      songId: song.id,
+      key: selectLastUsedKey(getState(), song, service) ?? song.originalKey,
+      notes: null,
+      assignments: [],
+    });
+    return dispatch(
+      updateService(serviceId, service => {
+        const songs = songIds.flatMap(id => selectSong(getState(), id) ?? []);
+        if (service.items.length + songs.length > SERVICE_LIMITS.itemCount) {
+          throw new AppError(
+            'setlist_full',
+            `A setlist holds up to ${SERVICE_LIMITS.itemCount} songs.`,
+          );
+        }
+        return {
+          items: [
+            ...service.items,
+            ...songs.map(song => createItem(song, service)),
+          ],
+        };
+      }),
+    );
+  };
+}
