@@ -1,4 +1,3 @@
-import type { AxiosAdapter } from 'axios';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -11,19 +10,12 @@ import { DeviceProvider } from './contexts';
 import { AppNavigator } from './navigation/AppNavigator';
 import { AppThemeProvider } from './screens/shared/AppThemeProvider';
 import { ErrorBoundary } from './screens/shared/ErrorBoundary';
-import type { Device } from './services/device/types';
-import { createAppStore } from './store';
+import { createAppStore, type AppStoreOptions } from './store';
 import { startApp } from './store/lifecycle';
 
-type Props = {
-  device: Device;
-  apiUrl: string;
-  /** Replaces the HTTP transport of the API client. */
-  adapter?: AxiosAdapter;
-};
-
-export default function App({ device, apiUrl, adapter }: Props): ReactElement {
-  const [store] = useState(() => createAppStore({ device, apiUrl, adapter }));
+export default function App(props: AppStoreOptions): ReactElement {
+  const { device } = props;
+  const [store] = useState(() => createAppStore(props));
 
   useEffect(() => store.dispatch(startApp()), [store]);
 

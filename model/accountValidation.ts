@@ -26,3 +26,14 @@ export const inviteCodeSchema = z
   .string()
   .overwrite(text => text.replace(/\s/g, '').toUpperCase())
   .length(INVITE_CODE_LENGTH, `A code has ${INVITE_CODE_LENGTH} characters.`);
+
+export const DELETION_CONFIRMATION = 'DELETE';
+
+export const deletionConfirmationSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(
+    text => text === DELETION_CONFIRMATION,
+    `Type the word ${DELETION_CONFIRMATION} to continue.`,
+  );

@@ -2,12 +2,16 @@ import {
   createStaticNavigation,
   DarkTheme,
   DefaultTheme,
+  useNavigationContainerRef,
+  type ParamListBase,
   type Theme,
 } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useDevice } from '../contexts';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectOpenedServiceId } from '../store/notifications/selectors';
+import { openedServiceHandled } from '../store/notifications/slice';
 import { selectSessionStatus } from '../store/session/selectors';
 import { selectActiveTeam } from '../store/teams/selectors';
 import { RootStack } from './RootStack';
@@ -29,9 +33,26 @@ function useNavigationTheme(): Theme {
 /** Renders nothing, under the splash screen, until the cache is loaded. */
 export function AppNavigator(): ReactElement | null {
   const { splashScreen } = useDevice();
+  const dispatch = useAppDispatch();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
   const theme = useNavigationTheme();
   const sessionStatus = useAppSelector(selectSessionStatus);
   const teamId = useAppSelector(state => selectActiveTeam(state)?.id);
+  const openedServiceId = useAppSelector(selectOpenedServiceId);
+  const [readyTeamId, setReadyTeamId] = useState<string>();
+
+  // A tapped notification can switch teams, so its service opens once that team's stack is mounted.
+  useEffect(() => {
+    if (openedServiceId && teamId && teamId === readyTeamId) {
+      navigationRef.navigate('ServiceDetail', { serviceId: openedServiceId });
+      dispatch(openedServiceHandled());
+    }
+  }, [dispatch, navigationRef, openedServiceId, readyTeamId, teamId]);
+
+  function handleReady(): void {
+    setReadyTeamId(teamId);
+    splashScreen.hide();
+  }
 
   if (sessionStatus === 'starting') {
     return null;
@@ -40,9 +61,10 @@ export function AppNavigator(): ReactElement | null {
   return (
     <Navigation
       key={teamId}
+      ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={() => splashScreen.hide()}
+      onReady={handleReady}
     />
   );
 }

@@ -10,6 +10,7 @@ import { libraryModals, libraryScreens } from '../screens/library/routes';
 import { AccountScreen } from '../screens/profile/AccountScreen';
 import { profileScreens } from '../screens/profile/routes';
 import { scheduleModals, scheduleScreens } from '../screens/schedule/routes';
+import { teamScreens } from '../screens/teams/routes';
 import { TeamPickerScreen } from '../screens/teams/TeamPickerScreen';
 import { isTabRoute } from './tabs';
 import { useAccountStage } from './useAccountStage';
@@ -44,6 +45,7 @@ export const RootStack = createNativeStackNavigator({
         ...libraryScreens,
         ...chartScreens,
         ...profileScreens,
+        ...teamScreens,
       },
     },
     TeamModals: {

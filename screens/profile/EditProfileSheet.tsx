@@ -1,10 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Field } from '../../components/Field';
 import { Sheet } from '../../components/sheet/Sheet';
 import { displayNameSchema } from '../../model/accountValidation';
-import type { User } from '../../model/types';
+import { ROLE_LABELS, ROLES } from '../../model/roles';
+import type { Role, User } from '../../model/types';
 import { useAppDispatch } from '../../store/hooks';
 import { updateProfile } from '../../store/session/thunks';
+import { Row } from '../../theme';
 import { useTextForm } from '../shared/useTextForm';
 import { DisplayNameField } from './DisplayNameField';
 
@@ -12,17 +16,42 @@ type Props = { user: User; onClose: () => void };
 
 export function EditProfileSheet({ user, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const [instruments, setInstruments] = useState(user.instruments);
   const form = useTextForm({
     initialValue: user.displayName,
     schema: displayNameSchema,
     onSubmit: async displayName => {
-      await dispatch(updateProfile({ displayName }));
+      await dispatch(updateProfile({ displayName, instruments }));
       onClose();
     },
   });
+
+  function toggleInstrument(role: Role): void {
+    setInstruments(
+      instruments.includes(role)
+        ? instruments.filter(instrument => instrument !== role)
+        : [...instruments, role],
+    );
+  }
+
   return (
-    <Sheet title="Edit profile" onClose={onClose}>
+    <Sheet title="Edit profile" subtitle={user.email} onClose={onClose}>
       <DisplayNameField {...form.fieldProps} />
+      <Field
+        label="What you play"
+        hint="Leaders see you first when they fill these roles."
+      >
+        <Row $wrap>
+          {ROLES.map(role => (
+            <Chip
+              key={role}
+              label={ROLE_LABELS[role]}
+              isSelected={instruments.includes(role)}
+              onPress={() => toggleInstrument(role)}
+            />
+          ))}
+        </Row>
+      </Field>
       <Button
         label="Save"
         variant="filled"

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { formatRoles } from '../../model/roles';
 import type { User } from '../../model/types';
 import { Card, Column, ListTitle, Row, Secondary } from '../../theme';
 import { EditProfileSheet } from './EditProfileSheet';
@@ -16,7 +17,9 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
             <Avatar name={user.displayName} size={52} />
             <Column $fill>
               <ListTitle numberOfLines={2}>{user.displayName}</ListTitle>
-              <Secondary numberOfLines={1}>{user.email}</Secondary>
+              <Secondary>
+                {formatRoles(user.instruments) || 'Add what you play'}
+              </Secondary>
             </Column>
             <Icon
               name="pencil-outline"

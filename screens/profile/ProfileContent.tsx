@@ -11,9 +11,11 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectThemeName } from '../../store/preferences/selectors';
 import { setThemeName } from '../../store/preferences/thunks';
 import { selectUser } from '../../store/session/selectors';
-import { Column } from '../../theme';
+import { Column, Row } from '../../theme';
+import { DeleteAccountButton } from './DeleteAccountButton';
 import { ProfileCard } from './ProfileCard';
 import { SignOutButton } from './SignOutButton';
+import { TeamRows } from './TeamRows';
 import { useProfileSetting } from './useProfileSetting';
 
 const SPELLING_OPTIONS: Option<AccidentalPref>[] = [
@@ -60,8 +62,12 @@ export function ProfileContent(): ReactElement | null {
             onChange={name => dispatch(setThemeName(name))}
           />
         </View>
+        <TeamRows />
       </Column>
-      <SignOutButton variant="neutral" />
+      <Row>
+        <SignOutButton variant="neutral" fill />
+        <DeleteAccountButton />
+      </Row>
     </ScrollContent>
   );
 }

@@ -1,3 +1,7 @@
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { ProfileScreen } from './ProfileScreen';
 
-export const profileScreens = { Profile: ProfileScreen };
+export const profileScreens = {
+  Profile: ProfileScreen,
+  NotificationSettings: NotificationSettingsScreen,
+};

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
 import { updateProfile } from '../../store/session/thunks';
 
-type SettingName = 'accidentalPref';
+type SettingName = 'accidentalPref' | 'emailNotifications';
 
 /** A setting stored on the server: it shows a new value at once, and reverts with a toast if the save fails. */
 export function useProfileSetting<Name extends SettingName>(

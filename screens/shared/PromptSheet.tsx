@@ -1,4 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
+import {
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import type { TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -16,6 +22,8 @@ type Props = {
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onSubmit: (value: string) => Promise<unknown>;
   onClose: () => void;
+  /** Shown above the field. */
+  children?: ReactNode;
 };
 
 /** A sheet that asks for one line of text. */
@@ -29,7 +37,9 @@ export function PromptSheet({
   isDestructive = false,
   onSubmit,
   onClose,
+  children,
 }: Props): ReactElement {
+  const inputRef = useRef<TextInput>(null);
   const form = useTextForm({
     initialValue,
     schema,
@@ -39,9 +49,15 @@ export function PromptSheet({
     },
   });
   return (
-    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      onOpened={() => inputRef.current?.focus()}
+      onClose={onClose}
+    >
+      {children}
       <TextField
-        autoFocus
+        ref={inputRef}
         returnKeyType="done"
         {...field}
         {...form.fieldProps}

@@ -18,6 +18,7 @@ import { switchTeam } from '../../store/teams/thunks';
 import { Content, Row, Title } from '../../theme';
 import { AppScreen } from '../shared/AppScreen';
 import { AddTeamButtons } from './AddTeamButtons';
+import { TEAM_ROLE_LABELS } from './teamRoleLabels';
 
 const TitleRow = styled(Row)`
   min-height: 64px;
@@ -92,7 +93,7 @@ export function TeamPickerScreen(): ReactElement {
             <ListRow
               key={team.id}
               title={team.name}
-              subtitle={team.role === 'leader' ? 'Leader' : 'Member'}
+              subtitle={TEAM_ROLE_LABELS[team.role]}
               leading={<Avatar name={team.name} size={48} />}
               trailing={
                 team.id === activeTeam?.id && (

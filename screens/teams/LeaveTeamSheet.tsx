@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { isLastLeader } from '../../model/permissions';
+import type { Team } from '../../model/types';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/session/selectors';
+import { leaveTeam } from '../../store/teams/rosterThunks';
+import { selectMembers } from '../../store/teams/selectors';
+import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
+import { NoticeSheet } from '../shared/NoticeSheet';
+
+type Props = { team: Team; onClose: () => void };
+
+export function LeaveTeamSheet({ team, onClose }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const user = useAppSelector(selectUser);
+  const members = useAppSelector(selectMembers);
+
+  if (user && isLastLeader(members, user.id)) {
+    return (
+      <NoticeSheet
+        title="Choose another leader first"
+        message={`You're the only leader of ${team.name}. Make someone else a leader in Team settings, then you can leave.`}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <ConfirmActionSheet
+      title={`Leave ${team.name}?`}
+      message="You're taken off its upcoming services, and its charts are removed from this device. You'll need an invite code to come back."
+      confirmLabel="Leave team"
+      isDestructive
+      onConfirm={() => dispatch(leaveTeam())}
+      onClose={onClose}
+    />
+  );
+}

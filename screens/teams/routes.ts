@@ -1,0 +1,7 @@
+import { TeamSettingsScreen } from './TeamSettingsScreen';
+import { TimeZoneScreen } from './TimeZoneScreen';
+
+export const teamScreens = {
+  TeamSettings: TeamSettingsScreen,
+  TimeZone: TimeZoneScreen,
+};
