@@ -378,6 +378,161 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /notes/{noteId}:
+    put:
+      operationId: saveNote
+      description: Creates the note when `version` is 0. Another user's note answers
+        404.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: noteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveNoteRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PersonalNote'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoteConflict'
+          description: ''
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: deleteNote
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: noteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: version
+        schema:
+          type: integer
+          minimum: 0
+        description: When given, a newer record is not deleted.
+      tags:
+      - notes
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoteConflict'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /services/{serviceId}:
     put:
       operationId: saveService
@@ -944,6 +1099,136 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /songs/{songId}/revisions:
+    get:
+      operationId: listSongRevisions
+      description: The song's history. To restore a revision, save its fields as the
+        next version.
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: integer
+          minimum: 0
+        description: The last id of the previous page.
+      - in: path
+        name: songId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - songs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SongRevisionPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: saveDiscardedEdit
+      description: Keeps the edit that was not chosen in a conflict. The song does
+        not change.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: songId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - songs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SongContentRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SongRevision'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /teams:
     get:
       operationId: listTeams
@@ -1086,6 +1371,62 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /teams/{teamId}/charts:
+    get:
+      operationId: listCharts
+      description: Songs with their chart text. An id that is not in the team's library
+        is left out.
+      parameters:
+      - in: query
+        name: ids
+        schema:
+          type: string
+          minLength: 1
+        description: Up to 50 song ids, separated by commas.
+        required: true
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Song'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
           content:
             application/json:
               schema:
@@ -1469,6 +1810,7 @@ components:
       - members
       - songs
       - services
+      - notes
       - notifications
       type: string
     CreateTeamRequest:
@@ -1590,6 +1932,26 @@ components:
       - joinedAt
       - role
       - userId
+    NoteConflict:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        message:
+          type: string
+          description: Fit to show to the user.
+        serverRecord:
+          $ref: '#/components/schemas/PersonalNote'
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+      - serverRecord
     Notification:
       type: object
       properties:
@@ -1616,10 +1978,41 @@ components:
       - serviceId
       - teamId
       - title
+    PersonalNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        songId:
+          type: string
+          format: uuid
+        sectionLabel:
+          type: string
+          description: Empty for a note on the whole chart.
+        text:
+          type: string
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - sectionLabel
+      - songId
+      - text
+      - updatedAt
+      - version
     Platform:
       enum:
       - ios
       - android
+      type: string
+    RevisionKind:
+      enum:
+      - saved
+      - discarded
       type: string
     Role:
       enum:
@@ -1632,6 +2025,29 @@ components:
       - drums
       - other
       type: string
+    SaveNoteRequest:
+      type: object
+      properties:
+        songId:
+          type: string
+          format: uuid
+        sectionLabel:
+          type: string
+          maxLength: 200
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The version that the edit is based on; 0 for a new record.
+      required:
+      - sectionLabel
+      - songId
+      - text
+      - version
     SaveServiceRequest:
       type: object
       description: An omitted optional field keeps its value.
@@ -1964,6 +2380,138 @@ components:
       required:
       - code
       - message
+    SongContentRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        author:
+          type: string
+          nullable: true
+          maxLength: 200
+        originalKey:
+          type: string
+          minLength: 1
+          pattern: ^[A-G][#b]?m?$
+        bpm:
+          type: integer
+          maximum: 250
+          minimum: 30
+          nullable: true
+        timeSig:
+          type: string
+          nullable: true
+          maxLength: 5
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 20
+        youtubeUrl:
+          type: string
+          nullable: true
+          maxLength: 500
+        spotifyUrl:
+          type: string
+          nullable: true
+          maxLength: 500
+        chartType:
+          $ref: '#/components/schemas/ChartType'
+        chartText:
+          type: string
+          nullable: true
+          maxLength: 20000
+      required:
+      - originalKey
+      - title
+    SongRevision:
+      type: object
+      properties:
+        title:
+          type: string
+        author:
+          type: string
+          nullable: true
+        originalKey:
+          type: string
+        bpm:
+          type: integer
+          nullable: true
+        timeSig:
+          type: string
+          nullable: true
+        tags:
+          type: array
+          items:
+            type: string
+        youtubeUrl:
+          type: string
+          nullable: true
+        spotifyUrl:
+          type: string
+          nullable: true
+        chartType:
+          $ref: '#/components/schemas/ChartType'
+        pdfFileKey:
+          type: string
+          nullable: true
+        id:
+          type: integer
+        songId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/RevisionKind'
+        version:
+          type: integer
+          nullable: true
+          description: Null for a discarded edit.
+        chartText:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null when the account was deleted.
+      required:
+      - author
+      - bpm
+      - chartText
+      - chartType
+      - createdAt
+      - createdBy
+      - id
+      - kind
+      - originalKey
+      - pdfFileKey
+      - songId
+      - spotifyUrl
+      - tags
+      - timeSig
+      - title
+      - version
+      - youtubeUrl
+    SongRevisionPage:
+      type: object
+      properties:
+        revisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SongRevision'
+          description: Newest first.
+        hasMore:
+          type: boolean
+      required:
+      - hasMore
+      - revisions
     SongSummary:
       type: object
       properties:
@@ -2051,6 +2599,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Service'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonalNote'
+          description: The caller's.
         notifications:
           type: array
           items:
@@ -2065,6 +2618,7 @@ components:
       - deletions
       - hasMore
       - members
+      - notes
       - notifications
       - services
       - songs

@@ -18,6 +18,7 @@ INSTALLED_APPS = [
     "teams",
     "sync",
     "songs",
+    "notes",
     "schedule",
     "notifications",
 ]
@@ -88,6 +89,7 @@ SPECTACULAR_SETTINGS = {
         "Role": "accounts.models.Role",
         "TeamRole": "teams.models.TeamRole",
         "ServiceStatus": "schedule.models.ServiceStatus",
+        "RevisionKind": "songs.models.RevisionKind",
         "ErrorCode": "core.errors.ErrorCode",
     },
 }

@@ -33,6 +33,10 @@ def signal_team_changed(team_id: UUID) -> None:
     _send_on_commit(get_team_group(team_id), {"type": "team.changed", "team_id": str(team_id)})
 
 
+def signal_private_change(*, team_id: UUID, user_id: UUID) -> None:
+    _send_on_commit(get_user_group(user_id), {"type": "team.changed", "team_id": str(team_id)})
+
+
 def signal_access_changed(user_id: UUID) -> None:
     """Makes the user's sockets check their session and memberships again."""
     _send_on_commit(get_user_group(user_id), {"type": "access.changed"})

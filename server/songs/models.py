@@ -1,5 +1,8 @@
+from typing import Any
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
+from django.utils import timezone
 
 from accounts.models import User
 from core.models import VersionedRecord
@@ -34,6 +37,9 @@ class SongContent(models.Model):
     class Meta:
         abstract = True
 
+    def get_content(self) -> dict[str, Any]:
+        return {field.name: getattr(self, field.name) for field in SongContent._meta.fields}
+
 
 class Song(SongContent, VersionedRecord):
     team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="songs")
@@ -48,3 +54,17 @@ class Song(SongContent, VersionedRecord):
                 name="song_bpm_is_in_range", condition=models.Q(bpm__range=(MIN_BPM, MAX_BPM))
             ),
         ]
+
+
+class RevisionKind(models.TextChoices):
+    SAVED = "saved"
+    # An edit that lost a conflict, and so never became a version of the song.
+    DISCARDED = "discarded"
+
+
+class SongRevision(SongContent):
+    song = models.ForeignKey(Song, on_delete=models.CASCADE, related_name="revisions")
+    kind = models.CharField(choices=RevisionKind.choices)
+    version = models.PositiveIntegerField(null=True)
+    created_by = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+    created_at = models.DateTimeField(default=timezone.now)

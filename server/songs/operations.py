@@ -8,7 +8,7 @@ from django.template.defaultfilters import pluralize
 from accounts.models import User
 from core.errors import ApiError, ErrorCode
 from schedule.selectors import count_upcoming_services
-from songs.models import Song
+from songs.models import RevisionKind, Song, SongRevision
 from sync.changes import record_changes
 from sync.models import Collection
 from sync.versions import check_base_version, check_delete_version
@@ -28,8 +28,24 @@ def save_song(*, user: User, song_id: UUID, team_id: UUID, version: int, **conte
 
     song = song or _build_song(team=team, song_id=song_id)
     song.save_next_version(updated_by=user, **content)
+    song.revisions.create(
+        kind=RevisionKind.SAVED,
+        version=song.version,
+        created_by=user,
+        created_at=song.updated_at,
+        **song.get_content(),
+    )
     record_changes(team, Collection.SONGS, [song.id])
     return song
+
+
+@transaction.atomic
+def save_discarded_edit(*, user: User, song_id: UUID, **content: Any) -> SongRevision:
+    song = get_object_or_404(Song, id=song_id)
+    lock_team_as_member(user, song.team_id)
+    return song.revisions.create(
+        kind=RevisionKind.DISCARDED, created_by=user, **{**song.get_content(), **content}
+    )
 
 
 @transaction.atomic

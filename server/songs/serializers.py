@@ -1,15 +1,18 @@
 import re
+from uuid import UUID
 
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer, ErrorSerializer, OptionalTextField, VersionField
-from songs.models import KEY_PATTERN, MAX_BPM, MAX_TITLE_LENGTH, MIN_BPM, ChartType
+from songs.models import KEY_PATTERN, MAX_BPM, MAX_TITLE_LENGTH, MIN_BPM, ChartType, RevisionKind
 
 MAX_AUTHOR_LENGTH = 200
 MAX_TAG_COUNT = 20
 MAX_TAG_LENGTH = 40
 MAX_URL_LENGTH = 500
 MAX_CHART_TEXT_LENGTH = 20_000
+MAX_SECTION_LABEL_LENGTH = 200
+MAX_CHARTS_PER_REQUEST = 50
 
 TIME_SIGNATURE_PATTERN = re.compile(r"[1-9][0-9]?/(1|2|4|8|16|32)")
 YOUTUBE_URL_PATTERN = re.compile(
@@ -59,6 +62,41 @@ class SongSerializer(SongSummarySerializer):
 
 class SongConflictSerializer(ErrorSerializer):
     server_record = SongSerializer(required=False, help_text="Set for `version_conflict`.")
+
+
+class SongRevisionSerializer(SongMetadataSerializer):
+    id = serializers.IntegerField()
+    song_id = serializers.UUIDField()
+    kind = serializers.ChoiceField(RevisionKind.choices)
+    version = serializers.IntegerField(allow_null=True, help_text="Null for a discarded edit.")
+    chart_text = serializers.CharField(allow_null=True)
+    created_at = serializers.DateTimeField()
+    created_by = serializers.UUIDField(
+        source="created_by_id", allow_null=True, help_text="Null when the account was deleted."
+    )
+
+
+class SongRevisionPageSerializer(ApiSerializer):
+    revisions = SongRevisionSerializer(many=True, help_text="Newest first.")
+    has_more = serializers.BooleanField()
+
+
+class RevisionQuerySerializer(ApiSerializer):
+    before = serializers.IntegerField(
+        min_value=0, required=False, help_text="The last id of the previous page."
+    )
+
+
+class ChartQuerySerializer(ApiSerializer):
+    ids = serializers.CharField(
+        help_text=f"Up to {MAX_CHARTS_PER_REQUEST} song ids, separated by commas."
+    )
+
+    def validate_ids(self, text: str) -> list[UUID]:
+        field = serializers.ListField(
+            child=serializers.UUIDField(), max_length=MAX_CHARTS_PER_REQUEST
+        )
+        return list(field.run_validation(text.split(",")))
 
 
 class SongContentSerializer(ApiSerializer):

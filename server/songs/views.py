@@ -7,7 +7,16 @@ from rest_framework.views import APIView
 from accounts.authentication import AuthenticatedRequest
 from core.serializers import DeleteQuerySerializer, ErrorSerializer
 from songs import operations, selectors
-from songs.serializers import SaveSongSerializer, SongConflictSerializer, SongSerializer
+from songs.serializers import (
+    ChartQuerySerializer,
+    RevisionQuerySerializer,
+    SaveSongSerializer,
+    SongConflictSerializer,
+    SongContentSerializer,
+    SongRevisionPageSerializer,
+    SongRevisionSerializer,
+    SongSerializer,
+)
 from sync.idempotency import idempotent
 
 
@@ -42,3 +51,41 @@ class SongView(APIView):
         query = DeleteQuerySerializer.parse(request.query_params)
         operations.delete_song(user=request.user, song_id=song_id, **query)
         return Response(status=204)
+
+
+class RevisionListView(APIView):
+    @extend_schema(
+        operation_id="listSongRevisions",
+        parameters=[RevisionQuerySerializer],
+        responses=SongRevisionPageSerializer,
+    )
+    def get(self, request: AuthenticatedRequest, song_id: UUID) -> Response:
+        """The song's history. To restore a revision, save its fields as the next version."""
+        query = RevisionQuerySerializer.parse(request.query_params)
+        page = selectors.get_revision_page(user=request.user, song_id=song_id, **query)
+        return Response(SongRevisionPageSerializer(page).data)
+
+    @extend_schema(
+        operation_id="saveDiscardedEdit",
+        request=SongContentSerializer,
+        responses={201: SongRevisionSerializer},
+    )
+    @idempotent
+    def post(self, request: AuthenticatedRequest, song_id: UUID) -> Response:
+        """Keeps the edit that was not chosen in a conflict. The song does not change."""
+        content = SongContentSerializer.parse(request.data)
+        revision = operations.save_discarded_edit(user=request.user, song_id=song_id, **content)
+        return Response(SongRevisionSerializer(revision).data, status=201)
+
+
+class ChartListView(APIView):
+    @extend_schema(
+        operation_id="listCharts",
+        parameters=[ChartQuerySerializer],
+        responses=SongSerializer(many=True),
+    )
+    def get(self, request: AuthenticatedRequest, team_id: UUID) -> Response:
+        """Songs with their chart text. An id that is not in the team's library is left out."""
+        query = ChartQuerySerializer.parse(request.query_params)
+        songs = selectors.select_songs(user=request.user, team_id=team_id, **query)
+        return Response(SongSerializer(songs, many=True).data)

@@ -11,6 +11,7 @@ class Collection(models.TextChoices):
     MEMBERS = "members"
     SONGS = "songs"
     SERVICES = "services"
+    NOTES = "notes"
     NOTIFICATIONS = "notifications"
 
 

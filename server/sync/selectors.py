@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.db.models import Model, Q, QuerySet
 
+from notes.models import PersonalNote
 from schedule.selectors import select_service_documents
 from songs.models import Song
 from sync.cursor import Cursor
@@ -74,6 +75,10 @@ def _select_records(
             return Song.objects.filter(team=team, id__in=ids, is_deleted=False).defer("chart_text")
         case Collection.SERVICES:
             return select_service_documents().filter(team=team, id__in=ids, is_deleted=False)
+        case Collection.NOTES:
+            return PersonalNote.objects.filter(
+                user_id=membership.user_id, id__in=ids, is_deleted=False
+            )
         case Collection.NOTIFICATIONS:
             notifications = team.notifications.filter(user_id=membership.user_id, id__in=ids)
             return notifications.order_by("created_at")

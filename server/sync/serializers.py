@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer
+from notes.serializers import PersonalNoteSerializer
 from notifications.serializers import NotificationSerializer
 from schedule.serializers import ServiceSerializer
 from songs.serializers import SongSummarySerializer
@@ -32,6 +33,7 @@ class SyncPageSerializer(ApiSerializer):
     members = MemberSerializer(source="records.members", many=True)
     songs = SongSummarySerializer(source="records.songs", many=True)
     services = ServiceSerializer(source="records.services", many=True)
+    notes = PersonalNoteSerializer(source="records.notes", many=True, help_text="The caller's.")
     notifications = NotificationSerializer(
         source="records.notifications",
         many=True,
