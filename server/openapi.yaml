@@ -2098,6 +2098,13 @@ components:
           type: string
           nullable: true
           maxLength: 500
+        sectionOrder:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          nullable: true
+          maxItems: 100
         assignments:
           type: array
           items:
@@ -2282,6 +2289,12 @@ components:
         notes:
           type: string
           nullable: true
+        sectionOrder:
+          type: array
+          items:
+            type: string
+          nullable: true
+          description: Section labels in playing order; null for the chart's own order.
         assignments:
           type: array
           items:
@@ -2291,6 +2304,7 @@ components:
       - id
       - key
       - notes
+      - sectionOrder
       - songId
     Song:
       type: object

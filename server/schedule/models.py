@@ -58,6 +58,8 @@ class SetlistItem(models.Model):
     position = models.PositiveSmallIntegerField()
     key = models.CharField()
     notes = models.TextField(null=True)
+    # Section labels in playing order. Null means the chart's own order.
+    section_order = ArrayField(models.CharField(), null=True)
 
     class Meta:
         ordering = ["position"]

@@ -6,12 +6,13 @@ from rest_framework import serializers
 from accounts.models import Role
 from core.serializers import ApiSerializer, ErrorSerializer, OptionalTextField, VersionField
 from schedule.models import MAX_TITLE_LENGTH, ServiceStatus
-from songs.serializers import KeyField
+from songs.serializers import MAX_SECTION_LABEL_LENGTH, KeyField
 
 MAX_SERVICE_NOTES_LENGTH = 2000
 MAX_ITEM_NOTES_LENGTH = 500
 MAX_ITEM_COUNT = 50
 MAX_ASSIGNMENT_COUNT = 150
+MAX_SECTION_COUNT = 100
 MIN_YEAR = 2000
 MAX_YEAR = 2100
 
@@ -31,6 +32,11 @@ class SetlistItemSerializer(ApiSerializer):
     song_id = serializers.UUIDField()
     key = serializers.CharField()
     notes = serializers.CharField(allow_null=True)
+    section_order = serializers.ListField(
+        child=serializers.CharField(),
+        allow_null=True,
+        help_text="Section labels in playing order; null for the chart's own order.",
+    )
     assignments = AssignmentSerializer(many=True)
 
 
@@ -61,6 +67,12 @@ class SaveSetlistItemSerializer(ApiSerializer):
     song_id = serializers.UUIDField()
     key = KeyField()
     notes = OptionalTextField(max_length=MAX_ITEM_NOTES_LENGTH)
+    section_order = serializers.ListField(
+        child=serializers.CharField(max_length=MAX_SECTION_LABEL_LENGTH, allow_blank=True),
+        max_length=MAX_SECTION_COUNT,
+        required=False,
+        allow_null=True,
+    )
     assignments = serializers.ListSerializer[Any](
         child=AssignmentSerializer(), max_length=MAX_ASSIGNMENT_COUNT
     )

@@ -37,6 +37,7 @@ def replace_items(*, team: Team, service: Service, items: list[Values]) -> None:
             song_id=values["song_id"],
             key=values["key"],
             notes=values.get("notes", stored_item.notes),
+            section_order=values.get("section_order", stored_item.section_order),
         )
         new_items.append(item)
         new_assignments += [
