@@ -2154,8 +2154,20 @@ components:
           type: string
           nullable: true
           maxLength: 500
+        copyright:
+          type: string
+          nullable: true
+          maxLength: 300
+        ccliNumber:
+          type: string
+          nullable: true
+          maxLength: 12
         chartType:
           $ref: '#/components/schemas/ChartType'
+        pdfFileKey:
+          type: string
+          format: uuid
+          nullable: true
         chartText:
           type: string
           nullable: true
@@ -2336,6 +2348,13 @@ components:
           $ref: '#/components/schemas/ChartType'
         pdfFileKey:
           type: string
+          format: uuid
+          nullable: true
+        copyright:
+          type: string
+          nullable: true
+        ccliNumber:
+          type: string
           nullable: true
         id:
           type: string
@@ -2359,8 +2378,10 @@ components:
       required:
       - author
       - bpm
+      - ccliNumber
       - chartText
       - chartType
+      - copyright
       - id
       - originalKey
       - pdfFileKey
@@ -2433,8 +2454,20 @@ components:
           type: string
           nullable: true
           maxLength: 500
+        copyright:
+          type: string
+          nullable: true
+          maxLength: 300
+        ccliNumber:
+          type: string
+          nullable: true
+          maxLength: 12
         chartType:
           $ref: '#/components/schemas/ChartType'
+        pdfFileKey:
+          type: string
+          format: uuid
+          nullable: true
         chartText:
           type: string
           nullable: true
@@ -2472,6 +2505,13 @@ components:
           $ref: '#/components/schemas/ChartType'
         pdfFileKey:
           type: string
+          format: uuid
+          nullable: true
+        copyright:
+          type: string
+          nullable: true
+        ccliNumber:
+          type: string
           nullable: true
         id:
           type: integer
@@ -2498,8 +2538,10 @@ components:
       required:
       - author
       - bpm
+      - ccliNumber
       - chartText
       - chartType
+      - copyright
       - createdAt
       - createdBy
       - id
@@ -2556,6 +2598,13 @@ components:
           $ref: '#/components/schemas/ChartType'
         pdfFileKey:
           type: string
+          format: uuid
+          nullable: true
+        copyright:
+          type: string
+          nullable: true
+        ccliNumber:
+          type: string
           nullable: true
         id:
           type: string
@@ -2576,7 +2625,9 @@ components:
       required:
       - author
       - bpm
+      - ccliNumber
       - chartType
+      - copyright
       - id
       - originalKey
       - pdfFileKey

@@ -32,7 +32,10 @@ class SongContent(models.Model):
     spotify_url = models.CharField(null=True)
     chart_type = models.CharField(choices=ChartType.choices, default=ChartType.TEXT)
     chart_text = models.TextField(null=True)
-    pdf_file_key = models.CharField(null=True)
+    # The device chooses the key when it saves the song, and uploads the file afterwards.
+    pdf_file_key = models.UUIDField(null=True, db_index=True)
+    copyright = models.CharField(null=True)
+    ccli_number = models.CharField(null=True)
 
     class Meta:
         abstract = True

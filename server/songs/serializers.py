@@ -7,6 +7,7 @@ from core.serializers import ApiSerializer, ErrorSerializer, OptionalTextField, 
 from songs.models import KEY_PATTERN, MAX_BPM, MAX_TITLE_LENGTH, MIN_BPM, ChartType, RevisionKind
 
 MAX_AUTHOR_LENGTH = 200
+MAX_COPYRIGHT_LENGTH = 300
 MAX_TAG_COUNT = 20
 MAX_TAG_LENGTH = 40
 MAX_URL_LENGTH = 500
@@ -15,6 +16,7 @@ MAX_SECTION_LABEL_LENGTH = 200
 MAX_CHARTS_PER_REQUEST = 50
 
 TIME_SIGNATURE_PATTERN = re.compile(r"[1-9][0-9]?/(1|2|4|8|16|32)")
+CCLI_NUMBER_PATTERN = re.compile(r"[0-9]+")
 YOUTUBE_URL_PATTERN = re.compile(
     r"https://((www\.|m\.|music\.)?youtube\.com|youtu\.be)([/?#]\S*)?", re.IGNORECASE | re.ASCII
 )
@@ -43,7 +45,9 @@ class SongMetadataSerializer(ApiSerializer):
     youtube_url = serializers.CharField(allow_null=True)
     spotify_url = serializers.CharField(allow_null=True)
     chart_type = serializers.ChoiceField(ChartType.choices)
-    pdf_file_key = serializers.CharField(allow_null=True)
+    pdf_file_key = serializers.UUIDField(allow_null=True)
+    copyright = serializers.CharField(allow_null=True)
+    ccli_number = serializers.CharField(allow_null=True)
 
 
 class SongSummarySerializer(SongMetadataSerializer):
@@ -128,7 +132,14 @@ class SongContentSerializer(ApiSerializer):
         pattern=SPOTIFY_URL_PATTERN,
         error_messages={"invalid": "Use an https link to open.spotify.com."},
     )
+    copyright = OptionalTextField(max_length=MAX_COPYRIGHT_LENGTH)
+    ccli_number = OptionalTextField(
+        max_length=12,
+        pattern=CCLI_NUMBER_PATTERN,
+        error_messages={"invalid": "A CCLI number has only digits."},
+    )
     chart_type = serializers.ChoiceField(ChartType.choices, required=False)
+    pdf_file_key = serializers.UUIDField(required=False, allow_null=True)
     chart_text = serializers.CharField(
         max_length=MAX_CHART_TEXT_LENGTH,
         trim_whitespace=False,
