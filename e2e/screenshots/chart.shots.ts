@@ -13,6 +13,7 @@ import {
   dismissSheet,
   getChart,
   openLibraryChart,
+  playSet,
 } from '../support/chart';
 
 test('chart and its sheets', async ({ openApp, demo }) => {
@@ -71,4 +72,14 @@ test('chart that is not on the device', async ({ openApp, leader, team }) => {
   await goOffline(page);
   await openLibraryChart(page, 'Holy');
   await captureScreen(page, 'chart-not-cached');
+});
+
+test('play set', async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await playSet(page);
+  await captureScreen(page, 'chart-set-first');
+
+  await page.getByRole('button', { name: /^Next:/ }).click();
+  await chooseCapo(page, 3);
+  await captureScreen(page, 'chart-set');
 });

@@ -63,3 +63,20 @@ export async function expectChordAbove(
   expect(chordPosition.x).toBeCloseTo(syllablePosition.x, 0);
   expect(chordPosition.y).toBeLessThan(syllablePosition.y);
 }
+
+export async function playSet(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Play set' }).click();
+  await expect(getChart(page)).toBeVisible();
+}
+
+/** Drags across the chart with the pointer. */
+export async function swipeChart(
+  page: Page,
+  direction: 'left' | 'right',
+): Promise<void> {
+  const [startX, endX] = direction === 'left' ? [320, 60] : [60, 320];
+  await page.mouse.move(startX, 500);
+  await page.mouse.down();
+  await page.mouse.move(endX, 500, { steps: 12 });
+  await page.mouse.up();
+}

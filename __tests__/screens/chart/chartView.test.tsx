@@ -9,9 +9,9 @@ import {
   chooseCapo,
   chooseKey,
   openLibraryChart,
-  press,
   setSlider,
 } from '../../support/chart';
+import { pressButton } from '../../support/controls';
 import { renderApp } from '../../support/renderApp';
 import { TestTeam } from '../../support/TestTeam';
 
@@ -37,7 +37,7 @@ describe('key and capo', () => {
   ])('%s moves the chords by a semitone', async (button, expectedChords) => {
     await renderChart();
 
-    await press(button);
+    await pressButton(button);
 
     expect(screen.getByText(expectedChords)).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('key and capo', () => {
   test('marks the capo positions with the easiest shapes', async () => {
     await renderChart({ originalKey: 'Bb' });
 
-    await press('Capo 0');
+    await pressButton('Capo 0');
 
     expect(screen.getByText('Easiest shapes: capo 3 or 1')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('key and capo', () => {
     await renderChart();
     await chooseKey('D');
 
-    await press('Reset to original key');
+    await pressButton('Reset to original key');
 
     expect(screen.getByText('Key of G')).toBeOnTheScreen();
   });
@@ -110,7 +110,7 @@ describe('key and capo', () => {
 describe('text size', () => {
   test('the slider sets the size of the lyrics', async () => {
     await renderChart();
-    await press('Display');
+    await pressButton('Display');
 
     await setSlider('Text size', 48);
 
@@ -128,7 +128,7 @@ describe('screen lock', () => {
   test('the screen can sleep after leaving the chart', async () => {
     const { app } = await renderChart();
 
-    await press('Back');
+    await pressButton('Back');
 
     expect(app.device.keepAwake.isActive).toBe(false);
   });
@@ -180,7 +180,7 @@ describe('a chart that is not on the device', () => {
     await openLibraryChart();
     app.connection.fault = null;
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByText('Hello world')).toBeOnTheScreen();
   });
