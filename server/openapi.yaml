@@ -191,6 +191,201 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /away-periods/{periodId}:
+    put:
+      operationId: saveAwayPeriod
+      description: Saves one of the caller's own periods. Another user's period answers
+        404.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: periodId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - away-periods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveAwayPeriodRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AwayPeriod'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AwayPeriodConflict'
+          description: ''
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: deleteAwayPeriod
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: periodId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: version
+        schema:
+          type: integer
+          minimum: 0
+        description: When given, a newer record is not deleted.
+      tags:
+      - away-periods
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AwayPeriodConflict'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /calendar.ics:
+    get:
+      operationId: getCalendar
+      description: The published and cancelled services to which the token's user
+        is assigned.
+      parameters:
+      - in: query
+        name: token
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - calendar.ics
+      responses:
+        '200':
+          content:
+            text/calendar:
+              schema:
+                type: string
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /health:
     get:
       operationId: getHealth
@@ -320,6 +515,109 @@ paths:
                 $ref: '#/components/schemas/Error'
           description: ''
         '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/calendar-feed:
+    get:
+      operationId: getCalendarFeed
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: replaceCalendarFeed
+      description: Returns a new private address, and revokes the previous one.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: revokeCalendarFeed
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
           content:
             application/json:
               schema:
@@ -862,6 +1160,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ServiceConflict'
+          description: ''
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /services/{serviceId}/rsvp:
+    put:
+      operationId: saveRsvp
+      description: For assigned members. A decline notifies the leaders. The version
+        does not change.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 100
+        description: Unique per mutation. A retry with the same key gets the first
+          success again.
+      - in: path
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveRsvpRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
           description: ''
         '410':
           content:
@@ -1644,6 +2032,71 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /teams/{teamId}/song-usage:
+    get:
+      operationId: getSongUsage
+      description: Leaders only. The dates are in the team's time zone, and both are
+        included.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /teams/{teamId}/sync:
     get:
       operationId: syncTeam
@@ -1800,6 +2253,63 @@ components:
       required:
       - role
       - userId
+    AwayPeriod:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Included in the period.
+        version:
+          type: integer
+      required:
+      - endDate
+      - id
+      - startDate
+      - teamId
+      - userId
+      - version
+    AwayPeriodConflict:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        message:
+          type: string
+          description: Fit to show to the user.
+        serverRecord:
+          $ref: '#/components/schemas/AwayPeriod'
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+      - serverRecord
+    CalendarFeed:
+      type: object
+      properties:
+        url:
+          type: string
+          nullable: true
+          description: Null when the user has no feed.
+      required:
+      - url
     ChartType:
       enum:
       - text
@@ -1811,6 +2321,7 @@ components:
       - songs
       - services
       - notes
+      - awayPeriods
       - notifications
       type: string
     CreateTeamRequest:
@@ -1877,6 +2388,7 @@ components:
       - invalid_code
       - not_a_member
       - leader_required
+      - not_assigned
       - not_found
       - invalid_invite_code
       - method_not_allowed
@@ -2025,6 +2537,44 @@ components:
       - drums
       - other
       type: string
+    Rsvp:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/RsvpStatus'
+      required:
+      - status
+      - userId
+    RsvpStatus:
+      enum:
+      - accepted
+      - declined
+      type: string
+    SaveAwayPeriodRequest:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        teamId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The version that the edit is based on; 0 for a new record.
+      required:
+      - endDate
+      - startDate
+      - teamId
+      - version
     SaveNoteRequest:
       type: object
       properties:
@@ -2048,6 +2598,13 @@ components:
       - songId
       - text
       - version
+    SaveRsvpRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/RsvpStatus'
+      required:
+      - status
     SaveServiceRequest:
       type: object
       description: An omitted optional field keeps its value.
@@ -2071,6 +2628,12 @@ components:
           type: string
           nullable: true
           maxLength: 2000
+        bandAssignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssignmentRequest'
+          description: The device copies the band into the rows; the server stores
+            both as sent.
         items:
           type: array
           items:
@@ -2206,6 +2769,10 @@ components:
         notes:
           type: string
           nullable: true
+        bandAssignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
         items:
           type: array
           items:
@@ -2219,6 +2786,10 @@ components:
           format: uuid
         status:
           $ref: '#/components/schemas/ServiceStatus'
+        rsvps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rsvp'
         version:
           type: integer
         updatedAt:
@@ -2230,9 +2801,11 @@ components:
           nullable: true
           description: Null when the account was deleted.
       required:
+      - bandAssignments
       - id
       - items
       - notes
+      - rsvps
       - startsAt
       - status
       - teamId
@@ -2669,6 +3242,10 @@ components:
           items:
             $ref: '#/components/schemas/PersonalNote'
           description: The caller's.
+        awayPeriods:
+          type: array
+          items:
+            $ref: '#/components/schemas/AwayPeriod'
         notifications:
           type: array
           items:
@@ -2679,6 +3256,7 @@ components:
           items:
             $ref: '#/components/schemas/Deletion'
       required:
+      - awayPeriods
       - cursor
       - deletions
       - hasMore

@@ -2,7 +2,7 @@ from django.db import transaction
 
 from accounts.models import SignInCode, User
 from realtime.events import signal_access_changed
-from schedule.selectors import filter_assigned
+from schedule.selectors import filter_mentioning
 from sync.changes import record_changes
 from sync.models import Collection
 from teams.access import lock_user_teams
@@ -31,6 +31,6 @@ def _record_lost_references(*, team: Team, user: User) -> None:
     services = team.services.filter(is_deleted=False)
     service_ids = {
         *services.filter(updated_by=user).values_list("id", flat=True),
-        *filter_assigned(services, user).values_list("id", flat=True),
+        *filter_mentioning(services, user).values_list("id", flat=True),
     }
     record_changes(team, Collection.SERVICES, service_ids)

@@ -16,6 +16,7 @@ from realtime.consumer import DeviceConsumer  # noqa: E402
 application = ProtocolTypeRouter(
     {
         "http": BodyLimitMiddleware(http_application),
-        "websocket": URLRouter([path("socket", DeviceConsumer.as_asgi())]),
+        # The stubs of `path` describe only HTTP views.
+        "websocket": URLRouter([path("socket", DeviceConsumer.as_asgi())]),  # type: ignore[arg-type, list-item]
     }
 )

@@ -20,6 +20,8 @@ INSTALLED_APPS = [
     "songs",
     "notes",
     "schedule",
+    "availability",
+    "calendars",
     "notifications",
 ]
 
@@ -90,6 +92,7 @@ SPECTACULAR_SETTINGS = {
         "TeamRole": "teams.models.TeamRole",
         "ServiceStatus": "schedule.models.ServiceStatus",
         "RevisionKind": "songs.models.RevisionKind",
+        "RsvpStatus": "schedule.models.RsvpStatus",
         "ErrorCode": "core.errors.ErrorCode",
     },
 }

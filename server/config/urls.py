@@ -10,6 +10,9 @@ urlpatterns = [
     path("", include("songs.urls")),
     path("", include("notes.urls")),
     path("", include("schedule.urls")),
+    path("", include("availability.urls")),
+    path("", include("calendars.urls")),
+    path("", include("reports.urls")),
     path("", include("notifications.urls")),
 ]
 

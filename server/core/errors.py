@@ -14,6 +14,7 @@ class ErrorCode(models.TextChoices):
     INVALID_CODE = "invalid_code", "That code is wrong or has expired."
     NOT_A_MEMBER = "not_a_member", "You're no longer on this team."
     LEADER_REQUIRED = "leader_required", "Only a team leader can do that."
+    NOT_ASSIGNED = "not_assigned", "You're not assigned to this service."
     NOT_FOUND = "not_found", "We couldn't find that."
     INVALID_INVITE_CODE = "invalid_invite_code", "Code not valid"
     METHOD_NOT_ALLOWED = "method_not_allowed", "That action isn't available."
@@ -38,6 +39,7 @@ STATUS_BY_CODE = {
     ErrorCode.INVALID_CODE: HTTPStatus.UNAUTHORIZED,
     ErrorCode.NOT_A_MEMBER: HTTPStatus.FORBIDDEN,
     ErrorCode.LEADER_REQUIRED: HTTPStatus.FORBIDDEN,
+    ErrorCode.NOT_ASSIGNED: HTTPStatus.FORBIDDEN,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.INVALID_INVITE_CODE: HTTPStatus.NOT_FOUND,
     ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,

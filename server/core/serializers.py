@@ -1,9 +1,18 @@
 import re
+from datetime import date
 from typing import Any
 
 from rest_framework import serializers
 
 from core.errors import ErrorCode
+
+MIN_YEAR = 2000
+MAX_YEAR = 2100
+
+
+def validate_year(value: date) -> None:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise serializers.ValidationError(f"Choose a date from {MIN_YEAR} to {MAX_YEAR}.")
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -54,6 +63,16 @@ class VersionField(serializers.IntegerField):
             max_value=2**31 - 1,
             help_text="The version that the edit is based on; 0 for a new record.",
         )
+
+
+class DateRangeSerializer(ApiSerializer):
+    start_date = serializers.DateField(validators=[validate_year])
+    end_date = serializers.DateField(validators=[validate_year])
+
+    def validate(self, values: dict[str, Any]) -> dict[str, Any]:
+        if values["end_date"] < values["start_date"]:
+            raise serializers.ValidationError({"endDate": "The last day is before the first."})
+        return values
 
 
 class DeleteQuerySerializer(ApiSerializer):

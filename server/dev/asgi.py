@@ -8,7 +8,6 @@ from channels.db import database_sync_to_async
 from django.db import Error
 
 from config.asgi import application as api_application
-from core.body_limit import Receive, Send
 from schedule.tasks import send_merged_updates
 
 logger = logging.getLogger(__name__)
@@ -25,7 +24,7 @@ async def run_periodic_tasks() -> None:
             logger.warning("send_merged_updates failed: %s", error)
 
 
-async def application(scope: Any, receive: Receive, send: Send) -> None:
+async def application(scope: Any, receive: Any, send: Any) -> None:
     if scope["type"] != "lifespan":
         await api_application(scope, receive, send)
         return

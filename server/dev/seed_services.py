@@ -5,8 +5,10 @@ from typing import NamedTuple
 from uuid import uuid4
 
 from accounts.models import Role, User
-from schedule.models import Service, ServiceStatus
+from availability.operations import save_away_period
+from schedule.models import RsvpStatus, Service, ServiceStatus
 from schedule.operations import save_service
+from schedule.rsvps import save_rsvp
 from schedule.setlist import Values
 from songs.models import Song
 from teams.models import Team
@@ -44,6 +46,7 @@ class Plan(NamedTuple):
     hour: int = 10
     status: ServiceStatus = ServiceStatus.PUBLISHED
     notes: str | None = None
+    accepted_names: tuple[str, ...] = ()
 
 
 PLANS = [
@@ -74,6 +77,7 @@ PLANS = [
             Row("it-is-well", "ruth", "C"),
         ],
         notes="Sound check at 8:45. Communion after song 3.",
+        accepted_names=("maya", "daniel", "joel"),
     ),
     Plan(
         "Prayer Night",
@@ -116,6 +120,7 @@ def seed_services(*, team: Team, users: dict[str, User], songs: dict[str, Song])
             title=plan.title,
             starts_at=next_sunday + timedelta(days=plan.days_after_next_sunday, hours=plan.hour),
             notes=plan.notes,
+            band_assignments=_build_assignments(plan.band, users),
             items=[
                 {
                     "public_id": uuid4(),
@@ -129,6 +134,19 @@ def seed_services(*, team: Team, users: dict[str, User], songs: dict[str, Song])
         )
         # Publishing through the operation would fill the outbox with notifications.
         Service.objects.filter(id=service.id).update(status=plan.status)
+        for name in plan.accepted_names:
+            save_rsvp(user=users[name], service_id=service.id, status=RsvpStatus.ACCEPTED)
+
+    for name, days_after_next_sunday in [("anna", 0), ("maya", 28)]:
+        sunday = next_sunday.date() + timedelta(days=days_after_next_sunday)
+        save_away_period(
+            user=users[name],
+            period_id=uuid4(),
+            team_id=team.id,
+            version=0,
+            start_date=sunday - timedelta(days=2),
+            end_date=sunday + timedelta(days=1),
+        )
 
 
 def _build_assignments(band: Band, users: dict[str, User]) -> list[Values]:

@@ -12,7 +12,9 @@ from channels.generic.websocket import AsyncJsonWebsocketConsumer
 
 from accounts.models import DeviceSession
 from accounts.tokens import find_session
+from core.errors import ApiError
 from realtime.events import get_team_group, get_user_group
+from realtime.live_set import LiveSet
 from realtime.messages import InvalidMessageError, parse_message
 from teams.models import Membership
 
@@ -37,6 +39,9 @@ def find_team_ids(session: DeviceSession) -> set[UUID] | None:
 
 
 class DeviceConsumer(AsyncJsonWebsocketConsumer):
+    # Set together with `session`.
+    live_set: LiveSet
+
     def __init__(self) -> None:
         super().__init__()
         self.session: DeviceSession | None = None
@@ -49,6 +54,7 @@ class DeviceConsumer(AsyncJsonWebsocketConsumer):
         await self.accept()
 
     async def disconnect(self, code: int) -> None:
+        self.is_closed = True
         self.authentication_timer.cancel()
         if self.session:
             await self._subscribe_to_teams(set())
@@ -70,10 +76,11 @@ class DeviceConsumer(AsyncJsonWebsocketConsumer):
             return
         try:
             message_type, values = parse_message(text_data)
+            await self._handle_message(message_type, values)
         except InvalidMessageError:
             await self._close_with(CloseCode.INVALID_MESSAGE)
-            return
-        await self._handle_message(message_type, values)
+        except ApiError as error:
+            await self.send_json({"type": "error", "request": message_type, **error.body})
 
     async def _handle_message(self, message_type: str, values: dict[str, Any]) -> None:
         match message_type:
@@ -83,6 +90,14 @@ class DeviceConsumer(AsyncJsonWebsocketConsumer):
                 await self._close_with(CloseCode.NOT_AUTHENTICATED)
             case "ping":
                 await self.send_json({"type": "pong"})
+            case "watch":
+                await self.live_set.watch(**values)
+            case "unwatch":
+                await self.live_set.unwatch()
+            case "lead":
+                await self.live_set.lead(**values)
+            case "stopLeading":
+                await self.live_set.stop_leading()
             case _:
                 await self._close_with(CloseCode.INVALID_MESSAGE)
 
@@ -102,12 +117,18 @@ class DeviceConsumer(AsyncJsonWebsocketConsumer):
         await self._refresh_access()
         await self.send_json({"type": "notification", "notification": event["notification"]})
 
+    async def live_event(self, event: dict[str, Any]) -> None:
+        await self.live_set.handle_event(event)
+
     async def _authenticate(self, token: str) -> None:
         self.authentication_timer.cancel()
         self.session = await database_sync_to_async(find_session)(token)
-        if self.session:
-            user_group = get_user_group(self.session.user_id)
-            await self.channel_layer.group_add(user_group, self.channel_name)
+        if self.session is None:
+            await self._close_with(CloseCode.NOT_AUTHENTICATED)
+            return
+        user_id = self.session.user_id
+        self.live_set = LiveSet(self.channel_layer, self.channel_name, self.send_json, user_id)
+        await self.channel_layer.group_add(get_user_group(user_id), self.channel_name)
         await self._refresh_access()
         await self.send_json({"type": "ready"})
 
@@ -118,6 +139,8 @@ class DeviceConsumer(AsyncJsonWebsocketConsumer):
             await self._close_with(CloseCode.NOT_AUTHENTICATED)
 
     async def _subscribe_to_teams(self, team_ids: set[UUID]) -> None:
+        if self.live_set.team_id not in team_ids:
+            await self.live_set.unwatch()
         for team_id in self.team_ids - team_ids:
             await self.channel_layer.group_discard(get_team_group(team_id), self.channel_name)
         for team_id in team_ids - self.team_ids:

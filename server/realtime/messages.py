@@ -6,6 +6,7 @@ from typing import Any
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer
+from songs.serializers import KeyField
 
 MAX_MESSAGE_LENGTH = 2048
 
@@ -14,9 +15,23 @@ class AuthenticateSerializer(ApiSerializer):
     token = serializers.CharField()
 
 
+class WatchSerializer(ApiSerializer):
+    service_id = serializers.UUIDField()
+
+
+class LeadSerializer(WatchSerializer):
+    item_id = serializers.UUIDField()
+    section_index = serializers.IntegerField(min_value=0, max_value=10_000)
+    key = KeyField()
+
+
 SERIALIZER_BY_TYPE: dict[str, type[ApiSerializer]] = {
     "authenticate": AuthenticateSerializer,
     "ping": ApiSerializer,
+    "watch": WatchSerializer,
+    "unwatch": ApiSerializer,
+    "lead": LeadSerializer,
+    "stopLeading": ApiSerializer,
 }
 
 

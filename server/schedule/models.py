@@ -39,8 +39,9 @@ class Service(VersionedRecord):
             )
         ]
 
-    def get_assignments(self) -> list["Assignment"]:
-        return [assignment for item in self.items.all() for assignment in item.assignments.all()]
+    def get_assignments(self) -> list["Assignment | BandAssignment"]:
+        row_assignments = [entry for item in self.items.all() for entry in item.assignments.all()]
+        return [*self.band_assignments.all(), *row_assignments]
 
     def get_assigned_user_ids(self) -> set[UUID]:
         return {assignment.user_id for assignment in self.get_assignments()}
@@ -82,3 +83,34 @@ class Assignment(models.Model):
         constraints = [
             models.UniqueConstraint(name="assignment_is_unique", fields=["item", "user", "role"])
         ]
+
+
+class BandAssignment(models.Model):
+    """A role for the whole service."""
+
+    service = models.ForeignKey(Service, on_delete=models.CASCADE, related_name="band_assignments")
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    role = models.CharField(choices=Role.choices)
+
+    class Meta:
+        ordering = ["id"]
+        constraints = [
+            models.UniqueConstraint(
+                name="band_assignment_is_unique", fields=["service", "user", "role"]
+            )
+        ]
+
+
+class RsvpStatus(models.TextChoices):
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
+
+
+class Rsvp(models.Model):
+    service = models.ForeignKey(Service, on_delete=models.CASCADE, related_name="rsvps")
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    status = models.CharField(choices=RsvpStatus.choices)
+
+    class Meta:
+        ordering = ["id"]
+        constraints = [models.UniqueConstraint(name="rsvp_is_unique", fields=["service", "user"])]

@@ -15,7 +15,7 @@ from schedule.formatting import format_details, format_heading, format_roles
 from schedule.models import Service, ServiceStatus
 from schedule.selectors import select_service_documents
 from teams.access import select_teams_for_update
-from teams.models import Team
+from teams.models import Team, TeamRole
 
 UPDATE_MERGE_WINDOW = timedelta(minutes=2)
 
@@ -37,6 +37,21 @@ def notify_update(*, team: Team, service: Service, user_ids: Iterable[UUID] = ()
     else:
         _notify(team=team, service=service, title="Setlist updated", user_ids=pending_ids)
         row.update(update_notified_at=now, unnotified_user_ids=[])
+
+
+def notify_decline(*, team: Team, service: Service, user: User) -> None:
+    leaders = User.objects.filter(memberships__team=team, memberships__role=TeamRole.LEADER)
+    notifications = [
+        Notification(
+            user=leader,
+            team=team,
+            service_id=service.id,
+            title=f"{' '.join(user.display_name.split()) or 'A member'} can't make it",
+            body=format_heading(service),
+        )
+        for leader in leaders.exclude(id=user.id)
+    ]
+    queue_notifications(team=team, notifications=notifications)
 
 
 def notify_merged_updates() -> None:

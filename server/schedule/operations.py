@@ -7,10 +7,10 @@ from django.shortcuts import get_object_or_404
 from accounts.models import User
 from core.errors import ApiError, ErrorCode
 from schedule import notices
-from schedule.models import Assignment, Service, ServiceStatus
-from schedule.selectors import filter_assigned, select_service_documents, select_upcoming_services
+from schedule.models import Assignment, BandAssignment, Rsvp, Service, ServiceStatus
+from schedule.selectors import filter_mentioning, select_service_documents, select_upcoming_services
 from schedule.serializers import ServiceContentSerializer
-from schedule.setlist import Values, replace_items
+from schedule.setlist import Values, replace_band, replace_items
 from sync.changes import record_changes
 from sync.models import Collection
 from sync.versions import check_base_version, check_delete_version
@@ -22,7 +22,14 @@ MAX_SERVICES_PER_TEAM = 20_000
 
 @transaction.atomic
 def save_service(
-    *, user: User, service_id: UUID, team_id: UUID, version: int, items: list[Values], **fields: Any
+    *,
+    user: User,
+    service_id: UUID,
+    team_id: UUID,
+    version: int,
+    items: list[Values],
+    band_assignments: list[Values] | None = None,
+    **fields: Any,
 ) -> Service:
     team = lock_team_as_leader(user, team_id).team
     service = select_service_documents().filter(id=service_id).first()
@@ -35,6 +42,8 @@ def save_service(
     previous_user_ids = service.get_assigned_user_ids()
     service.save_next_version(updated_by=user, **fields)
     replace_items(team=team, service=service, items=items)
+    if band_assignments is not None:
+        replace_band(team=team, service=service, assignments=band_assignments)
     record_changes(team, Collection.SERVICES, [service.id])
 
     service = select_service_documents().get(id=service_id)
@@ -73,9 +82,11 @@ def delete_service(*, user: User, service_id: UUID, version: int | None = None) 
 
 def unassign_from_upcoming_services(*, team: Team, user: User) -> None:
     """Leaves each version as it is, so that a leader's edit in progress does not conflict."""
-    services = filter_assigned(select_upcoming_services(team), user)
+    services = filter_mentioning(select_upcoming_services(team), user)
     service_ids = list(services.values_list("id", flat=True))
     Assignment.objects.filter(user=user, item__service__in=service_ids).delete()
+    BandAssignment.objects.filter(user=user, service__in=service_ids).delete()
+    Rsvp.objects.filter(user=user, service__in=service_ids).delete()
     record_changes(team, Collection.SERVICES, service_ids)
 
 

@@ -1,14 +1,14 @@
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from accounts.models import User
-from schedule.models import Service, ServiceStatus
+from schedule.models import Assignment, BandAssignment, Rsvp, Service, ServiceStatus
 from songs.models import Song
 from teams.models import Team
 
 
 def select_service_documents() -> QuerySet[Service]:
     """Services with their child rows, in a constant number of queries."""
-    return Service.objects.prefetch_related("items__assignments")
+    return Service.objects.prefetch_related("items__assignments", "band_assignments", "rsvps")
 
 
 def select_upcoming_services(team: Team) -> QuerySet[Service]:
@@ -17,7 +17,16 @@ def select_upcoming_services(team: Team) -> QuerySet[Service]:
 
 
 def filter_assigned(services: QuerySet[Service], user: User) -> QuerySet[Service]:
-    return services.filter(items__assignments__user=user).distinct()
+    return services.filter(
+        Q(id__in=Assignment.objects.filter(user=user).values("item__service_id"))
+        | Q(id__in=BandAssignment.objects.filter(user=user).values("service_id"))
+    )
+
+
+def filter_mentioning(services: QuerySet[Service], user: User) -> QuerySet[Service]:
+    """The services in which `user` is assigned or has replied."""
+    replied = services.filter(id__in=Rsvp.objects.filter(user=user).values("service_id"))
+    return filter_assigned(services, user) | replied
 
 
 def count_upcoming_services(*, team: Team, song: Song) -> int:

@@ -1,11 +1,16 @@
-from datetime import datetime
 from typing import Any
 
 from rest_framework import serializers
 
 from accounts.models import Role
-from core.serializers import ApiSerializer, ErrorSerializer, OptionalTextField, VersionField
-from schedule.models import MAX_TITLE_LENGTH, ServiceStatus
+from core.serializers import (
+    ApiSerializer,
+    ErrorSerializer,
+    OptionalTextField,
+    VersionField,
+    validate_year,
+)
+from schedule.models import MAX_TITLE_LENGTH, RsvpStatus, ServiceStatus
 from songs.serializers import MAX_SECTION_LABEL_LENGTH, KeyField
 
 MAX_SERVICE_NOTES_LENGTH = 2000
@@ -13,18 +18,16 @@ MAX_ITEM_NOTES_LENGTH = 500
 MAX_ITEM_COUNT = 50
 MAX_ASSIGNMENT_COUNT = 150
 MAX_SECTION_COUNT = 100
-MIN_YEAR = 2000
-MAX_YEAR = 2100
-
-
-def validate_year(value: datetime) -> None:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise serializers.ValidationError(f"Choose a date from {MIN_YEAR} to {MAX_YEAR}.")
 
 
 class AssignmentSerializer(ApiSerializer):
     user_id = serializers.UUIDField()
     role = serializers.ChoiceField(Role.choices)
+
+
+class RsvpSerializer(ApiSerializer):
+    user_id = serializers.UUIDField()
+    status = serializers.ChoiceField(RsvpStatus.choices)
 
 
 class SetlistItemSerializer(ApiSerializer):
@@ -44,6 +47,7 @@ class ServiceContentSerializer(ApiSerializer):
     title = serializers.CharField()
     starts_at = serializers.DateTimeField()
     notes = serializers.CharField(allow_null=True)
+    band_assignments = AssignmentSerializer(many=True)
     items = SetlistItemSerializer(many=True, help_text="In setlist order.")
 
 
@@ -51,6 +55,7 @@ class ServiceSerializer(ServiceContentSerializer):
     id = serializers.UUIDField()
     team_id = serializers.UUIDField()
     status = serializers.ChoiceField(ServiceStatus.choices)
+    rsvps = RsvpSerializer(many=True)
     version = serializers.IntegerField()
     updated_at = serializers.DateTimeField()
     updated_by = serializers.UUIDField(
@@ -88,6 +93,12 @@ class SaveServiceSerializer(ApiSerializer):
     )
     starts_at = serializers.DateTimeField(validators=[validate_year])
     notes = OptionalTextField(max_length=MAX_SERVICE_NOTES_LENGTH)
+    band_assignments = serializers.ListSerializer[Any](
+        child=AssignmentSerializer(),
+        max_length=MAX_ASSIGNMENT_COUNT,
+        required=False,
+        help_text="The device copies the band into the rows; the server stores both as sent.",
+    )
     items = serializers.ListSerializer[Any](
         child=SaveSetlistItemSerializer(),
         max_length=MAX_ITEM_COUNT,
@@ -102,3 +113,7 @@ class SaveServiceSerializer(ApiSerializer):
 
 class ServiceVersionSerializer(ApiSerializer):
     version = VersionField()
+
+
+class SaveRsvpSerializer(ApiSerializer):
+    status = serializers.ChoiceField(RsvpStatus.choices)

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from rest_framework.exceptions import ValidationError
 
-from schedule.models import Assignment, Service, SetlistItem
+from schedule.models import Assignment, BandAssignment, Service, SetlistItem
 from sync.models import Collection
 from teams.models import Team
 
@@ -47,6 +47,15 @@ def replace_items(*, team: Team, service: Service, items: list[Values]) -> None:
     SetlistItem.objects.filter(service=service).delete()
     SetlistItem.objects.bulk_create(new_items)
     Assignment.objects.bulk_create(new_assignments)
+
+
+def replace_band(*, team: Team, service: Service, assignments: list[Values]) -> None:
+    assignable_ids = _get_assignable_user_ids(team=team, service=service, assignments=assignments)
+    BandAssignment.objects.filter(service=service).delete()
+    BandAssignment.objects.bulk_create(
+        BandAssignment(service=service, user_id=user_id, role=role)
+        for user_id, role in _get_unique_pairs(assignments, assignable_ids)
+    )
 
 
 def _check_songs(*, team: Team, song_ids: set[UUID]) -> None:

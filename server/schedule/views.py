@@ -8,7 +8,9 @@ from accounts.authentication import AuthenticatedRequest
 from core.serializers import DeleteQuerySerializer, ErrorSerializer
 from schedule import operations
 from schedule.models import ServiceStatus
+from schedule.rsvps import save_rsvp
 from schedule.serializers import (
+    SaveRsvpSerializer,
     SaveServiceSerializer,
     ServiceConflictSerializer,
     ServiceSerializer,
@@ -75,3 +77,17 @@ class PublishServiceView(ServiceStatusView):
 @extend_schema_view(post=extend_schema(operation_id="cancelService"))
 class CancelServiceView(ServiceStatusView):
     target_status = ServiceStatus.CANCELLED
+
+
+class RsvpView(APIView):
+    @extend_schema(
+        operation_id="saveRsvp",
+        request=SaveRsvpSerializer,
+        responses={200: ServiceSerializer, 403: ErrorSerializer, 410: ErrorSerializer},
+    )
+    @idempotent
+    def put(self, request: AuthenticatedRequest, service_id: UUID) -> Response:
+        """For assigned members. A decline notifies the leaders. The version does not change."""
+        values = SaveRsvpSerializer.parse(request.data)
+        service = save_rsvp(user=request.user, service_id=service_id, **values)
+        return Response(ServiceSerializer(service).data)

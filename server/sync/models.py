@@ -12,6 +12,7 @@ class Collection(models.TextChoices):
     SONGS = "songs"
     SERVICES = "services"
     NOTES = "notes"
+    AWAY_PERIODS = "awayPeriods"
     NOTIFICATIONS = "notifications"
 
 

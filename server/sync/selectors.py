@@ -79,6 +79,8 @@ def _select_records(
             return PersonalNote.objects.filter(
                 user_id=membership.user_id, id__in=ids, is_deleted=False
             )
+        case Collection.AWAY_PERIODS:
+            return team.away_periods.filter(id__in=ids, is_deleted=False)
         case Collection.NOTIFICATIONS:
             notifications = team.notifications.filter(user_id=membership.user_id, id__in=ids)
             return notifications.order_by("created_at")

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from availability.serializers import AwayPeriodSerializer
 from core.serializers import ApiSerializer
 from notes.serializers import PersonalNoteSerializer
 from notifications.serializers import NotificationSerializer
@@ -34,6 +35,7 @@ class SyncPageSerializer(ApiSerializer):
     songs = SongSummarySerializer(source="records.songs", many=True)
     services = ServiceSerializer(source="records.services", many=True)
     notes = PersonalNoteSerializer(source="records.notes", many=True, help_text="The caller's.")
+    away_periods = AwayPeriodSerializer(source="records.awayPeriods", many=True)
     notifications = NotificationSerializer(
         source="records.notifications",
         many=True,

@@ -6,6 +6,7 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
+from availability.operations import delete_member_away_periods
 from core.errors import ApiError, ErrorCode
 from realtime.events import signal_access_changed
 from schedule.operations import unassign_from_upcoming_services
@@ -42,6 +43,7 @@ def end_membership(*, team: Team, user_id: UUID) -> None:
     membership = get_object_or_404(team.memberships, user_id=user_id)
     _require_another_leader(team=team, user_id=user_id)
     unassign_from_upcoming_services(team=team, user=membership.user)
+    delete_member_away_periods(team=team, user=membership.user)
     team.notifications.filter(user_id=user_id).delete()
     membership.delete()
     record_changes(team, Collection.MEMBERS, [user_id], is_deleted=True)

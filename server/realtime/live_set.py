@@ -1,0 +1,106 @@
+"""Follow the leader, for one socket.
+
+Nothing is stored. Every socket that watches a service sees the same group events in the same
+order, so all agree that the sender of the last position leads. That socket answers late joiners.
+"""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from channels.db import database_sync_to_async
+from channels.layers import BaseChannelLayer
+
+from core.errors import ApiError, ErrorCode
+from schedule.live_access import check_can_lead, get_watchable_team_id
+
+Event = dict[str, Any]
+
+
+@dataclass
+class LiveSet:
+    """The service that a socket watches, and the position of whoever leads it."""
+
+    layer: BaseChannelLayer
+    channel_name: str
+    send_json: Callable[[Event], Awaitable[None]]
+    user_id: UUID
+    service_id: UUID | None = None
+    team_id: UUID | None = None
+    leader_event: Event | None = None
+    has_led: bool = False
+
+    @property
+    def group(self) -> str:
+        return f"service.{self.service_id}"
+
+    @property
+    def is_leading(self) -> bool:
+        return self.leader_event is not None and self.leader_event["sender"] == self.channel_name
+
+    async def watch(self, service_id: UUID) -> None:
+        if service_id != self.service_id:
+            team_id = await database_sync_to_async(get_watchable_team_id)(self.user_id, service_id)
+            await self.unwatch()
+            self.service_id, self.team_id = service_id, team_id
+            await self.layer.group_add(self.group, self.channel_name)
+        await self.layer.group_send(self.group, self._build_event("requested"))
+
+    async def unwatch(self) -> None:
+        if self.service_id:
+            await self.stop_leading()
+            await self.layer.group_discard(self.group, self.channel_name)
+        self.service_id = self.team_id = self.leader_event = None
+
+    async def lead(self, service_id: UUID, item_id: UUID, section_index: int, key: str) -> None:
+        if service_id != self.service_id:
+            raise ApiError(ErrorCode.INVALID_REQUEST)
+        try:
+            await database_sync_to_async(check_can_lead)(
+                self.user_id, service_id, item_id, is_leading=self.is_leading
+            )
+        except ApiError:
+            await self.stop_leading()
+            raise
+        position = {
+            "leaderId": str(self.user_id),
+            "itemId": str(item_id),
+            "sectionIndex": section_index,
+            "key": key,
+        }
+        self.has_led = True
+        await self.layer.group_send(self.group, self._build_event("moved", position))
+
+    async def stop_leading(self) -> None:
+        if self.has_led:
+            self.has_led = False
+            await self.layer.group_send(self.group, self._build_event("ended"))
+
+    async def handle_event(self, event: Event) -> None:
+        if event["service_id"] != str(self.service_id):
+            return
+        leader_event = self.leader_event
+        match event["name"]:
+            case "moved":
+                await self._set_leader_event(event)
+            case "ended" if leader_event and leader_event["sender"] == event["sender"]:
+                await self._set_leader_event(None)
+            case "requested" if leader_event and self.is_leading and self.has_led:
+                await self.layer.send(event["sender"], leader_event)
+
+    async def _set_leader_event(self, event: Event | None) -> None:
+        self.leader_event = event
+        position = event["position"] if event else None
+        await self.send_json(
+            {"type": "live", "serviceId": str(self.service_id), "position": position}
+        )
+
+    def _build_event(self, name: str, position: Event | None = None) -> Event:
+        return {
+            "type": "live.event",
+            "name": name,
+            "service_id": str(self.service_id),
+            "sender": self.channel_name,
+            "position": position,
+        }
