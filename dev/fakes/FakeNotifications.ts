@@ -14,6 +14,10 @@ export class FakeNotifications implements Notifications {
   private readonly taps = createEmitter<NotificationTarget>();
   readonly subscribeToTaps = this.taps.subscribe;
 
+  async hasPermission(): Promise<boolean> {
+    return this.isPermitted;
+  }
+
   async requestPermission(): Promise<boolean> {
     this.permissionRequestCount += 1;
     return this.isPermitted;

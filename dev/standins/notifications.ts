@@ -19,6 +19,7 @@ declare global {
 const taps = createEmitter<NotificationTarget>();
 
 export const notifications: Notifications = {
+  hasPermission: async () => true,
   requestPermission: async () => true,
   async show(notification) {
     const { title, body, teamId, serviceId } = notification;

@@ -74,6 +74,8 @@ export type Reminder = LocalNotification & {
 };
 
 export interface Notifications {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
   /** Prompts if the system still allows it; resolves true if permitted. */
   requestPermission(): Promise<boolean>;
   /** Has no effect without permission. */

@@ -5,6 +5,7 @@ import notifee, {
   TriggerType,
   type Event,
   type Notification,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
@@ -42,10 +43,10 @@ export function createNotifications(): Notifications {
   }
 
   return {
-    async requestPermission() {
-      const { authorizationStatus } = await notifee.requestPermission();
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
-    },
+    hasPermission: async () =>
+      isAuthorized(await notifee.getNotificationSettings()),
+    requestPermission: async () =>
+      isAuthorized(await notifee.requestPermission()),
     async show(notification) {
       const channelId = await notifee.createChannel(UPDATES_CHANNEL);
       await notifee.displayNotification(
@@ -57,6 +58,10 @@ export function createNotifications(): Notifications {
     clear: () => enqueueUpdate(() => notifee.cancelAllNotifications()),
     subscribeToTaps: observeTaps(),
   };
+}
+
+function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
 async function scheduleReminders(reminders: Reminder[]): Promise<void> {

@@ -43,6 +43,15 @@ test.each([
   },
 );
 
+test('hasPermission is false before the first prompt, and does not prompt', async () => {
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.NOT_DETERMINED,
+  });
+
+  expect(await createNotifications().hasPermission()).toBe(false);
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+});
+
 test('show displays a notification that opens the app from the updates channel', async () => {
   await createNotifications().show(NOTIFICATION);
 
