@@ -9,3 +9,18 @@ test('profile', async ({ openApp, demo }) => {
   await getButton(page, /Edit profile/).click();
   await captureScreen(page, 'profile-edit');
 });
+
+test('notifications', async ({ openApp, member }) => {
+  const page = await openApp(member);
+  await openTab(page, 'Profile');
+  await getButton(page, /^Notifications/).click();
+  await captureScreen(page, 'profile-notifications');
+});
+
+test('delete account', async ({ openApp, leader }) => {
+  const page = await openApp(leader);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Delete account').click();
+  await page.getByText('only member').waitFor();
+  await captureScreen(page, 'profile-delete');
+});

@@ -5,7 +5,7 @@ import {
   createUser,
   test,
 } from '../support';
-import { getButton } from '../support/controls';
+import { getButton, openTab } from '../support/controls';
 
 test('no team', async ({ openApp }) => {
   const page = await openApp(await createUser());
@@ -38,4 +38,22 @@ test('invite', async ({ openApp, leader }) => {
   const page = await openApp(leader);
   await getButton(page, 'Invite your team').click();
   await captureScreen(page, 'teams-invite');
+});
+
+test('team settings', async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Team settings').click();
+  await getButton(page, 'Options for Anna Lind').waitFor();
+  await captureScreen(page, 'teams-settings');
+
+  await getButton(page, 'Options for Anna Lind').click();
+  await captureScreen(page, 'teams-member-menu');
+
+  await getButton(page, 'Remove from team').click();
+  await captureScreen(page, 'teams-remove-member');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /^Time zone/).click();
+  await captureScreen(page, 'teams-time-zone');
 });
