@@ -70,6 +70,7 @@ module.exports = {
     '/ios/',
     '/server/',
     '/services/api/schema.d.ts',
+    '/services/device/pdf/viewerHtml.js',
   ],
   overrides: [
     {
@@ -104,7 +105,10 @@ module.exports = {
     },
     {
       files: ['*'],
-      excludedFiles: UNSHIPPED_DIRECTORIES.map(directory => `${directory}/**`),
+      // pdfViewer/ runs in a WebView.
+      excludedFiles: [...UNSHIPPED_DIRECTORIES, 'pdfViewer'].map(
+        directory => `${directory}/**`,
+      ),
       rules: {
         // The phone has no DOM.
         'no-restricted-globals': [
