@@ -5,11 +5,13 @@ export interface Settings {
   keepLibraryOffline: boolean;
   /** The text size of a chart that has no saved preferences. */
   lastFontSize: number;
+  showNotes: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   keepLibraryOffline: false,
   lastFontSize: 20,
+  showNotes: true,
 };
 
 export const DEFAULT_CHART_PREFS: ChartPrefs = {

@@ -15,6 +15,7 @@ type Props = {
   scrollOffset: number;
   viewportHeight: number;
   renderSlot?: (slotId: SlotId) => ReactNode;
+  onAddNote?: (sectionLabel: string) => void;
 };
 
 /** A view as tall as the whole page that mounts only the blocks near the viewport. */
@@ -23,6 +24,7 @@ export function ChartCanvas({
   scrollOffset,
   viewportHeight,
   renderSlot,
+  onAddNote,
 }: Props): ReactElement {
   const theme = useTheme();
   const { metrics, columnWidth } = page;
@@ -48,6 +50,7 @@ export function ChartCanvas({
             top={top}
             width={columnWidth}
             metrics={metrics}
+            onAddNote={onAddNote}
           />
         );
       case 'row':

@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Label, Row } from '../../theme';
+import { Label, metrics, Row } from '../../theme';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import type { ChartMetrics } from './chartMetrics';
 
 const Container = styled(Row)`
@@ -13,11 +15,20 @@ const Rule = styled.View`
   background-color: ${({ theme }) => theme.colors.border};
 `;
 
+const AddNoteButton = styled(Touchable)`
+  width: ${metrics.touchTarget}px;
+  height: ${metrics.touchTarget}px;
+  margin: 0 -12px;
+  align-items: center;
+  justify-content: center;
+`;
+
 type Props = {
   label: string;
   top: number;
   width: number;
   metrics: ChartMetrics;
+  onAddNote?: (label: string) => void;
 };
 
 export const ChartHeading = memo(function ChartHeadingView({
@@ -25,6 +36,7 @@ export const ChartHeading = memo(function ChartHeadingView({
   top,
   width,
   metrics: { headingFontSize, headingHeight },
+  onAddNote,
 }: Props): ReactElement {
   return (
     <Container $gap={10} style={{ top, width, height: headingHeight }}>
@@ -38,6 +50,14 @@ export const ChartHeading = memo(function ChartHeadingView({
         {label}
       </Label>
       <Rule />
+      {onAddNote && (
+        <AddNoteButton
+          aria-label={`Add a note to ${label}`}
+          onPress={() => onAddNote(label)}
+        >
+          <Icon name="note-plus-outline" size={20} color="textSecondary" />
+        </AddNoteButton>
+      )}
     </Container>
   );
 });

@@ -8,6 +8,7 @@ import {
   test,
 } from '../support';
 import {
+  addNote,
   chooseCapo,
   chooseKey,
   dismissSheet,
@@ -82,4 +83,16 @@ test('play set', async ({ openApp, demo }) => {
   await page.getByRole('button', { name: /^Next:/ }).click();
   await chooseCapo(page, 3);
   await captureScreen(page, 'chart-set');
+});
+
+test('personal notes', async ({ openApp, demo }) => {
+  const page = await openApp(demo.sam);
+  await openLibraryChart(page, 'Amazing Grace');
+  await expect(getChart(page)).toBeVisible();
+  await goOffline(page);
+  await addNote(page, 'Verse 1', 'Tacet until the last line, then walk up');
+  await captureScreen(page, 'chart-note-offline');
+
+  await page.getByRole('button', { name: /^Your note: Tacet/ }).click();
+  await captureScreen(page, 'chart-note-editor');
 });

@@ -80,3 +80,15 @@ export async function swipeChart(
   await page.mouse.move(endX, 500, { steps: 12 });
   await page.mouse.up();
 }
+
+export async function addNote(
+  page: Page,
+  sectionLabel: string,
+  text: string,
+): Promise<void> {
+  await page
+    .getByRole('button', { name: `Add a note to ${sectionLabel}` })
+    .click();
+  await page.getByRole('textbox', { name: 'Your note' }).fill(text);
+  await page.getByRole('button', { name: 'Save note' }).click();
+}

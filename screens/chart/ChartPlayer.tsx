@@ -11,6 +11,9 @@ import { Callout } from './Callout';
 import { ChartFooter } from './ChartFooter';
 import { ChartHeader } from './ChartHeader';
 import { ChartToolbar } from './ChartToolbar';
+import { createSlots } from './createSlots';
+import { useChartNotes } from './notes/useChartNotes';
+import { Button } from '../../components/Button';
 import { EmptyChart } from './EmptyChart';
 import { useAccidentalPref } from './hooks/useAccidentalPref';
 import { useDisplayedChart } from './hooks/useDisplayedChart';
@@ -24,11 +27,6 @@ import { TextChart } from './TextChart';
 
 const RoleRow = styled(Row)`
   padding: 4px ${metrics.gutter}px;
-`;
-
-const Slot = styled(Column)`
-  gap: 6px;
-  padding: 4px 0 6px;
 `;
 
 type Props = {
@@ -59,15 +57,25 @@ export function ChartPlayer({
   const chart = useDisplayedChart(song, keyControl.setting, accidentalPref);
   const [openSheet, setOpenSheet] = useState<'key' | 'display' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const notes = useChartNotes(song.id, chart);
   const rowNote = row?.item.notes ? (
-    <Slot>
-      <Callout
-        icon="account-group-outline"
-        tone="accent"
-        text={row.item.notes}
-      />
-    </Slot>
+    <Callout icon="account-group-outline" tone="accent" text={row.item.notes} />
   ) : null;
+  const hasHeadings = chart.sections.some(section => section.label !== null);
+  const addNoteButton = !hasHeadings && notes.addNote && (
+    <Row>
+      <Button
+        variant="text"
+        icon="note-plus-outline"
+        label="Add a note"
+        onPress={() => notes.addNote?.(null)}
+      />
+    </Row>
+  );
+  const slots = createSlots(
+    [rowNote, ...notes.topCallouts, addNoteButton],
+    notes.sectionCallouts,
+  );
 
   return (
     <Column $fill>
@@ -95,7 +103,8 @@ export function ChartPlayer({
           <TextChart
             chart={chart}
             fontSize={fontSize}
-            slots={{ top: rowNote }}
+            slots={slots}
+            onAddNote={notes.addNote}
           />
         ) : (
           <EmptyChart />
@@ -117,8 +126,15 @@ export function ChartPlayer({
             label="Display"
             onPress={() => setOpenSheet('display')}
           />
+          <IconButton
+            icon="note-text-outline"
+            label="Notes"
+            isOn={notes.isVisible}
+            onPress={notes.toggle}
+          />
         </ChartToolbar>
       </ChartFooter>
+      {notes.editor}
       {openSheet === 'key' && (
         <KeySheet keyControl={keyControl} onClose={closeSheet} />
       )}

@@ -13,9 +13,19 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: metrics.gutter, paddingBottom: metrics.gutter },
 });
 
-type Props = { chart: Chart; fontSize: number; slots: SlotMap<ReactNode> };
+type Props = {
+  chart: Chart;
+  fontSize: number;
+  slots: SlotMap<ReactNode>;
+  onAddNote?: (sectionLabel: string) => void;
+};
 
-export function TextChart({ chart, fontSize, slots }: Props): ReactElement {
+export function TextChart({
+  chart,
+  fontSize,
+  slots,
+  onAddNote,
+}: Props): ReactElement {
   const { size, viewProps } = useViewSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const width = size.width - 2 * metrics.gutter;
@@ -43,6 +53,7 @@ export function TextChart({ chart, fontSize, slots }: Props): ReactElement {
           scrollOffset={renderOffset}
           viewportHeight={size.height}
           renderSlot={renderSlot}
+          onAddNote={onAddNote}
         />
       </ScrollView>
     </View>

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { normalizeText } from './text';
+import type { PersonalNote } from './types';
+
+export const MAX_NOTE_LENGTH = 500;
+const MAX_SECTION_LABEL_LENGTH = 200;
+
+export const noteTextSchema = z
+  .string()
+  .trim()
+  .min(1, 'Write a note first.')
+  .max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
+
+/** The `sectionLabel` of a note on the section `label`; empty for the whole chart. */
+export function toNoteLabel(label: string | null): string {
+  return [...(label ?? '')].slice(0, MAX_SECTION_LABEL_LENGTH).join('').trim();
+}
+
+export type NotePlacement = {
+  /** Notes on the whole chart, and those whose section is gone. */
+  topNotes: PersonalNote[];
+  /** One list per element of `sectionLabels`. */
+  sectionNotes: PersonalNote[][];
+};
+
+/** Puts each note on every section with its label, ignoring case. */
+export function placeNotes(
+  notes: PersonalNote[],
+  sectionLabels: (string | null)[],
+): NotePlacement {
+  if (notes.length === 0) {
+    return { topNotes: [], sectionNotes: [] };
+  }
+  const labels = sectionLabels.map(
+    label => label && normalizeText(toNoteLabel(label)),
+  );
+  const noteLabels = notes.map(note => normalizeText(note.sectionLabel));
+  return {
+    topNotes: notes.filter((_, index) => !labels.includes(noteLabels[index])),
+    sectionNotes: labels.map(label =>
+      notes.filter((_, index) => noteLabels[index] === label),
+    ),
+  };
+}

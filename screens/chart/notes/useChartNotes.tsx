@@ -1,0 +1,84 @@
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { placeNotes, toNoteLabel } from '../../../model/notes';
+import type { PersonalNote } from '../../../model/types';
+import type { Chart } from '../../../music';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectSongNotes } from '../../../store/notes/selectors';
+import type { NoteEdit } from '../../../store/notes/thunks';
+import { selectSettings } from '../../../store/preferences/selectors';
+import { updateSettings } from '../../../store/preferences/thunks';
+import { NoteCallout } from './NoteCallout';
+import { NoteEditor } from './NoteEditor';
+
+const NO_NOTES: PersonalNote[] = [];
+
+export type ChartNotes = {
+  isVisible: boolean;
+  toggle: () => void;
+  /** Undefined while the layer is hidden. A null `sectionLabel` is the whole chart. */
+  addNote: ((sectionLabel: string | null) => void) | undefined;
+  topCallouts: ReactElement[];
+  /** By section index. */
+  sectionCallouts: ReactElement[][];
+  /** The open editor, if any. */
+  editor: ReactNode;
+};
+
+/** The layer of personal notes over `chart`. */
+export function useChartNotes(songId: string, chart: Chart): ChartNotes {
+  const dispatch = useAppDispatch();
+  const isVisible = useAppSelector(state => selectSettings(state).showNotes);
+  const notes = useAppSelector(state =>
+    isVisible ? selectSongNotes(state, songId) : NO_NOTES,
+  );
+  const [editedNote, setEditedNote] = useState<NoteEdit | null>(null);
+  const { topNotes, sectionNotes } = useMemo(
+    () =>
+      placeNotes(
+        notes,
+        chart.sections.map(section => section.label),
+      ),
+    [notes, chart],
+  );
+  const addNote = useCallback(
+    (label: string | null) =>
+      setEditedNote({
+        songId,
+        sectionLabel: toNoteLabel(label),
+        text: '',
+        version: 0,
+      }),
+    [songId],
+  );
+
+  function renderCallouts(
+    list: PersonalNote[],
+    showsLabel: boolean,
+  ): ReactElement[] {
+    return list.map(note => (
+      <NoteCallout
+        key={note.id}
+        note={note}
+        showsLabel={showsLabel}
+        onPress={setEditedNote}
+      />
+    ));
+  }
+
+  return {
+    isVisible,
+    toggle: () => dispatch(updateSettings({ showNotes: !isVisible })),
+    addNote: isVisible ? addNote : undefined,
+    topCallouts: renderCallouts(topNotes, true),
+    sectionCallouts: sectionNotes.map(list => renderCallouts(list, false)),
+    editor: editedNote && (
+      <NoteEditor note={editedNote} onClose={() => setEditedNote(null)} />
+    ),
+  };
+}
