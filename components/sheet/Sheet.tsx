@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Heading, metrics, Row, Secondary } from '../../theme';
+import { FooterBar } from '../FooterBar';
 import {
   SheetBackdrop,
   SheetBackground,
@@ -42,16 +43,22 @@ export function Sheet({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
   const sheetStyle = {
     marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2),
   };
   const contentStyle = {
     paddingHorizontal: metrics.gutter,
-    paddingBottom: metrics.gutter + (footer ? 0 : insets.bottom),
+    paddingBottom: metrics.gutter + (footer ? footerHeight : insets.bottom),
   };
+  const measuredFooter = (
+    <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+      <FooterBar>{footer}</FooterBar>
+    </View>
+  );
   return (
     <SheetWindow label={title} onRequestClose={onClose}>
-      <SheetFooterContext value={footer}>
+      <SheetFooterContext value={measuredFooter}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -69,10 +76,7 @@ export function Sheet({
           onChange={index => index === 0 && onOpened?.()}
           onClose={onClose}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            enableFooterMarginAdjustment
-          >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <Column $gap={12} style={contentStyle}>
               <Column $gap={2}>
                 <Row $spread>

@@ -13,7 +13,6 @@ import {
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import styled from 'styled-components/native';
-import { FooterBar } from '../FooterBar';
 
 const Scrim = styled(Pressable)`
   flex: 1;
@@ -71,10 +70,6 @@ export function SheetHandle(): ReactElement {
 export const SheetFooterContext = createContext<ReactNode>(null);
 
 export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
-  const buttons = useContext(SheetFooterContext);
-  return (
-    <BottomSheetFooter {...props}>
-      <FooterBar>{buttons}</FooterBar>
-    </BottomSheetFooter>
-  );
+  const footer = useContext(SheetFooterContext);
+  return <BottomSheetFooter {...props}>{footer}</BottomSheetFooter>;
 }
