@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { StorageFailureBanner } from '../shared/StorageFailureBanner';
 
 const Form = styled.View`
   width: 100%;
@@ -22,7 +23,10 @@ type Props = { onBack?: () => void; children: ReactNode };
 /** A narrow form in the upper part of the screen. */
 export function AuthLayout({ onBack, children }: Props): ReactElement {
   return (
-    <Screen header={onBack && <Header onBack={onBack} />}>
+    <Screen
+      banner={<StorageFailureBanner />}
+      header={onBack && <Header onBack={onBack} />}
+    >
       <ScrollContent gap={8}>
         {!onBack && <Spacer $weight={1} />}
         <Form>{children}</Form>

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { canManageTeam } from '../../model/permissions';
 import { useAppSelector } from '../../store/hooks';
+import { selectUnsentEdits } from '../../store/sync/unsentEdits';
 import { selectActiveTeam } from '../../store/teams/selectors';
 import { LeaveTeamSheet } from '../teams/LeaveTeamSheet';
+import { OfflineLibraryRow } from './OfflineLibraryRow';
 
 /** The rows of Profile that need an active team. */
 export function TeamRows(): ReactElement | null {
   const navigation = useNavigation();
   const team = useAppSelector(selectActiveTeam);
+  const unsentCount = useAppSelector(state => selectUnsentEdits(state).length);
   const [isLeaving, setIsLeaving] = useState(false);
 
   if (!team) {
@@ -18,6 +22,16 @@ export function TeamRows(): ReactElement | null {
   }
   return (
     <View>
+      <OfflineLibraryRow />
+      {unsentCount > 0 && (
+        <ListRow
+          size="setting"
+          title="Unsent changes"
+          trailing={<Badge label={String(unsentCount)} tone="warning" />}
+          hasChevron
+          onPress={() => navigation.navigate('UnsentChanges')}
+        />
+      )}
       <ListRow
         size="setting"
         title="Notifications"

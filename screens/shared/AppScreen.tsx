@@ -5,8 +5,9 @@ import { Screen, type ScreenProps } from '../../components/Screen';
 import { ToastHost } from '../../components/toast/ToastHost';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/sync/selectors';
+import { StorageFailureBanner } from './StorageFailureBanner';
 
-/** The frame of every signed-in screen: `Screen` with the offline banner and toasts. */
+/** The frame of every signed-in screen: `Screen` with the status banners and toasts. */
 export function AppScreen({
   banner,
   overlay,
@@ -25,6 +26,7 @@ export function AppScreen({
               message="Offline — showing saved charts"
             />
           )}
+          <StorageFailureBanner />
           {banner}
         </>
       }

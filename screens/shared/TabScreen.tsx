@@ -15,6 +15,8 @@ import {
   Title,
 } from '../../theme';
 import { AppScreen } from './AppScreen';
+import { FailedEditsBanner } from './FailedEditsBanner';
+import { RevocationNotice } from './RevocationNotice';
 
 const TEAM_SWITCHER_HIT_SLOP = { top: 8, bottom: 12, left: 16, right: 8 };
 
@@ -63,7 +65,12 @@ export function TabScreen({ title, action, children }: Props): ReactElement {
     </Content>
   );
   return (
-    <AppScreen header={header} footer={<TabBar />}>
+    <AppScreen
+      banner={<FailedEditsBanner />}
+      overlay={<RevocationNotice />}
+      header={header}
+      footer={<TabBar />}
+    >
       {children}
     </AppScreen>
   );

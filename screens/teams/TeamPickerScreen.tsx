@@ -17,6 +17,7 @@ import { selectActiveTeam, selectTeams } from '../../store/teams/selectors';
 import { switchTeam } from '../../store/teams/thunks';
 import { Content, Row, Title } from '../../theme';
 import { AppScreen } from '../shared/AppScreen';
+import { RevocationNotice } from '../shared/RevocationNotice';
 import { AddTeamButtons } from './AddTeamButtons';
 import { TEAM_ROLE_LABELS } from './teamRoleLabels';
 
@@ -65,7 +66,7 @@ export function TeamPickerScreen(): ReactElement {
 
   if (teams.length === 0) {
     return (
-      <AppScreen header={header}>
+      <AppScreen header={header} overlay={<RevocationNotice />}>
         <ScrollContent>
           <EmptyState
             icon="account-group"
@@ -81,6 +82,7 @@ export function TeamPickerScreen(): ReactElement {
   return (
     <AppScreen
       header={header}
+      overlay={<RevocationNotice />}
       footer={
         <FooterBar>
           <AddTeamButtons fill onJoined={closeIfAlreadyActive} />

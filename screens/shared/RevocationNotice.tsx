@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectRevokedTeamName } from '../../store/sync/selectors';
+import { revocationDismissed } from '../../store/sync/slice';
+import { NoticeSheet } from './NoticeSheet';
+
+/** Says why a team is gone. It waits for its screen's focus, so it never covers a chart. */
+export function RevocationNotice(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const teamName = useAppSelector(selectRevokedTeamName);
+  if (!isFocused || teamName === null) {
+    return null;
+  }
+  return (
+    <NoticeSheet
+      title={`You're no longer on ${teamName}`}
+      message="Its songs and services have been removed from this device. If that's a mistake, ask a leader for a new invite code."
+      onClose={() => dispatch(revocationDismissed())}
+    />
+  );
+}
