@@ -20,6 +20,7 @@ const LOCAL_ERROR_MESSAGES = {
   not_found: 'This was deleted.',
   unsent_edits:
     'Your latest changes haven’t been saved to the team yet. Sort those out first.',
+  already_resolved: 'This has already been sorted out.',
   unexpected: 'Something went wrong. Try again.',
 };
 

@@ -1,10 +1,4 @@
-import type { Service, ServiceFields } from './types';
-
-export function getServiceFields(service: Service): ServiceFields {
-  const { id, teamId, status, version, updatedAt, updatedBy, ...fields } =
-    service;
-  return fields;
-}
+import type { Service } from './types';
 
 export function getStartTime(service: Service): number {
   return Date.parse(service.startsAt);

@@ -9,6 +9,8 @@ export const EMPTY_SONG_FIELDS: SongFields = {
   tags: [],
   youtubeUrl: null,
   spotifyUrl: null,
+  copyright: null,
+  ccliNumber: null,
   chartType: 'text',
   chartText: '',
   pdfFileKey: null,

@@ -24,15 +24,22 @@ export type SetlistItem = Schemas['SetlistItem'];
 export type Assignment = Schemas['Assignment'];
 export type ServiceFields = Omit<
   Service,
-  'id' | 'teamId' | 'status' | 'version' | 'updatedAt' | 'updatedBy'
+  'id' | 'teamId' | 'status' | 'rsvps' | 'version' | 'updatedAt' | 'updatedBy'
 >;
 
+export type RsvpStatus = Schemas['RsvpStatus'];
+export type AwayPeriod = Schemas['AwayPeriod'];
+
+export type PersonalNote = Schemas['PersonalNote'];
+export type SongRevision = Schemas['SongRevision'];
 export type Notification = Schemas['Notification'];
 
 /** The versioned records that sync delivers, by collection. */
 export interface SyncedRecords {
   songs: SongSummary;
   services: Service;
+  notes: PersonalNote;
+  awayPeriods: AwayPeriod;
 }
 
 /** The same records in the form that a save sends and returns. */

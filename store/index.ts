@@ -7,6 +7,7 @@ import { CacheStorage } from '../services/sync/CacheStorage';
 import { LiveSocket, type Socket } from '../services/sync/LiveSocket';
 import { Mutex } from '../services/sync/Mutex';
 import { RetryingTask } from '../services/sync/RetryingTask';
+import { runDownloads } from './offline/thunks';
 import { rootReducer } from './reducer';
 import { refreshAccount } from './session/refreshAccount';
 import { expireSession } from './session/thunks';
@@ -53,6 +54,7 @@ export function createAppStore({
     tasks: {
       sync: new RetryingTask(() => store.dispatch(runSync())),
       account: new RetryingTask(() => store.dispatch(refreshAccount())),
+      downloads: new RetryingTask(() => store.dispatch(runDownloads())),
     },
   };
   const store: AppStore = configureStore({

@@ -27,6 +27,8 @@ export interface Dependencies {
     sync: RetryingTask;
     /** Refreshes the token, the user and the list of teams. */
     account: RetryingTask;
+    /** Downloads the charts that belong on the device. */
+    downloads: RetryingTask;
   };
 }
 

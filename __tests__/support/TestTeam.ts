@@ -48,7 +48,7 @@ export class TestTeam {
       updatedBy: this.leader.id,
       ...fields,
     });
-    return this.db.putRecord('songs', this.id, song);
+    return this.db.putSong(song);
   }
 
   editSong(songId: string, fields: Partial<Song>): Song {

@@ -44,6 +44,7 @@ export function buildSetlistItem(
     songId: song.id,
     key: song.originalKey,
     notes: null,
+    sectionOrder: null,
     assignments: [],
     ...fields,
   };
@@ -56,6 +57,7 @@ export function buildServiceFields(
     title: 'Sunday Morning',
     startsAt: getInstantInDays(3),
     notes: null,
+    bandAssignments: [],
     items: [],
     ...fields,
   };
@@ -67,6 +69,7 @@ export function buildService(fields: Partial<Service> = {}): Service {
     id: randomUUID(),
     teamId: randomUUID(),
     status: 'published',
+    rsvps: [],
     version: 1,
     updatedAt: '2026-01-04T18:00:00Z',
     updatedBy: null,

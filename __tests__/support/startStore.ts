@@ -23,6 +23,7 @@ export interface TestStore extends TestDevice {
     selector: (state: RootState, ...args: Args) => Result,
     ...args: Args
   ): Result;
+  stop(): void;
   sync(): Promise<void>;
   setConnected(isConnected: boolean): Promise<void>;
   /** Starts a new store on the same storage, keychain and connection. */
@@ -31,7 +32,11 @@ export interface TestStore extends TestDevice {
 
 const stopFunctions: (() => void)[] = [];
 
-afterEach(() => stopFunctions.splice(0).forEach(stop => stop()));
+export function stopStores(): void {
+  stopFunctions.splice(0).forEach(stop => stop());
+}
+
+afterEach(stopStores);
 
 export async function startStoreOn(testDevice: TestDevice): Promise<TestStore> {
   const { device, connection } = testDevice;
@@ -50,6 +55,7 @@ export async function startStoreOn(testDevice: TestDevice): Promise<TestStore> {
     ...testDevice,
     appStore,
     dispatch,
+    stop,
     select: (selector, ...args) => selector(getState(), ...args),
     async sync() {
       await dispatch(refresh());

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { getSongFields } from '../../model/songs';
 import type {
   Collection,
   FullRecords,
   Member,
   Notification,
   Schemas,
+  Song,
+  SongRevision,
   Team,
   TeamRole,
   User,
@@ -31,9 +34,14 @@ export class FakeDatabase {
   readonly records: { [Name in Collection]: Map<string, FullRecords[Name]> } = {
     songs: new Map(),
     services: new Map(),
+    notes: new Map(),
+    awayPeriods: new Map(),
   };
   readonly notifications = new Map<string, Notification & { userId: string }>();
   readonly deviceTokens = new Map<string, Schemas['DeviceTokenRequest']>();
+  /** Oldest first. */
+  readonly songRevisions: SongRevision[] = [];
+  readonly noteAuthorIds = new Map<string, string>();
   readonly deletedIds = new Set<string>();
   /** A sync cursor is an index into this log. */
   readonly changeLog: LoggedChange[] = [];
@@ -149,6 +157,26 @@ export class FakeDatabase {
     rows.set(record.id, savedRecord);
     this.logChange({ teamId, collection, id: record.id });
     return savedRecord;
+  }
+
+  putSong(song: Song): Song {
+    const savedSong = this.putRecord('songs', song.teamId, song);
+    this.addRevision(savedSong, 'saved');
+    return savedSong;
+  }
+
+  addRevision(song: Song, kind: SongRevision['kind']): SongRevision {
+    const revision: SongRevision = {
+      ...getSongFields(song),
+      id: this.songRevisions.length + 1,
+      songId: song.id,
+      kind,
+      version: kind === 'saved' ? song.version : null,
+      createdAt: song.updatedAt,
+      createdBy: song.updatedBy,
+    };
+    this.songRevisions.push(revision);
+    return revision;
   }
 
   deleteRecord(collection: Collection, teamId: string, id: string): void {

@@ -1,5 +1,6 @@
 import type { User } from '../../model/types';
 import { createAccountRoutes } from './accountRoutes';
+import { createAwayRoutes } from './awayRoutes';
 import { FakeDatabase } from './FakeDatabase';
 import { FakeSocketHub } from './FakeSocketHub';
 import {
@@ -8,6 +9,7 @@ import {
   HttpError,
   type Routes,
 } from './http';
+import { createNoteRoutes } from './noteRoutes';
 import { createServiceRoutes } from './serviceRoutes';
 import { createSongRoutes } from './songRoutes';
 import { createSyncRoutes } from './syncRoutes';
@@ -24,6 +26,8 @@ export class FakeServer {
     ...createTeamRoutes(this.db),
     ...createSyncRoutes(this.db),
     ...createSongRoutes(this.db),
+    ...createAwayRoutes(this.db),
+    ...createNoteRoutes(this.db),
     ...createServiceRoutes(this.db),
   };
   private readonly receipts = new Map<

@@ -42,6 +42,7 @@ export function createServiceRoutes(db: FakeDatabase): Routes {
         ...body,
         id,
         status: db.records.services.get(id)?.status ?? 'draft',
+        rsvps: db.records.services.get(id)?.rsvps ?? [],
         updatedAt: new Date().toISOString(),
         updatedBy: user.id,
       });
@@ -52,6 +53,19 @@ export function createServiceRoutes(db: FakeDatabase): Routes {
         const service = getEditableService(id, Number(query.version), user);
         db.deleteRecord('services', service.teamId, id);
       }
+    },
+
+    'PUT /services/:id/rsvp': ({
+      user: { id: userId },
+      ids: [id],
+      body: { status },
+    }: RouteContext<Schemas['SaveRsvpRequest']>): Service => {
+      const service = db.records.services.get(id) ?? throwNotFound();
+      const otherRsvps = service.rsvps.filter(rsvp => rsvp.userId !== userId);
+      const rsvps = [...otherRsvps, { userId, status }];
+      db.records.services.set(id, { ...service, rsvps });
+      db.logChange({ teamId: service.teamId, collection: 'services', id });
+      return { ...service, rsvps };
     },
 
     'POST /services/:id/publish': createStatusRoute('published'),

@@ -1,7 +1,9 @@
 import { EMPTY_SONG_FIELDS } from '../../model/songs';
-import type { Schemas, Song } from '../../model/types';
+import type { Schemas, Song, SongRevision } from '../../model/types';
 import type { FakeDatabase } from './FakeDatabase';
 import { type RouteContext, type Routes, throwNotFound } from './http';
+
+const REVISION_PAGE_SIZE = 50;
 
 export function createSongRoutes(db: FakeDatabase): Routes {
   return {
@@ -11,6 +13,13 @@ export function createSongRoutes(db: FakeDatabase): Routes {
       return song;
     },
 
+    'GET /teams/:id/charts': ({ user, ids: [teamId], query }): Song[] => {
+      db.getTeam(teamId, user.id);
+      return String(query.ids)
+        .split(',')
+        .flatMap(id => db.records.songs.get(id) ?? []);
+    },
+
     'PUT /songs/:id': ({
       user,
       ids: [id],
@@ -18,13 +27,39 @@ export function createSongRoutes(db: FakeDatabase): Routes {
     }: RouteContext<Schemas['SaveSongRequest']>): Song => {
       db.getTeam(body.teamId, user.id);
       db.checkVersion('songs', id, body.version);
-      return db.putRecord('songs', body.teamId, {
+      return db.putSong({
         ...EMPTY_SONG_FIELDS,
         ...body,
         id,
         updatedAt: new Date().toISOString(),
         updatedBy: user.id,
       });
+    },
+
+    'GET /songs/:id/revisions': ({
+      ids: [id],
+      query,
+    }): Schemas['SongRevisionPage'] => {
+      const before = Number(query.before ?? Infinity);
+      const revisions = db.songRevisions
+        .filter(revision => revision.songId === id && revision.id < before)
+        .reverse();
+      return {
+        revisions: revisions.slice(0, REVISION_PAGE_SIZE),
+        hasMore: revisions.length > REVISION_PAGE_SIZE,
+      };
+    },
+
+    'POST /songs/:id/revisions': ({
+      user,
+      ids: [id],
+      body,
+    }: RouteContext<Schemas['SongContentRequest']>): SongRevision => {
+      const song = db.records.songs.get(id) ?? throwNotFound();
+      return db.addRevision(
+        { ...song, ...body, updatedBy: user.id },
+        'discarded',
+      );
     },
 
     'DELETE /songs/:id': ({ user, ids: [id], query }) => {

@@ -18,7 +18,9 @@ export function createSyncRoutes(db: FakeDatabase): Routes {
       const teamLog = db.changeLog.filter(change => change.teamId === teamId);
       const start = Number(query.since ?? 0);
       const end = Math.min(start + SYNC_PAGE_SIZE, teamLog.length);
-      const changes = teamLog.slice(start, end);
+      const changes = teamLog
+        .slice(start, end)
+        .filter(({ id }) => (db.noteAuthorIds.get(id) ?? user.id) === user.id);
 
       const deletions: Schemas['Deletion'][] = [];
       function collect<Row>(
@@ -37,7 +39,7 @@ export function createSyncRoutes(db: FakeDatabase): Routes {
         });
       }
 
-      const { songs, services } = db.records;
+      const { songs, services, notes, awayPeriods } = db.records;
       return {
         cursor: String(end),
         hasMore: end < teamLog.length,
@@ -45,6 +47,8 @@ export function createSyncRoutes(db: FakeDatabase): Routes {
         members: collect('members', id => db.findMember(teamId, id)),
         songs: collect('songs', id => songs.get(id)).map(getSongSummary),
         services: collect('services', id => services.get(id)),
+        notes: collect('notes', id => notes.get(id)),
+        awayPeriods: collect('awayPeriods', id => awayPeriods.get(id)),
         notifications: changes
           .flatMap(({ id }) => db.notifications.get(id) ?? [])
           .filter(({ userId }) => userId === user.id),

@@ -10,7 +10,7 @@ import {
   type Tables,
 } from './tables';
 
-const COLLECTIONS: Collection[] = ['songs', 'services'];
+const COLLECTIONS: Collection[] = ['songs', 'services', 'notes', 'awayPeriods'];
 
 function storeCollection(
   tables: Tables,

@@ -1,10 +1,18 @@
-import type { Collection, FullRecords } from '../../model/types';
+import type { Collection, FullRecords, Service } from '../../model/types';
 import type { ApiError } from '../api/ApiError';
 import type { Mutation, MutationFailure } from './mutations';
-import { getRecordMutations } from './queue';
-import { extendVersionRange, rebaseRecord } from './rebase';
+import {
+  copyAsNewRecord,
+  deleteMutations,
+  enqueueEdits,
+  getRecordMutations,
+} from './queue';
+import { extendVersionRange, rebaseEdit } from './rebase';
 import { deleteServerRecord, storeServerRecord } from './serverRecords';
 import { type Change, deleteRow, putRow, type Tables } from './tables';
+
+/** On a conflict in these, the user's edit becomes a record of its own. */
+const KEEP_BOTH_COLLECTIONS = ['notes', 'awayPeriods'];
 
 /**
  * Returns the changes after this device wrote `record` over `baseVersion`: the
@@ -25,55 +33,100 @@ export function applyOwnWrite(
     ...storeServerRecord(tables, collection, record),
     putRow('ownVersions', record.id, range),
     ...getRecordMutations(tables, record.id).map(mutation =>
-      putRow('mutations', mutation.id, {
-        ...mutation,
-        record: rebaseRecord(mutation.record, range),
-      } as Mutation),
+      putRow('mutations', mutation.id, rebaseEdit(mutation, range)),
     ),
   ];
+}
+
+/** A reply does not change the version, so only `rsvps` is taken over. */
+function storeRsvps(tables: Tables, { id, rsvps }: Service): Change[] {
+  const service = tables.services[id];
+  return service ? [putRow('services', id, { ...service, rsvps })] : [];
 }
 
 /** Returns the changes after the server applied `mutation`. */
 export function acknowledgeMutation(
   tables: Tables,
-  { id, collection, record }: Mutation,
+  { id, action, collection, record }: Mutation,
   savedRecord: FullRecords[Collection] | null,
 ): Change[] {
+  const dequeue = deleteRow('mutations', id);
+  if (collection === 'rsvps') {
+    return [...storeRsvps(tables, savedRecord as Service), dequeue];
+  }
+  if (action === 'send') {
+    return [dequeue];
+  }
   const recordChanges = savedRecord
     ? applyOwnWrite(tables, collection, record.version, savedRecord)
     : deleteServerRecord(collection, record.id);
-  return [...recordChanges, deleteRow('mutations', id)];
+  return [...recordChanges, dequeue];
 }
 
-/** Returns the changes after the server rejected `mutation`. */
+function toFailure(error: ApiError): MutationFailure {
+  const message = Object.values(error.fields)[0]?.[0] ?? error.message;
+  if (error.code === 'version_conflict') {
+    const serverRecord = error.serverRecord as FullRecords[Collection];
+    return { kind: 'conflict', message, serverRecord };
+  }
+  const kind = error.code === 'record_deleted' ? 'deleted' : 'refused';
+  return { kind, message, serverRecord: null };
+}
+
+/** Returns the changes that cache what `failure` says of the server's record. */
+function storeServerState(
+  tables: Tables,
+  { action, collection, record }: Mutation,
+  { kind, serverRecord }: MutationFailure,
+): Change[] {
+  if (action === 'send') {
+    return [];
+  }
+  if (serverRecord) {
+    return storeServerRecord(tables, collection, serverRecord);
+  }
+  return kind === 'deleted' ? deleteServerRecord(collection, record.id) : [];
+}
+
+function updateQueue(
+  tables: Tables,
+  mutation: Mutation,
+  failure: MutationFailure,
+  generateId: () => string,
+): Change[] {
+  const mutations = getRecordMutations(tables, mutation.record.id);
+  const lastMutation = mutations[mutations.length - 1];
+
+  // Each mutation holds the whole record, and a later one may be acceptable.
+  const isSuperseded = failure.kind === 'refused' && mutations.length > 1;
+  // The user has already rejected this version, and its song is gone.
+  const isOrphanedRevision = mutation.collection === 'revisions';
+  if (isSuperseded || isOrphanedRevision) {
+    return deleteMutations([mutation]);
+  }
+  if (
+    KEEP_BOTH_COLLECTIONS.includes(mutation.collection) &&
+    failure.kind !== 'refused'
+  ) {
+    const copies = copyAsNewRecord(lastMutation, generateId(), generateId);
+    return [
+      ...deleteMutations(mutations),
+      ...enqueueEdits(tables, copies, generateId),
+    ];
+  }
+  return [putRow('mutations', mutation.id, { ...mutation, failure })];
+}
+
+/** Returns the changes after the server rejected `mutation` with `error`. */
 export function rejectMutation(
   tables: Tables,
   mutation: Mutation,
   error: ApiError,
+  generateId: () => string,
 ): Change[] {
-  const { collection, record } = mutation;
-  const markFailed = (kind: MutationFailure['kind']): Change => {
-    const message = Object.values(error.fields)[0]?.[0] ?? error.message;
-    const failure = { kind, message };
-    return putRow('mutations', mutation.id, { ...mutation, failure });
-  };
-
-  if (error.code === 'version_conflict') {
-    const serverRecord = error.serverRecord as FullRecords[Collection];
-    return [
-      ...storeServerRecord(tables, collection, serverRecord),
-      markFailed('conflict'),
-    ];
-  }
-  if (error.code === 'record_deleted') {
-    return [
-      ...deleteServerRecord(collection, record.id),
-      markFailed('deleted'),
-    ];
-  }
-  // Each mutation holds the whole record, and a later one may be acceptable.
-  const isSuperseded = getRecordMutations(tables, record.id).length > 1;
+  const failure = toFailure(error);
   return [
-    isSuperseded ? deleteRow('mutations', mutation.id) : markFailed('refused'),
+    ...storeServerState(tables, mutation, failure),
+    ...updateQueue(tables, mutation, failure, generateId),
   ];
 }

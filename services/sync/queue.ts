@@ -2,7 +2,7 @@ import { getValues, groupBy } from '../../model/byId';
 import { getSongIds } from '../../model/services';
 import type { ById, Collection, SyncedRecords } from '../../model/types';
 import type { Edit, Mutation, SyncState } from './mutations';
-import { rebaseRecord } from './rebase';
+import { rebaseEdit } from './rebase';
 import { type Change, deleteRow, putRow, type Tables } from './tables';
 
 export function sortMutations(mutations: ById<Mutation>): Mutation[] {
@@ -55,13 +55,12 @@ export function enqueueEdits(
   const lastSequence = sortMutations(tables.mutations).at(-1)?.sequence ?? 0;
   return edits.flatMap((edit, index) => {
     const earlierMutations = mutationsByRecord[edit.record.id];
-    const mutation = {
-      ...edit,
-      record: rebaseRecord(edit.record, tables.ownVersions[edit.record.id]),
+    const mutation: Mutation = {
+      ...rebaseEdit(edit, tables.ownVersions[edit.record.id]),
       id: generateId(),
       sequence: lastSequence + index + 1,
       failure: null,
-    } as Mutation;
+    };
     return [
       ...deleteMutations(earlierMutations?.[0].failure ? earlierMutations : []),
       putRow('mutations', mutation.id, mutation),
@@ -69,10 +68,32 @@ export function enqueueEdits(
   });
 }
 
-function getReferencedSongIds(mutation: Mutation): string[] {
-  return mutation.action === 'save' && mutation.collection === 'services'
-    ? getSongIds([mutation.record])
-    : [];
+/** Returns the edit, if any, that saves `edit`'s record under `id` instead. */
+export function copyAsNewRecord(
+  edit: Edit,
+  id: string,
+  generateId: () => string,
+): Edit[] {
+  if (edit.action !== 'save') {
+    return [];
+  }
+  const record = { ...edit.record, id, version: 0 };
+  if ('items' in record) {
+    record.status = 'draft';
+    record.rsvps = [];
+    record.items = record.items.map(item => ({ ...item, id: generateId() }));
+  }
+  return [{ ...edit, record } as Edit];
+}
+
+function getReferencedSongIds({ action, collection, record }: Edit): string[] {
+  if (action === 'delete') {
+    return [];
+  }
+  if (collection === 'services') {
+    return getSongIds([record]);
+  }
+  return collection === 'notes' ? [record.songId] : [];
 }
 
 /**
@@ -87,7 +108,7 @@ export function findSendableMutation(
   const mutations = sortMutations(tables.mutations);
   const uncreatedIds = new Set(
     mutations
-      .filter(({ record }) => record.version === 0)
+      .filter(({ action, record }) => action === 'save' && record.version === 0)
       .map(({ record }) => record.id),
   );
   const blockedRecordIds = new Set<string>();

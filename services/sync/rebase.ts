@@ -1,3 +1,5 @@
+import type { Edit } from './mutations';
+
 /** Consecutive versions of a record between which only this device wrote. */
 export interface VersionRange {
   first: number;
@@ -26,4 +28,14 @@ export function rebaseRecord<Versioned extends { version: number }>(
     return { ...record, version: range.last };
   }
   return record;
+}
+
+export function rebaseEdit<Kind extends Edit>(
+  edit: Kind,
+  range: VersionRange | undefined,
+): Kind {
+  const { record }: Edit = edit;
+  return 'version' in record
+    ? { ...edit, record: rebaseRecord(record, range) }
+    : edit;
 }

@@ -47,6 +47,8 @@ export const EMPTY_TABLES: Tables = {
   members: {},
   songs: {},
   services: {},
+  notes: {},
+  awayPeriods: {},
   tombstones: {},
   charts: {},
   chartVersions: {},

@@ -14,6 +14,20 @@ export const selectTeamTables = (state: RootState, teamId: string): Tables =>
 export const selectTables = (state: RootState): Tables =>
   selectTeamTables(state, state.session.activeTeamId ?? '');
 
+/** Returns the ids of the user's teams, the active one first. */
+export function selectTeamIds({ cache, session }: RootState): string[] {
+  const teamIds = Object.keys(cache);
+  return [
+    ...teamIds.filter(teamId => teamId === session.activeTeamId),
+    ...teamIds.filter(teamId => teamId !== session.activeTeamId),
+  ];
+}
+
+/** Returns a state in which the active team's selectors read `teamId`. */
+export function withActiveTeam(state: RootState, teamId: string): RootState {
+  return { ...state, session: { ...state.session, activeTeamId: teamId } };
+}
+
 export const selectMutationsByRecord = createSelector(
   [(state: RootState) => selectTables(state).mutations],
   groupMutationsByRecord,

@@ -18,8 +18,11 @@ export function setThemeName(themeName: ThemeName): AppThunk {
 }
 
 export function updateSettings(settings: Partial<Settings>): AppThunk {
-  return dispatch => {
+  return (dispatch, _getState, { tasks }) => {
     dispatch(settingsChanged(settings));
+    if (settings.keepLibraryOffline) {
+      tasks.downloads.run();
+    }
     return dispatch(persistAccount());
   };
 }

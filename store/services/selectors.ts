@@ -3,7 +3,12 @@ import { getValues } from '../../model/byId';
 import { getLocalDate, toInstant } from '../../model/dates';
 import { getSongIds, getStartTime, sortServices } from '../../model/services';
 import type { ById, Service } from '../../model/types';
-import { createRecordsSelector } from '../cache/selectors';
+import { applyRsvps } from '../../services/sync/rsvps';
+import {
+  createRecordsSelector,
+  selectMutationsByRecord,
+  selectTables,
+} from '../cache/selectors';
 import { selectTimeZone } from '../teams/selectors';
 import type { RootState } from '../types';
 
@@ -20,7 +25,15 @@ export const selectStartOfToday = createSelector(
   (today, timeZone): number => Date.parse(toInstant(today, '00:00', timeZone)),
 );
 
-export const selectServicesById = createRecordsSelector('services');
+export const selectServicesById = createSelector(
+  [
+    createRecordsSelector('services'),
+    (state: RootState) => selectTables(state).services,
+    selectMutationsByRecord,
+    (state: RootState) => state.session.user?.id ?? '',
+  ],
+  applyRsvps,
+);
 
 export const selectService = (
   state: RootState,

@@ -1,9 +1,10 @@
 import { createLocalError } from '../../model/errors';
-import type { Service, ServiceFields } from '../../model/types';
+import type { RsvpStatus, Service, ServiceFields } from '../../model/types';
 import {
   changeServiceStatus,
   type StatusAction,
 } from '../../services/api/services';
+import { getRsvpId } from '../../services/sync/mutations';
 import { applyOwnWrite } from '../../services/sync/outcomes';
 import { getRecordMutations } from '../../services/sync/queue';
 import { rebaseRecord } from '../../services/sync/rebase';
@@ -33,6 +34,7 @@ export function createServices(
       id: device.generateUuid(),
       teamId: requireTeamId(getState()),
       status: 'draft',
+      rsvps: [],
       version: 0,
       updatedAt: new Date().toISOString(),
       updatedBy: requireUserId(getState()),
@@ -83,6 +85,14 @@ export function deleteService(serviceId: string): AppThunk {
     const record = selectService(state, serviceId);
     return record ? [{ action: 'delete', collection: 'services', record }] : [];
   });
+}
+
+export function replyToService(
+  serviceId: string,
+  status: RsvpStatus,
+): AppThunk {
+  const record = { id: getRsvpId(serviceId), serviceId, status };
+  return queueEdits(() => [{ action: 'send', collection: 'rsvps', record }]);
 }
 
 function changeStatus(serviceId: string, action: StatusAction): AppThunk {

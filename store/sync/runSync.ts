@@ -1,14 +1,14 @@
 import { hasErrorCode } from '../../model/errors';
 import { getSyncPage } from '../../services/api/teams';
 import { applySyncPage } from '../../services/sync/applySyncPage';
-import { selectTeamTables } from '../cache/selectors';
+import { selectTeamIds, selectTeamTables } from '../cache/selectors';
 import { commitChanges } from '../cache/thunks';
 import {
   requestNotificationPermission,
   showNotifications,
 } from '../notifications/thunks';
 import { revokeTeam } from '../teams/thunks';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk } from '../types';
 import { sendQueue } from './sendQueue';
 import { storageFailed, syncFinished } from './slice';
 
@@ -50,19 +50,11 @@ function syncTeam(teamId: string): AppThunk<Promise<boolean>> {
   };
 }
 
-function getTeamIdsActiveFirst({ cache, session }: RootState): string[] {
-  const teamIds = Object.keys(cache);
-  return [
-    ...teamIds.filter(teamId => teamId === session.activeTeamId),
-    ...teamIds.filter(teamId => teamId !== session.activeTeamId),
-  ];
-}
-
 /** Syncs every team of the user. Rejects if a retry is needed. */
 export function runSync(): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { tasks }) => {
     dispatch(requestNotificationPermission());
-    const failedTeamIds = new Set(getTeamIdsActiveFirst(getState()));
+    const failedTeamIds = new Set(selectTeamIds(getState()));
     try {
       for (const teamId of [...failedTeamIds]) {
         if (await dispatch(syncTeam(teamId))) {
@@ -72,6 +64,7 @@ export function runSync(): AppThunk {
     } finally {
       dispatch(syncFinished({ hasFailed: failedTeamIds.size > 0 }));
     }
+    tasks.downloads.run();
     if (failedTeamIds.size > 0) {
       throw new Error(`Sync failed for team ids ${[...failedTeamIds]}`);
     }

@@ -15,7 +15,7 @@ function deliverMutation(
   teamId: string,
   mutation: Mutation,
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { api }) => {
+  return async (dispatch, _getState, { api, device }) => {
     try {
       const savedRecord = await sendMutation(api, mutation);
       await dispatch(
@@ -32,7 +32,7 @@ function deliverMutation(
       }
       await dispatch(
         commitChanges(teamId, tables =>
-          rejectMutation(tables, mutation, error),
+          rejectMutation(tables, mutation, error, () => device.generateUuid()),
         ),
       );
     }

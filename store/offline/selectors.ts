@@ -1,0 +1,72 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getValues } from '../../model/byId';
+import { getSongIds } from '../../model/services';
+import type { ById, SongSummary } from '../../model/types';
+import { selectMutationsByRecord, selectTables } from '../cache/selectors';
+import { selectSettings } from '../preferences/selectors';
+import { selectService, selectUpcomingServices } from '../services/selectors';
+import { selectSongsById } from '../songs/selectors';
+import type { RootState } from '../types';
+
+export interface DownloadProgress {
+  storedCount: number;
+  totalCount: number;
+}
+
+const selectChartVersions = (state: RootState): ById<number> =>
+  selectTables(state).chartVersions;
+
+/** Returns the songs whose latest chart is in storage. */
+const selectReadySongIds = createSelector(
+  [selectSongsById, selectChartVersions, selectMutationsByRecord],
+  (songsById, chartVersions, mutationsByRecord): ReadonlySet<string> => {
+    const isReady = ({ id, version }: SongSummary): boolean =>
+      mutationsByRecord[id]?.at(-1)?.action === 'save' ||
+      (chartVersions[id] ?? 0) >= version;
+    return new Set(
+      getValues(songsById)
+        .filter(isReady)
+        .map(({ id }) => id),
+    );
+  },
+);
+
+export const selectIsSongReadyOffline = (
+  state: RootState,
+  songId: string,
+): boolean => selectReadySongIds(state).has(songId);
+
+export const selectServiceDownload = createSelector(
+  [selectService, selectSongsById, selectReadySongIds],
+  (service, songsById, readySongIds): DownloadProgress => {
+    const songIds = getSongIds(service ? [service] : []).filter(
+      songId => songsById[songId],
+    );
+    return {
+      storedCount: songIds.filter(songId => readySongIds.has(songId)).length,
+      totalCount: songIds.length,
+    };
+  },
+);
+
+export const selectLibraryDownload = createSelector(
+  [selectSongsById, selectReadySongIds],
+  (songsById, readySongIds): DownloadProgress => ({
+    storedCount: readySongIds.size,
+    totalCount: Object.keys(songsById).length,
+  }),
+);
+
+/** Returns the songs that belong on the device, the next service's first. */
+export function selectSongsToKeep(state: RootState): SongSummary[] {
+  const songsById = selectSongsById(state);
+  const services = selectUpcomingServices(state).filter(
+    ({ status }) => status !== 'cancelled',
+  );
+  const songIds = new Set([
+    ...getSongIds(services),
+    ...Object.keys(selectChartVersions(state)),
+    ...(selectSettings(state).keepLibraryOffline ? Object.keys(songsById) : []),
+  ]);
+  return [...songIds].flatMap(songId => songsById[songId] ?? []);
+}
