@@ -30,6 +30,15 @@ export type ServiceFields = Omit<
 export type RsvpStatus = Schemas['RsvpStatus'];
 export type AwayPeriod = Schemas['AwayPeriod'];
 
+/** A point in a set, with the key in which it is played. */
+export interface SetPosition {
+  itemId: string;
+  sectionIndex: number;
+  key: string;
+}
+
+export type LivePosition = SetPosition & { leaderId: string };
+
 export type PersonalNote = Schemas['PersonalNote'];
 export type SongRevision = Schemas['SongRevision'];
 export type Notification = Schemas['Notification'];

@@ -8,6 +8,7 @@ import { LiveSocket, type Socket } from '../services/sync/LiveSocket';
 import { Mutex } from '../services/sync/Mutex';
 import { RetryingTask } from '../services/sync/RetryingTask';
 import { runDownloads } from './offline/thunks';
+import { runUploads } from './pdf/uploads';
 import { rootReducer } from './reducer';
 import { refreshAccount } from './session/refreshAccount';
 import { expireSession } from './session/thunks';
@@ -55,6 +56,7 @@ export function createAppStore({
       sync: new RetryingTask(() => store.dispatch(runSync())),
       account: new RetryingTask(() => store.dispatch(refreshAccount())),
       downloads: new RetryingTask(() => store.dispatch(runDownloads())),
+      uploads: new RetryingTask(() => store.dispatch(runUploads())),
     },
   };
   const store: AppStore = configureStore({

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../model/dates';
 import { clockTicked } from './clock';
+import { socketStatusChanged } from './liveSet/slice';
 import { openNotification } from './notifications/thunks';
 import { restoreSession } from './session/thunks';
 import { connectionChanged } from './sync/slice';
@@ -12,6 +13,7 @@ function handleNetworkChange(isConnected: boolean): AppThunk<void> {
       dispatch(refresh());
     } else {
       socket.disconnect();
+      dispatch(socketStatusChanged(false));
       dispatch(connectionChanged({ isOffline: true }));
     }
   };

@@ -29,6 +29,8 @@ export interface Dependencies {
     account: RetryingTask;
     /** Downloads the charts that belong on the device. */
     downloads: RetryingTask;
+    /** Uploads PDFs, which are too slow for the mutation queue. */
+    uploads: RetryingTask;
   };
 }
 

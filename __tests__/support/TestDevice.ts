@@ -17,7 +17,9 @@ export function createTestDevice(
   overrides: Partial<FakeDevice> = {},
 ): TestDevice {
   const device = createFakeDevice(overrides);
-  return { device, connection: new FakeConnection(server, device.network) };
+  const connection = new FakeConnection(server, device.network);
+  device.files.respondToDownload = connection.respondToDownload;
+  return { device, connection };
 }
 
 /** Stores what a sign-in leaves on `device`, with the user's first team active. */

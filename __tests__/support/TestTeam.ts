@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FakeServer, type TeamRow } from '../../dev/fakeServer';
 import type {
+  LivePosition,
   Notification,
   Service,
   Song,
@@ -51,6 +52,18 @@ export class TestTeam {
     return this.db.putSong(song);
   }
 
+  /** Adds a song whose PDF has been uploaded. */
+  addPdfSong(fields: Partial<Song> = {}): Song {
+    const song = this.addSong({
+      chartType: 'pdf',
+      chartText: null,
+      pdfFileKey: randomUUID(),
+      ...fields,
+    });
+    this.db.pdfIds.add(`${song.id}/${song.pdfFileKey}`);
+    return song;
+  }
+
   editSong(songId: string, fields: Partial<Song>): Song {
     const song = this.db.records.songs.get(songId);
     return this.addSong({ ...song, updatedBy: this.member.id, ...fields });
@@ -78,6 +91,10 @@ export class TestTeam {
   /** Sends the socket signal that makes the team's devices sync. */
   notifyDevices(): void {
     this.server.sockets.sendToTeam(this.id, { type: 'sync', teamId: this.id });
+  }
+
+  setLivePosition(serviceId: string, position: LivePosition | null): void {
+    this.server.sockets.setLivePosition(serviceId, position);
   }
 
   /** Delivers a notification over the socket and in the next sync. */

@@ -42,6 +42,13 @@ export class FakeDatabase {
   /** Oldest first. */
   readonly songRevisions: SongRevision[] = [];
   readonly noteAuthorIds = new Map<string, string>();
+  /** The uploaded PDFs, as "songId/fileKey". */
+  readonly pdfIds = new Set<string>();
+  /** The result of every text extraction. */
+  extractedText = '';
+  /** The body of every song usage report. */
+  songUsageCsv = 'Title,Author,CCLI number,Count\r\n';
+  readonly calendarFeedUrls = new Map<string, string>();
   readonly deletedIds = new Set<string>();
   /** A sync cursor is an index into this log. */
   readonly changeLog: LoggedChange[] = [];

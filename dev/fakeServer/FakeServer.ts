@@ -10,6 +10,7 @@ import {
   type Routes,
 } from './http';
 import { createNoteRoutes } from './noteRoutes';
+import { createPdfRoutes } from './pdfRoutes';
 import { createServiceRoutes } from './serviceRoutes';
 import { createSongRoutes } from './songRoutes';
 import { createSyncRoutes } from './syncRoutes';
@@ -26,6 +27,7 @@ export class FakeServer {
     ...createTeamRoutes(this.db),
     ...createSyncRoutes(this.db),
     ...createSongRoutes(this.db),
+    ...createPdfRoutes(this.db),
     ...createAwayRoutes(this.db),
     ...createNoteRoutes(this.db),
     ...createServiceRoutes(this.db),

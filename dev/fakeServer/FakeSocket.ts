@@ -11,6 +11,8 @@ export class FakeSocket implements Socket {
   onmessage: Socket['onmessage'] = null;
   onclose: Socket['onclose'] = null;
   userId: string | undefined;
+  /** The service that the device watches. */
+  serviceId: string | undefined;
 
   constructor(
     private readonly server: FakeServer,

@@ -1,3 +1,4 @@
+import type { LivePosition } from '../../model/types';
 import type {
   ClientMessage,
   ServerMessage,
@@ -7,16 +8,38 @@ import type { FakeSocket } from './FakeSocket';
 
 /** The server side of the sockets. It signals a change only when a test asks. */
 export class FakeSocketHub {
+  readonly livePositions = new Map<string, LivePosition | null>();
   private readonly sockets = new Set<FakeSocket>();
 
   constructor(private readonly db: FakeDatabase) {}
 
   handleMessage(socket: FakeSocket, message: ClientMessage): void {
-    if (message.type === 'authenticate') {
-      this.authenticate(socket, message.token);
-    } else if (message.type === 'ping') {
-      socket.deliver({ type: 'pong' });
+    switch (message.type) {
+      case 'authenticate':
+        return this.authenticate(socket, message.token);
+      case 'ping':
+        return socket.deliver({ type: 'pong' });
+      case 'watch':
+        return this.watch(socket, message.serviceId);
+      case 'unwatch':
+        this.stopLeading(socket);
+        socket.serviceId = undefined;
+        return;
+      case 'lead': {
+        const { type, serviceId, ...position } = message;
+        const leaderId = socket.userId ?? '';
+        return this.setLivePosition(serviceId, { ...position, leaderId });
+      }
+      case 'stopLeading':
+        return this.stopLeading(socket);
     }
+  }
+
+  setLivePosition(serviceId: string, position: LivePosition | null): void {
+    this.livePositions.set(serviceId, position);
+    [...this.sockets]
+      .filter(socket => socket.serviceId === serviceId)
+      .forEach(socket => socket.deliver({ type: 'live', serviceId, position }));
   }
 
   sendToUser(userId: string, message: ServerMessage): void {
@@ -33,10 +56,25 @@ export class FakeSocketHub {
 
   remove(socket: FakeSocket): void {
     this.sockets.delete(socket);
+    this.stopLeading(socket);
   }
 
   closeAll(): void {
     [...this.sockets].forEach(socket => socket.close());
+  }
+
+  private watch(socket: FakeSocket, serviceId: string): void {
+    const position = this.livePositions.get(serviceId);
+    socket.serviceId = serviceId;
+    if (position) {
+      socket.deliver({ type: 'live', serviceId, position });
+    }
+  }
+
+  private stopLeading({ serviceId, userId }: FakeSocket): void {
+    if (serviceId && this.livePositions.get(serviceId)?.leaderId === userId) {
+      this.setLivePosition(serviceId, null);
+    }
   }
 
   private authenticate(socket: FakeSocket, token: string): void {

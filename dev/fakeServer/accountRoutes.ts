@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Schemas, User } from '../../model/types';
 import type { FakeDatabase } from './FakeDatabase';
 import { HttpError, type RouteContext, type Routes } from './http';
@@ -43,6 +44,20 @@ export function createAccountRoutes(db: FakeDatabase): Routes {
       body,
     }: RouteContext<Schemas['DeviceTokenRequest']>) => {
       db.deviceTokens.set(user.id, body);
+    },
+
+    'GET /me/calendar-feed': ({ user }): Schemas['CalendarFeed'] => ({
+      url: db.calendarFeedUrls.get(user.id) ?? null,
+    }),
+
+    'POST /me/calendar-feed': ({ user }): Schemas['CalendarFeed'] => {
+      const url = `https://api.example.org/calendar.ics?token=${randomUUID()}`;
+      db.calendarFeedUrls.set(user.id, url);
+      return { url };
+    },
+
+    'DELETE /me/calendar-feed': ({ user }) => {
+      db.calendarFeedUrls.delete(user.id);
     },
 
     'PATCH /me': ({

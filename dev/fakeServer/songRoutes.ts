@@ -20,6 +20,11 @@ export function createSongRoutes(db: FakeDatabase): Routes {
         .flatMap(id => db.records.songs.get(id) ?? []);
     },
 
+    'GET /teams/:id/song-usage': ({ user, ids: [teamId] }): string => {
+      db.requireLeader(teamId, user.id);
+      return db.songUsageCsv;
+    },
+
     'PUT /songs/:id': ({
       user,
       ids: [id],

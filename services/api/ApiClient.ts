@@ -2,10 +2,9 @@ import axios, {
   type AxiosAdapter,
   type AxiosInstance,
   type AxiosRequestConfig,
-  type AxiosResponse,
 } from 'axios';
 import { createLocalError } from '../../model/errors';
-import { ApiError, isErrorBody } from './ApiError';
+import { ApiError, type ErrorBody, isErrorBody } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -22,9 +21,16 @@ export interface ApiRequest extends AxiosRequestConfig {
   expectedProperty?: string;
 }
 
+interface RawResponse {
+  status: number;
+  data: unknown;
+}
+
+type Headers = Record<string, string>;
+
 /** Distinguishes the API's responses from those of a captive portal or proxy. */
 function isApiResponse(
-  { status, data }: AxiosResponse<unknown>,
+  { status, data }: RawResponse,
   expectedProperty: string | undefined,
 ): boolean {
   if (status >= 300) {
@@ -68,25 +74,50 @@ export class ApiClient {
     return this.session?.token ?? null;
   }
 
-  getAuthHeaders(): Record<string, string> {
-    return this.session
-      ? { Authorization: `Bearer ${this.session.token}` }
-      : {};
+  getUrl(config: AxiosRequestConfig): string {
+    return this.http.getUri(config);
   }
 
   /**
    * Resolves with the response body. Rejects with an ApiError if the API
    * refused the request, and with code `offline` if the API did not answer.
    */
-  async request<Body>({
-    expectedProperty,
-    ...config
-  }: ApiRequest): Promise<Body> {
+  request<Body>({ expectedProperty, ...config }: ApiRequest): Promise<Body> {
+    return this.send(
+      headers =>
+        this.http.request({
+          ...config,
+          headers: { ...headers, ...config.headers },
+        }),
+      expectedProperty,
+    );
+  }
+
+  /** Like `request`, for a route that answers with text of `contentType`. */
+  async requestText(
+    config: AxiosRequestConfig,
+    contentType: string,
+  ): Promise<string> {
+    const { text } = await this.send<{ text: string }>(async headers => {
+      const response = await this.http.request({ ...config, headers });
+      const { status, data } = response;
+      const isText = `${response.headers['content-type']}`.startsWith(
+        contentType,
+      );
+      return { status, data: isText ? { text: data } : data };
+    }, 'text');
+    return text;
+  }
+
+  /** Like `request`, over any `transport`. */
+  async send<Body>(
+    transport: (authHeaders: Headers) => Promise<RawResponse>,
+    expectedProperty: string | undefined,
+  ): Promise<Body> {
     const { session } = this;
-    const headers = { ...this.getAuthHeaders(), ...config.headers };
-    const response = await this.http
-      .request({ ...config, headers })
-      .catch(() => null);
+    const response = await transport(
+      session ? { Authorization: `Bearer ${session.token}` } : {},
+    ).catch(() => null);
 
     // A response to the previous user's request must not reach the next user.
     if (session !== this.session) {
@@ -98,9 +129,9 @@ export class ApiClient {
     }
     this.options.onReachability(true);
     if (response.status < 300) {
-      return response.data;
+      return response.data as Body;
     }
-    const error = new ApiError(response.status, response.data);
+    const error = new ApiError(response.status, response.data as ErrorBody);
     if (session && error.code === 'not_authenticated') {
       this.options.onSessionExpired();
     }

@@ -1,6 +1,6 @@
 import { AppError, type FieldErrors } from '../../model/errors';
 
-interface ErrorBody {
+export interface ErrorBody {
   code: string;
   message: string;
   fields?: FieldErrors;
@@ -24,4 +24,13 @@ export class ApiError extends AppError {
     super(body.code, body.message, body.fields);
     this.serverRecord = body.serverRecord;
   }
+}
+
+/** Returns whether the API would answer a repeat of the request with `error` too. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    error.status < 500 &&
+    ![401, 429].includes(error.status)
+  );
 }

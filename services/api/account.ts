@@ -56,3 +56,25 @@ export function registerDeviceToken(
 ): Promise<void> {
   return api.request({ method: 'PUT', url: '/me/device-token', data });
 }
+
+const CALENDAR_FEED_PATH = '/me/calendar-feed';
+
+export function getCalendarFeed(
+  api: ApiClient,
+): Promise<Schemas['CalendarFeed']> {
+  return api.request({ url: CALENDAR_FEED_PATH, expectedProperty: 'url' });
+}
+
+export function createCalendarFeed(
+  api: ApiClient,
+): Promise<Schemas['CalendarFeed']> {
+  return api.request({
+    method: 'POST',
+    url: CALENDAR_FEED_PATH,
+    expectedProperty: 'url',
+  });
+}
+
+export function deleteCalendarFeed(api: ApiClient): Promise<void> {
+  return api.request({ method: 'DELETE', url: CALENDAR_FEED_PATH });
+}

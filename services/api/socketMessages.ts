@@ -1,13 +1,24 @@
-import type { Notification } from '../../model/types';
+import type {
+  LivePosition,
+  Notification,
+  SetPosition,
+} from '../../model/types';
 
 export type ClientMessage =
-  { type: 'authenticate'; token: string } | { type: 'ping' };
+  | { type: 'authenticate'; token: string }
+  | { type: 'ping' }
+  | { type: 'watch'; serviceId: string }
+  | { type: 'unwatch' }
+  | ({ type: 'lead'; serviceId: string } & SetPosition)
+  | { type: 'stopLeading' };
 
 export type ServerMessage =
   | { type: 'ready' }
   | { type: 'pong' }
   | { type: 'sync'; teamId: string }
-  | { type: 'notification'; notification: Notification };
+  | { type: 'notification'; notification: Notification }
+  | { type: 'live'; serviceId: string; position: LivePosition | null }
+  | { type: 'error'; request: 'watch' | 'lead'; code: string; message: string };
 
 export function getSocketUrl(apiUrl: string): string {
   return `${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/socket`;

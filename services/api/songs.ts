@@ -30,3 +30,20 @@ export function listSongRevisions(
     expectedProperty: 'revisions',
   });
 }
+
+/** Both "yyyy-MM-dd" dates are included. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+export function getSongUsageCsv(
+  api: ApiClient,
+  teamId: string,
+  params: DateRange,
+): Promise<string> {
+  return api.requestText(
+    { url: `/teams/${teamId}/song-usage`, params },
+    'text/csv',
+  );
+}

@@ -29,6 +29,13 @@ export class RetryingTask {
     return this.nextRun;
   }
 
+  /** Like `run`, except that a scheduled retry keeps its delay. */
+  runUnlessBackingOff(): void {
+    if (this.retryTimer === null) {
+      this.run();
+    }
+  }
+
   /** Runs `otherTask` between two runs of this task. */
   runExclusive(otherTask: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(otherTask);

@@ -8,6 +8,7 @@ import type {
 } from '../../model/types';
 import type { Mutation } from './mutations';
 import type { StoredNotification } from './notifications';
+import type { PdfUpload } from './pdfFiles';
 import type { VersionRange } from './rebase';
 
 /** The row type of each table in one team's cache. */
@@ -23,6 +24,9 @@ export interface TableRows extends SyncedRecords {
   charts: Song;
   /** The version of each row that `charts` has in storage. */
   chartVersions: number;
+  /** The keys of the PDFs in the FileStore. */
+  pdfFiles: true;
+  pdfUploads: PdfUpload;
   mutations: Mutation;
   ownVersions: VersionRange;
   notifications: StoredNotification;
@@ -52,6 +56,8 @@ export const EMPTY_TABLES: Tables = {
   tombstones: {},
   charts: {},
   chartVersions: {},
+  pdfFiles: {},
+  pdfUploads: {},
   mutations: {},
   ownVersions: {},
   notifications: {},

@@ -1,6 +1,7 @@
 import { createLocalError } from '../../model/errors';
 import { getSongFields } from '../../model/songs';
 import type { Edit, SyncState } from '../../services/sync/mutations';
+import { queueUploadForNewSong } from '../../services/sync/pdfFiles';
 import {
   copyAsNewRecord,
   deleteMutations,
@@ -32,6 +33,7 @@ function resolveFailure(
         return [
           ...deleteMutations(mutations),
           ...enqueueEdits(tables, edits, () => device.generateUuid()),
+          ...edits.flatMap(edit => queueUploadForNewSong(tables, edit)),
         ];
       }),
     );

@@ -6,12 +6,15 @@ interface NotificationsState {
   openedServiceId: string | null;
   isDeviceRegistered: boolean;
   hasRequestedPermission: boolean;
+  /** The reminders last passed to the device, to skip an unchanged list. */
+  remindersJson: string | null;
 }
 
 const initialState: NotificationsState = {
   openedServiceId: null,
   isDeviceRegistered: false,
   hasRequestedPermission: false,
+  remindersJson: null,
 };
 
 export const notificationsSlice = createSlice({
@@ -27,6 +30,9 @@ export const notificationsSlice = createSlice({
     deviceRegistered(state) {
       state.isDeviceRegistered = true;
     },
+    remindersScheduled(state, { payload }: PayloadAction<string | null>) {
+      state.remindersJson = payload;
+    },
     permissionRequested(state) {
       state.hasRequestedPermission = true;
     },
@@ -38,5 +44,6 @@ export const {
   serviceOpened,
   openedServiceHandled,
   deviceRegistered,
+  remindersScheduled,
   permissionRequested,
 } = notificationsSlice.actions;

@@ -16,18 +16,29 @@ export interface DownloadProgress {
 const selectChartVersions = (state: RootState): ById<number> =>
   selectTables(state).chartVersions;
 
-/** Returns the songs whose latest chart is in storage. */
+/** Returns the songs whose latest chart, with its PDF if any, is in storage. */
 const selectReadySongIds = createSelector(
-  [selectSongsById, selectChartVersions, selectMutationsByRecord],
-  (songsById, chartVersions, mutationsByRecord): ReadonlySet<string> => {
-    const isReady = ({ id, version }: SongSummary): boolean =>
+  [
+    selectSongsById,
+    selectChartVersions,
+    selectMutationsByRecord,
+    (state: RootState) => selectTables(state).pdfFiles,
+  ],
+  (
+    songsById,
+    chartVersions,
+    mutationsByRecord,
+    pdfFiles,
+  ): ReadonlySet<string> => {
+    const hasChart = ({ id, version }: SongSummary): boolean =>
       mutationsByRecord[id]?.at(-1)?.action === 'save' ||
       (chartVersions[id] ?? 0) >= version;
-    return new Set(
-      getValues(songsById)
-        .filter(isReady)
-        .map(({ id }) => id),
+    const hasFile = ({ chartType, pdfFileKey }: SongSummary): boolean =>
+      chartType !== 'pdf' || (pdfFileKey ?? '') in pdfFiles;
+    const songs = getValues(songsById).filter(
+      song => hasChart(song) && hasFile(song),
     );
+    return new Set(songs.map(({ id }) => id));
   },
 );
 

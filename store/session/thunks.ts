@@ -1,6 +1,8 @@
 import { createLocalError } from '../../model/errors';
 import * as accountApi from '../../services/api/account';
 import { listTeams } from '../../services/api/teams';
+import { PICKED_DIRECTORY } from '../../services/device/fileTypes';
+import { getUserDirectory } from '../../services/sync/pdfFiles';
 import { putRow } from '../../services/sync/tables';
 import { cacheLoaded } from '../cache/reducer';
 import {
@@ -120,10 +122,16 @@ export function expireSession(): AppThunk {
 
 /** Ends the session and deletes everything that the device holds of its user. */
 function removeUser(): AppThunk {
-  return async (dispatch, getState, { cacheStorage }) => {
+  return async (dispatch, getState, { cacheStorage, device }) => {
     const userId = requireUserId(getState());
     await dispatch(endSession(null));
-    await dispatch(writeInBackground(() => cacheStorage.removeUser(userId)));
+    await dispatch(
+      writeInBackground(async () => {
+        await cacheStorage.removeUser(userId);
+        await device.files.remove(getUserDirectory(userId));
+        await device.files.remove(PICKED_DIRECTORY);
+      }),
+    );
   };
 }
 

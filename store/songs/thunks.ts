@@ -22,22 +22,43 @@ export interface SongEdit {
   fields: SongFields;
 }
 
+export function createSongRecord(edit: SongEdit): AppThunk<Song> {
+  return (_dispatch, getState, { device }) => ({
+    ...edit.fields,
+    id: edit.id ?? device.generateUuid(),
+    teamId: requireTeamId(getState()),
+    version: edit.version,
+    updatedAt: new Date().toISOString(),
+    updatedBy: requireUserId(getState()),
+  });
+}
+
+function queueSongEdits(edits: SongEdit[]): AppThunk<Promise<string[]>> {
+  return async dispatch => {
+    const records = edits.map(edit => dispatch(createSongRecord(edit)));
+    await dispatch(
+      queueEdits(() =>
+        records.map(record => ({
+          action: 'save',
+          collection: 'songs',
+          record,
+        })),
+      ),
+    );
+    return records.map(record => record.id);
+  };
+}
+
 /** Resolves with the song's id once the edit is persisted on the device. */
 export function saveSong(edit: SongEdit): AppThunk<Promise<string>> {
-  return async (dispatch, getState, { device }) => {
-    const record: Song = {
-      ...edit.fields,
-      id: edit.id ?? device.generateUuid(),
-      teamId: requireTeamId(getState()),
-      version: edit.version,
-      updatedAt: new Date().toISOString(),
-      updatedBy: requireUserId(getState()),
-    };
-    await dispatch(
-      queueEdits(() => [{ action: 'save', collection: 'songs', record }]),
-    );
-    return record.id;
-  };
+  return async dispatch => (await dispatch(queueSongEdits([edit])))[0];
+}
+
+/** Creates songs in one transaction and resolves with their ids. */
+export function saveSongs(
+  fieldsList: readonly SongFields[],
+): AppThunk<Promise<string[]>> {
+  return queueSongEdits(fieldsList.map(fields => ({ version: 0, fields })));
 }
 
 export function deleteSong(songId: string): AppThunk {

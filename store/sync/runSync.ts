@@ -3,6 +3,7 @@ import { getSyncPage } from '../../services/api/teams';
 import { applySyncPage } from '../../services/sync/applySyncPage';
 import { selectTeamIds, selectTeamTables } from '../cache/selectors';
 import { commitChanges } from '../cache/thunks';
+import { reconcileReminders } from '../notifications/reminders';
 import {
   requestNotificationPermission,
   showNotifications,
@@ -62,9 +63,11 @@ export function runSync(): AppThunk {
         }
       }
     } finally {
+      dispatch(reconcileReminders());
       dispatch(syncFinished({ hasFailed: failedTeamIds.size > 0 }));
     }
-    tasks.downloads.run();
+    tasks.downloads.runUnlessBackingOff();
+    tasks.uploads.runUnlessBackingOff();
     if (failedTeamIds.size > 0) {
       throw new Error(`Sync failed for team ids ${[...failedTeamIds]}`);
     }

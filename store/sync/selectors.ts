@@ -37,9 +37,10 @@ export const selectSyncState = (
 export const selectUnsentCount = createSelector(
   [(state: RootState) => state.cache],
   (cache): number => {
-    const mutations = getValues(cache).flatMap(tables =>
-      getValues(tables.mutations),
-    );
-    return new Set(mutations.map(mutation => mutation.record.id)).size;
+    const recordIds = getValues(cache).flatMap(({ mutations, pdfUploads }) => [
+      ...getValues(mutations).map(mutation => mutation.record.id),
+      ...getValues(pdfUploads).map(upload => upload.songId),
+    ]);
+    return new Set(recordIds).size;
   },
 );

@@ -1,4 +1,4 @@
-import { ApiError } from '../../services/api/ApiError';
+import { ApiError, isRefusal } from '../../services/api/ApiError';
 import type { Mutation } from '../../services/sync/mutations';
 import {
   acknowledgeMutation,
@@ -24,11 +24,11 @@ function deliverMutation(
         ),
       );
     } catch (error) {
-      if (!(error instanceof ApiError) || [401, 429].includes(error.status)) {
-        throw error;
-      }
-      if (error.status >= 500) {
+      if (error instanceof ApiError && error.status === 500) {
         return false;
+      }
+      if (!isRefusal(error)) {
+        throw error;
       }
       await dispatch(
         commitChanges(teamId, tables =>

@@ -1,4 +1,6 @@
 import type { ServerMessage } from '../../services/api/socketMessages';
+import { leadingStopped, socketStatusChanged } from '../liveSet/slice';
+import { receivePosition, rejoinLiveSet } from '../liveSet/thunks';
 import { receiveNotification } from '../notifications/thunks';
 import type { AppThunk } from '../types';
 
@@ -6,6 +8,8 @@ export function handleSocketMessage(message: ServerMessage): AppThunk<void> {
   return (dispatch, getState, { tasks }) => {
     switch (message.type) {
       case 'ready':
+        dispatch(socketStatusChanged(true));
+        dispatch(rejoinLiveSet());
         // Signals sent while the socket was down are gone.
         tasks.sync.run();
         break;
@@ -15,12 +19,22 @@ export function handleSocketMessage(message: ServerMessage): AppThunk<void> {
       case 'notification':
         dispatch(receiveNotification(message.notification));
         break;
+      case 'live':
+        dispatch(receivePosition(message.serviceId, message.position));
+        break;
+      case 'error':
+        // A service that is still in the mutation queue cannot be watched yet.
+        if (message.request === 'lead') {
+          dispatch(leadingStopped({ error: message.message }));
+        }
+        break;
     }
   };
 }
 
 export function handleConnectionLoss(): AppThunk<void> {
-  return (_dispatch, _getState, { tasks }) => {
+  return (dispatch, _getState, { tasks }) => {
+    dispatch(socketStatusChanged(false));
     // A request tells a network failure from a revoked token.
     tasks.sync.scheduleRetry();
   };

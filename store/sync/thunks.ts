@@ -1,13 +1,16 @@
 import type { Edit } from '../../services/sync/mutations';
 import { enqueueEdits } from '../../services/sync/queue';
+import type { Change } from '../../services/sync/tables';
 import { commitChanges } from '../cache/thunks';
 import { requireTeamId } from '../session/selectors';
 import type { AppThunk, RootState } from '../types';
 import { connectionChanged } from './slice';
 
-/** Syncs the account and every team. Never rejects. */
+/** Syncs the account and every team now, ending any backoff. Never rejects. */
 export function refresh(): AppThunk {
   return async (_dispatch, _getState, { tasks }) => {
+    tasks.downloads.run();
+    tasks.uploads.run();
     await Promise.all([tasks.sync.run(), tasks.account.run()]);
   };
 }
@@ -28,12 +31,18 @@ export function reportReachability(isReachable: boolean): AppThunk<void> {
  * Queues edits in the active team and resolves once they are persisted.
  * `getEdits` runs inside the transaction, so it sees every earlier edit.
  */
-export function queueEdits(getEdits: (state: RootState) => Edit[]): AppThunk {
+export function queueEdits(
+  getEdits: (state: RootState) => Edit[],
+  otherChanges: Change[] = [],
+): AppThunk {
   return async (dispatch, getState, { device, tasks }) => {
     await dispatch(
-      commitChanges(requireTeamId(getState()), tables =>
-        enqueueEdits(tables, getEdits(getState()), () => device.generateUuid()),
-      ),
+      commitChanges(requireTeamId(getState()), tables => [
+        ...enqueueEdits(tables, getEdits(getState()), () =>
+          device.generateUuid(),
+        ),
+        ...otherChanges,
+      ]),
     );
     tasks.sync.run();
   };

@@ -1,7 +1,9 @@
 import type { Team } from '../../model/types';
 import * as teamsApi from '../../services/api/teams';
+import { getTeamDirectory } from '../../services/sync/pdfFiles';
 import { teamCacheRemoved } from '../cache/reducer';
 import { commitTeam, persistAccount, writeInBackground } from '../cache/thunks';
+import { reconcileReminders } from '../notifications/reminders';
 import { requireUserId } from '../session/selectors';
 import { teamActivated } from '../session/slice';
 import { membershipRevoked } from '../sync/slice';
@@ -55,17 +57,19 @@ export function refreshTeams(): AppThunk {
 
 /** Deletes everything that the device holds of a team. */
 export function removeTeam(teamId: string): AppThunk {
-  return async (dispatch, getState, { cacheStorage }) => {
+  return async (dispatch, getState, { cacheStorage, device }) => {
     const userId = requireUserId(getState());
     if (getState().session.activeTeamId === teamId) {
       dispatch(teamActivated(null));
     }
     await dispatch(
-      writeInBackground(() => {
+      writeInBackground(async () => {
         dispatch(teamCacheRemoved(teamId));
-        return cacheStorage.removeTeam(userId, teamId);
+        await device.files.remove(getTeamDirectory(userId, teamId));
+        await cacheStorage.removeTeam(userId, teamId);
       }),
     );
+    await dispatch(reconcileReminders());
     await dispatch(persistAccount());
   };
 }

@@ -1,0 +1,88 @@
+import { MAX_RETRY_DELAY_MS } from '../../services/sync/backoff';
+import {
+  selectIsLeading,
+  selectIsLiveConnected,
+  selectLivePosition,
+} from '../../store/liveSet/selectors';
+import { lead, stopLeading, watchService } from '../../store/liveSet/thunks';
+import { startStore, type TestStore } from '../support/startStore';
+import { flushPromises } from '../support/TestDevice';
+import { TestTeam } from '../support/TestTeam';
+
+const VERSE = { itemId: 'item-1', sectionIndex: 0, key: 'G' };
+const CHORUS = { ...VERSE, sectionIndex: 1, key: 'A' };
+
+let team: TestTeam;
+let serviceId: string;
+let leader: TestStore;
+let follower: TestStore;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  team = new TestTeam();
+  serviceId = team.addService().id;
+  leader = await startStore(team, team.leader);
+  follower = await startStore(team, team.member);
+  leader.dispatch(watchService(serviceId));
+  leader.dispatch(lead(VERSE));
+  follower.dispatch(watchService(serviceId));
+  await flushPromises();
+});
+
+it('gives a late joiner the position at once', () => {
+  expect(follower.select(selectLivePosition)).toEqual({
+    ...VERSE,
+    leaderId: team.leader.id,
+  });
+});
+
+it('moves the follower without saving the live key', async () => {
+  leader.dispatch(lead(CHORUS));
+  await flushPromises();
+
+  expect(follower.select(selectLivePosition)).toMatchObject(CHORUS);
+  expect(team.services).toMatchObject([{ version: 1 }]);
+});
+
+it('clears the position when the leader stops', async () => {
+  leader.dispatch(stopLeading());
+  await flushPromises();
+
+  expect(follower.select(selectLivePosition)).toBeNull();
+});
+
+it('catches up after the follower’s connection returns', async () => {
+  await follower.setConnected(false);
+  expect(follower.select(selectIsLiveConnected)).toBe(false);
+  leader.dispatch(lead(CHORUS));
+
+  await follower.setConnected(true);
+
+  expect(follower.select(selectLivePosition)).toMatchObject(CHORUS);
+});
+
+it('resumes leading after the server restarts', async () => {
+  team.server.sockets.closeAll();
+  leader.dispatch(lead(CHORUS));
+
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+  expect(follower.select(selectLivePosition)).toMatchObject(CHORUS);
+});
+
+it('stops leading when someone takes over', async () => {
+  follower.dispatch(lead(CHORUS));
+  await flushPromises();
+
+  expect(leader.select(selectIsLeading)).toBe(false);
+  expect(follower.select(selectIsLeading)).toBe(true);
+});
+
+it('leaves exactly one leader when two move at the same time', async () => {
+  leader.dispatch(lead(CHORUS));
+  follower.dispatch(lead(VERSE));
+  await flushPromises();
+
+  expect(leader.select(selectIsLeading)).toBe(false);
+  expect(follower.select(selectIsLeading)).toBe(true);
+});
