@@ -1,9 +1,12 @@
 import { formatRoles } from './roles';
 import type { Assignment, ById, Member, Role, Service } from './types';
 
-/** Returns every assignment of `service`; one that holds for several songs repeats. */
+/** Returns the assignments of the band and of every row, with repeats. */
 export function getServiceAssignments(service: Service): Assignment[] {
-  return service.items.flatMap(item => item.assignments);
+  return [
+    ...service.bandAssignments,
+    ...service.items.flatMap(item => item.assignments),
+  ];
 }
 
 export function getUserRoles(

@@ -1,8 +1,20 @@
-import { captureScreen, createSong, expect, test } from '../support';
+import {
+  allowErrorStatus,
+  captureScreen,
+  createSong,
+  expect,
+  goOffline,
+  goOnline,
+  holdRequests,
+  signIn,
+  test,
+} from '../support';
 import { dismissSheet } from '../support/chart';
 import { getButton, getVisibleText, openTab } from '../support/controls';
+
 import {
   buildItem,
+  saveService,
   chooseRowAction,
   createService,
   openService,
@@ -104,4 +116,55 @@ test('long titles, publishing and cancelling', async ({
   await getButton(page, 'Cancel service').click();
   await expect(getVisibleText(page, /^Cancelled$/)).toBeVisible();
   await captureScreen(page, 'schedule-detail-cancelled');
+});
+
+test('the first sync', async ({ page, demo }) => {
+  const releaseRequests = await holdRequests(page, '/teams/*/sync*');
+  await signIn(page, demo.maya.email);
+  await expect(page.getByLabel('Loading services')).toBeVisible();
+  await captureScreen(page, 'schedule-home-loading');
+  await goOffline(page);
+  releaseRequests();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'schedule-home-error');
+});
+
+test('downloading, offline and in conflict', async ({
+  openApp,
+  leader,
+  team,
+}) => {
+  const songs = await Promise.all(
+    ['Amazing Grace', 'It Is Well'].map(title =>
+      createSong(leader, team, { title }),
+    ),
+  );
+  const page = await openApp(leader);
+  await expect(getButton(page, 'Plan a service')).toBeVisible();
+  const firstItem = buildItem(songs[0]);
+  const draft = await createService(leader, team, { items: [firstItem] });
+  await expect(getVisibleText(page, 'Ready offline')).toBeVisible();
+  const releaseRequests = await holdRequests(page, '/teams/*/charts*');
+  const service = await saveService(leader, {
+    ...draft,
+    items: [firstItem, buildItem(songs[1])],
+  });
+  await expect(getVisibleText(page, '1 of 2 saved')).toBeVisible();
+  await captureScreen(page, 'schedule-home-downloading');
+  releaseRequests();
+
+  await goOffline(page);
+  await openService(page);
+  await chooseRowAction(page, 'It Is Well', 'Move up');
+  await captureScreen(page, 'schedule-detail-offline');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'schedule-home-offline');
+
+  await saveService(leader, { ...service, notes: 'Sound check at 8:45.' });
+  allowErrorStatus(page, 409);
+  await goOnline(page);
+  await expect(getVisibleText(page, 'Needs your choice')).toBeVisible();
+  await captureScreen(page, 'schedule-home-conflict');
+  await openService(page);
+  await captureScreen(page, 'schedule-detail-conflict');
 });

@@ -10,6 +10,10 @@ const NETWORK_ERROR_PATTERN = /net::ERR_|WebSocket connection/;
 export async function goOffline(page: Page): Promise<void> {
   const context = page.context();
   allowConsoleError(page, NETWORK_ERROR_PATTERN);
+  // A fulfilled page has no IP address, so Chromium treats its API requests as public-to-loopback.
+  await context.grantPermissions(['local-network-access'], {
+    origin: PREVIEW_URL,
+  });
   await context.route(PREVIEW_PATTERN, async route =>
     route.fulfill({ response: await route.fetch() }),
   );

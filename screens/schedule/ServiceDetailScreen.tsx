@@ -8,6 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectCanManageServices } from '../../store/schedule/selectors';
 import { selectService } from '../../store/services/selectors';
 import { AppScreen } from '../shared/AppScreen';
+import { SyncBanner } from '../shared/SyncBanner';
 import { LeaderActions } from './detail/LeaderActions';
 import { Roster } from './detail/Roster';
 import { ServiceFooter } from './detail/ServiceFooter';
@@ -30,6 +31,7 @@ export function ServiceDetailScreen({
   const isEditable = canManage && service.status !== 'cancelled';
   return (
     <AppScreen
+      banner={<SyncBanner recordId={serviceId} />}
       header={
         <Header onBack={navigation.goBack}>
           <ShareButton service={service} />

@@ -17,7 +17,8 @@ export function addSongsToService(
       songId: song.id,
       key: selectLastUsedKey(getState(), song, service) ?? song.originalKey,
       notes: null,
-      assignments: [],
+      sectionOrder: null,
+      assignments: service.bandAssignments,
     });
     return dispatch(
       updateService(serviceId, service => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/sheet/MenuSheet';
+import { useShowToast } from '../../../components/toast/ToastProvider';
 import type { Service } from '../../../model/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { cancelService, deleteService } from '../../../store/services/thunks';
@@ -12,6 +13,7 @@ import { PublishSheet } from './PublishSheet';
 export function LeaderActions({ service }: { service: Service }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const showToast = useShowToast();
   const [openSheet, setOpenSheet] = useState<
     'menu' | 'publish' | 'cancel' | 'delete' | null
   >(null);
@@ -19,6 +21,11 @@ export function LeaderActions({ service }: { service: Service }): ReactElement {
   const { id: serviceId, title, status } = service;
 
   const deleteLabel = status === 'draft' ? 'Delete draft' : 'Delete service';
+
+  async function cancelAndReport(): Promise<void> {
+    await dispatch(cancelService(serviceId));
+    showToast({ message: 'Service cancelled' });
+  }
 
   async function deleteAndLeave(): Promise<void> {
     await dispatch(deleteService(serviceId));
@@ -72,7 +79,7 @@ export function LeaderActions({ service }: { service: Service }): ReactElement {
           confirmLabel="Cancel service"
           cancelLabel="Keep it"
           isDestructive
-          onConfirm={() => dispatch(cancelService(serviceId))}
+          onConfirm={cancelAndReport}
           onClose={closeSheet}
         />
       )}

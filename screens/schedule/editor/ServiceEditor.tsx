@@ -7,6 +7,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { TextField } from '../../../components/TextField';
 import { useDevice } from '../../../contexts';
 import { validateService } from '../../../model/serviceValidation';
+import { waitForSyncState } from '../../../store/conflicts/thunks';
 import {
   getServiceDraftFields,
   serviceDraftReducer,
@@ -63,12 +64,17 @@ export function ServiceEditor({
     const fields = getServiceDraftFields(draft, timeZone);
     let exitAction = StackActions.pop();
     if (!serviceId) {
-      const createdId = await dispatch(createService({ ...fields, items: [] }));
+      const createdId = await dispatch(
+        createService({ ...fields, items: [], bandAssignments: [] }),
+      );
       exitAction = StackActions.replace('ServiceDetail', {
         serviceId: createdId,
       });
     } else if (isDirty) {
       await dispatch(updateService(serviceId, () => fields, draft.version));
+      if ((await dispatch(waitForSyncState(serviceId))) === 'conflict') {
+        exitAction = StackActions.replace('Conflict', { recordId: serviceId });
+      }
     }
     discardDraft();
     allowExit();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { Touchable } from '../../../components/Touchable';
 import {
   getAssignedMembers,
@@ -11,6 +12,7 @@ import { getLocalDate } from '../../../model/dates';
 import { formatDaysUntil, formatSongCount } from '../../../model/serviceText';
 import type { Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
+import { selectServiceDownload } from '../../../store/offline/selectors';
 import {
   selectCanManageServices,
   selectServiceStartText,
@@ -22,6 +24,7 @@ import {
 } from '../../../store/teams/selectors';
 import { Card, Column, Heading, Label, Row, Secondary } from '../../../theme';
 import { AvatarStack } from './AvatarStack';
+import { DownloadStatus } from './DownloadStatus';
 import { ServiceBadges } from './ServiceBadges';
 
 const Summary = styled(Touchable)`
@@ -41,6 +44,9 @@ export function NextServiceCard({
   const startText = useAppSelector(state =>
     selectServiceStartText(state, service),
   );
+  const download = useAppSelector(state =>
+    selectServiceDownload(state, service.id),
+  );
   const params = { serviceId: service.id };
   const hasSongs = service.items.length > 0;
 
@@ -52,7 +58,14 @@ export function NextServiceCard({
             Next ·{' '}
             {formatDaysUntil(getLocalDate(service.startsAt, timeZone), today)}
           </Label>
+          <DownloadStatus {...download} />
         </Row>
+        {download.storedCount < download.totalCount && (
+          <ProgressBar
+            label="Charts saved for offline use"
+            progress={download.storedCount / download.totalCount}
+          />
+        )}
         <Column $gap={2}>
           <Heading numberOfLines={3}>{service.title}</Heading>
           <Secondary>

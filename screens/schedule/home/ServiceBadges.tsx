@@ -7,6 +7,7 @@ import {
 import type { Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectOwnUserId } from '../../../store/schedule/selectors';
+import { SyncMark } from '../../shared/SyncMark';
 import { StatusBadge } from '../StatusBadge';
 
 /** The user's roles in `service` and its status. Place it in a wrapping `Row`. */
@@ -17,6 +18,7 @@ export function ServiceBadges({ service }: { service: Service }): ReactElement {
     <>
       {ownRoles && service.status !== 'cancelled' && <Badge label={ownRoles} />}
       <StatusBadge status={service.status} />
+      <SyncMark recordId={service.id} />
     </>
   );
 }
