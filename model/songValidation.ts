@@ -9,6 +9,8 @@ const SONG_LIMITS = {
   tagCount: 20,
   tagLength: 40,
   urlLength: 500,
+  copyrightLength: 300,
+  ccliNumberLength: 12,
   chartTextLength: 20_000,
 } as const;
 
@@ -71,6 +73,10 @@ const songSchema = z.object({
     'Use a youtube.com or youtu.be link.',
   ),
   spotifyUrl: createLinkSchema(SPOTIFY_HOSTS, 'Use an open.spotify.com link.'),
+  copyright: createTextSchema(SONG_LIMITS.copyrightLength).nullable(),
+  ccliNumber: createTextSchema(SONG_LIMITS.ccliNumberLength)
+    .regex(/^\d+$/, 'A CCLI number has only digits.')
+    .nullable(),
   chartText: chartTextSchema.nullable(),
 });
 

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { openSongDetail } from './chart';
 import { getButton, openTab } from './controls';
 
 export function getTextbox(page: Page, name: string): Locator {
@@ -8,4 +9,10 @@ export function getTextbox(page: Page, name: string): Locator {
 export async function openNewSong(page: Page): Promise<void> {
   await openTab(page, 'Library');
   await getButton(page, '+ Song').click();
+}
+
+export async function openSongEditor(page: Page, title: string): Promise<void> {
+  await openSongDetail(page, title);
+  await getButton(page, 'Edit').click();
+  await getTextbox(page, 'Title').waitFor();
 }

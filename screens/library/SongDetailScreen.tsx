@@ -10,6 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSong } from '../../store/songs/selectors';
 import { AppScreen } from '../shared/AppScreen';
 import { ChartUnavailable } from '../shared/ChartUnavailable';
+import { SyncBanner } from '../shared/SyncBanner';
 import { SongActions } from './detail/SongActions';
 import { SongOverview } from './detail/SongOverview';
 
@@ -29,8 +30,10 @@ export function SongDetailScreen({
   }
   return (
     <AppScreen
+      banner={<SyncBanner recordId={songId} />}
       header={
         <Header onBack={navigation.goBack}>
+          {' '}
           <SongActions song={song} />
         </Header>
       }

@@ -10,6 +10,8 @@ const TEXT_FIELDS = [
   'timeSig',
   'youtubeUrl',
   'spotifyUrl',
+  'copyright',
+  'ccliNumber',
   'chartText',
 ] as const;
 
@@ -91,6 +93,8 @@ export function getDraftFields(draft: SongDraft): SongFields {
     tags: appendTag(draft.tags, draft.tagInput),
     youtubeUrl: trimToNull(draft.youtubeUrl),
     spotifyUrl: trimToNull(draft.spotifyUrl),
+    copyright: trimToNull(draft.copyright),
+    ccliNumber: trimToNull(draft.ccliNumber),
     chartType: draft.chartType,
     chartText: draft.chartType === 'text' ? draft.chartText : null,
     pdfFileKey: draft.pdfFileKey,

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/sheet/Sheet';
 import { useShowToast } from '../../../components/toast/ToastProvider';
 import { describeUpcomingUse } from '../../../model/services';
 import type { SongSummary } from '../../../model/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUpcomingUseCount } from '../../../store/services/selectors';
 import { deleteSong } from '../../../store/songs/thunks';
-import { Body } from '../../../theme';
 import { ConfirmActionSheet } from '../../shared/ConfirmActionSheet';
+import { NoticeSheet } from '../../shared/NoticeSheet';
 
 type Props = { song: SongSummary; onClose: () => void };
 
@@ -29,12 +27,11 @@ export function DeleteSongSheet({ song, onClose }: Props): ReactElement {
 
   if (upcomingUseCount > 0) {
     return (
-      <Sheet title={describeUpcomingUse(upcomingUseCount)} onClose={onClose}>
-        <Body $color="textSecondary">
-          To delete “{song.title}”, first take it off every upcoming setlist.
-        </Body>
-        <Button label="OK" onPress={onClose} />
-      </Sheet>
+      <NoticeSheet
+        title={describeUpcomingUse(upcomingUseCount)}
+        message={`To delete “${song.title}”, first take it off every upcoming setlist.`}
+        onClose={onClose}
+      />
     );
   }
   return (

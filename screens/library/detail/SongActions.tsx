@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/sheet/MenuSheet';
@@ -9,11 +10,17 @@ import { DeleteSongSheet } from './DeleteSongSheet';
 
 /** The buttons in Song detail's header, and the sheets that they open. */
 export function SongActions({ song }: { song: SongSummary }): ReactElement {
+  const navigation = useNavigation();
   const canDelete = canDeleteSongs(useAppSelector(selectActiveTeam));
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
+      <IconButton
+        icon="history"
+        label="History"
+        onPress={() => navigation.navigate('SongHistory', { songId: song.id })}
+      />
       {canDelete && (
         <IconButton
           icon="dots-vertical"

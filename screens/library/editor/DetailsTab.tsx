@@ -96,6 +96,16 @@ export function DetailsTab({ form }: { form: SongForm }): ReactElement {
         {...LINK_INPUT_PROPS}
         {...getInputProps('spotifyUrl')}
       />
+      <TextField
+        label="Copyright"
+        placeholder="Public domain"
+        {...getInputProps('copyright')}
+      />
+      <TextField
+        label="CCLI song number"
+        inputMode="numeric"
+        {...getInputProps('ccliNumber')}
+      />
     </ScrollContent>
   );
 }

@@ -6,6 +6,7 @@ import { Header } from '../../../components/Header';
 import { HeaderButton } from '../../../components/HeaderButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { validateSong } from '../../../model/songValidation';
+import { waitForSyncState } from '../../../store/conflicts/thunks';
 import {
   getDraftFields,
   songDraftReducer,
@@ -70,11 +71,21 @@ export function SongEditor({ songId, initialDraft }: Props): ReactElement {
     );
     discardDraft();
     allowExit();
-    navigation.dispatch(
-      songId
-        ? StackActions.pop()
-        : StackActions.replace('SongDetail', { songId: savedId }),
-    );
+    if (!songId) {
+      navigation.dispatch(
+        StackActions.replace('SongDetail', { songId: savedId }),
+      );
+      return;
+    }
+    const syncState = await dispatch(waitForSyncState(songId));
+    // The user can close the editor during the wait.
+    if (navigation.isFocused()) {
+      navigation.dispatch(
+        syncState === 'conflict' || syncState === 'refused'
+          ? StackActions.replace('Conflict', { recordId: songId })
+          : StackActions.pop(),
+      );
+    }
   });
 
   return (

@@ -1,0 +1,5 @@
+import { ConflictScreen } from './ConflictScreen';
+
+export const conflictModals = {
+  Conflict: ConflictScreen,
+};
