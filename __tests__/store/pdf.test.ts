@@ -3,13 +3,14 @@ import {
   limitFault,
   respondAsCaptivePortal,
   respondWithError,
+  SIGN_IN_CODE,
 } from '../../dev/fakeServer';
 import { MAX_RETRY_DELAY_MS } from '../../services/sync/backoff';
 import { saveAsNew } from '../../store/conflicts/thunks';
 import { selectServiceDownload } from '../../store/offline/selectors';
 import { selectPdfUpload } from '../../store/pdf/selectors';
 import { retryPdfUpload, savePdfSong } from '../../store/pdf/thunks';
-import { signOut } from '../../store/session/thunks';
+import { signOut, verifyCode } from '../../store/session/thunks';
 import { selectSongs } from '../../store/songs/selectors';
 import { selectUnsentCount } from '../../store/sync/selectors';
 import { buildSetlistItem, buildSongFields } from '../support/factories';
@@ -101,6 +102,23 @@ describe('an imported PDF', () => {
     await flushPromises();
 
     expect(team.db.pdfIds.size).toBe(1);
+  });
+
+  it('is not inherited by a user who signs in during its upload', async () => {
+    let failUpload = () => {};
+    store.connection.fault = limitFault(
+      UPLOAD,
+      () => new Promise((_resolve, reject) => (failUpload = reject)),
+    );
+    await importPdf();
+    await store.dispatch(signOut());
+    const { email } = team.leader;
+    await store.dispatch(verifyCode({ email, code: SIGN_IN_CODE }));
+
+    failUpload();
+    await flushPromises();
+
+    expect(store.select(selectUnsentCount)).toBe(0);
   });
 
   it('stays where it was picked when storage refuses the song', async () => {

@@ -27,6 +27,9 @@ export interface AccountRecord {
 
 export type TablesByTeam = Readonly<Record<string, Tables | undefined>>;
 
+/** SQLite on Android 11 and earlier binds at most 999 keys per statement. */
+export const MAX_KEYS_PER_CALL = 500;
+
 const DEVICE_KEY = `v${FORMAT_VERSION}/device`;
 const getUserPrefix = (userId: string): string =>
   `v${FORMAT_VERSION}/users/${userId}/`;
@@ -40,6 +43,14 @@ const getRowKey = (
   table: TableName,
   id: string,
 ): string => `${getTeamsPrefix(userId)}${teamId}/${table}/${id}`;
+
+function toBatches<Item>(items: readonly Item[]): Item[][] {
+  const batches: Item[][] = [];
+  for (let start = 0; start < items.length; start += MAX_KEYS_PER_CALL) {
+    batches.push(items.slice(start, start + MAX_KEYS_PER_CALL));
+  }
+  return batches;
+}
 
 /** Returns null for an absent `json`, and undefined for a corrupt one. */
 function parseJson(json: string | null): unknown {
@@ -84,13 +95,15 @@ export class CacheStorage {
     const keys = (await this.getKeys(prefix)).filter(
       key => !key.includes('/charts/'),
     );
-    const values = await this.storage.getMany(keys);
+    const batches = await Promise.all(
+      toBatches(keys).map(batch => this.storage.getMany(batch)),
+    );
 
     const changesByTeam = new Map<string, Change[]>();
     const corruptTeamIds = new Set<string>();
-    for (const key of keys) {
+    for (const [key, json] of batches.flatMap(batch => Object.entries(batch))) {
       const [teamId, table, id] = key.slice(prefix.length).split('/');
-      const value = parseJson(values[key]);
+      const value = parseJson(json);
       const changes = changesByTeam.get(teamId) ?? [];
       changesByTeam.set(teamId, changes);
       if (value === undefined) {
@@ -116,8 +129,9 @@ export class CacheStorage {
   }
 
   /**
-   * Persists `changes` atomically. A deleted row is overwritten with null in
-   * the same transaction, and its key is removed afterwards.
+   * Persists `changes` in order, in one transaction per MAX_KEYS_PER_CALL rows.
+   * A deleted row is overwritten with null in that transaction, and its key is
+   * removed afterwards.
    */
   async writeChanges(
     userId: string,
@@ -129,23 +143,23 @@ export class CacheStorage {
       const key = getRowKey(userId, teamId, table, encodeURIComponent(id));
       entries[key] = JSON.stringify(value);
     }
-    await this.writeValues(entries);
+    for (const batch of toBatches(Object.entries(entries))) {
+      await this.writeValues(Object.fromEntries(batch));
+    }
 
     const deletedKeys = Object.keys(entries).filter(
       key => entries[key] === 'null',
     );
-    if (deletedKeys.length > 0) {
-      // A key that remains holds null, which reads as an absent row.
-      await this.storage.removeMany(deletedKeys).catch(() => {});
-    }
+    // A key that remains holds null, which reads as an absent row.
+    await this.removeKeys(deletedKeys).catch(() => {});
   }
 
   removeTeam(userId: string, teamId: string): Promise<void> {
-    return this.removeKeys(`${getTeamsPrefix(userId)}${teamId}/`);
+    return this.removePrefix(`${getTeamsPrefix(userId)}${teamId}/`);
   }
 
   removeUser(userId: string): Promise<void> {
-    return this.removeKeys(getUserPrefix(userId));
+    return this.removePrefix(getUserPrefix(userId));
   }
 
   private async getKeys(prefix: string): Promise<string[]> {
@@ -153,13 +167,17 @@ export class CacheStorage {
     return keys.filter(key => key.startsWith(prefix));
   }
 
-  private async removeKeys(prefix: string): Promise<void> {
+  private async removePrefix(prefix: string): Promise<void> {
     const keys = await this.getKeys(prefix);
     // Cursors go first: an interrupted removal must not look fully synced.
-    await this.storage.removeMany(
-      keys.filter(key => key.includes('/syncStates/')),
-    );
-    await this.storage.removeMany(keys);
+    await this.removeKeys(keys.filter(key => key.includes('/syncStates/')));
+    await this.removeKeys(keys);
+  }
+
+  private async removeKeys(keys: string[]): Promise<void> {
+    for (const batch of toBatches(keys)) {
+      await this.storage.removeMany(batch);
+    }
   }
 
   private async readValue<Value>(key: string): Promise<Value | null> {

@@ -27,7 +27,7 @@ function storeCollection(
     .map(record => putRow(collection, record.id, record));
 }
 
-/** Returns the changes that store `page` together with its cursor. */
+/** Returns the changes that store `page`. The cursor is last, so it never leads the rows. */
 export function applySyncPage(
   tables: Tables,
   teamId: string,

@@ -35,8 +35,13 @@ export function watchService(serviceId: string): AppThunk<() => void> {
 
 /** Starts leading the watched service, or moves its followers. */
 export function lead(position: SetPosition): AppThunk<void> {
-  return (dispatch, getState) => {
-    if (!shallowEqual(position, getState().liveSet.ownPosition)) {
+  return (dispatch, getState, { socket }) => {
+    const { serviceId, ownPosition } = getState().liveSet;
+    if (serviceId && !ownPosition) {
+      // The first request is refused while the service is still in the queue.
+      socket.send({ type: 'watch', serviceId });
+    }
+    if (!shallowEqual(position, ownPosition)) {
       dispatch(sendPosition(position));
     }
   };

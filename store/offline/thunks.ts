@@ -9,6 +9,7 @@ import {
 } from '../cache/selectors';
 import { commitChanges } from '../cache/thunks';
 import { loadPdf, removeUnusedPdfs } from '../pdf/downloads';
+import { reportStorageFailure } from '../sync/thunks';
 import type { AppThunk, RootState } from '../types';
 import { selectSongsToKeep } from './selectors';
 
@@ -66,13 +67,18 @@ function downloadPdfs(teamId: string): AppThunk {
 /** Downloads what every team needs offline. Rejects if a retry is needed. */
 export function runDownloads(): AppThunk {
   return async (dispatch, getState) => {
-    // Text goes first: all of it is smaller than one PDF can be.
-    for (const teamId of selectTeamIds(getState())) {
-      await dispatch(downloadCharts(teamId, selectSongsToKeep));
-    }
-    for (const teamId of selectTeamIds(getState())) {
-      await dispatch(downloadPdfs(teamId));
-      await dispatch(removeUnusedPdfs(teamId));
+    try {
+      // Text goes first: all of it is smaller than one PDF can be.
+      for (const teamId of selectTeamIds(getState())) {
+        await dispatch(downloadCharts(teamId, selectSongsToKeep));
+      }
+      for (const teamId of selectTeamIds(getState())) {
+        await dispatch(downloadPdfs(teamId));
+        await dispatch(removeUnusedPdfs(teamId));
+      }
+    } catch (error) {
+      dispatch(reportStorageFailure(error));
+      throw error;
     }
   };
 }

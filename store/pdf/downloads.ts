@@ -15,13 +15,15 @@ import type { AppThunk } from '../types';
 export function loadPdf(teamId: string, reference: PdfReference): AppThunk {
   return async (dispatch, getState, { api, device }) => {
     const { fileKey } = reference;
-    const path = getPdfPath(requireUserId(getState()), teamId, fileKey);
+    const userId = requireUserId(getState());
+    const path = getPdfPath(userId, teamId, fileKey);
     if (!(await device.files.exists(path))) {
       try {
         await downloadPdf(api, device.files, reference, path);
       } finally {
-        // The team may have been removed from the device during the download.
-        if (!getState().cache[teamId]) {
+        // The user or the team may have left the device during the download.
+        const { cache, session } = getState();
+        if (session.user?.id !== userId || !cache[teamId]) {
           await device.files.remove(path);
         }
       }

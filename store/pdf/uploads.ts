@@ -1,5 +1,5 @@
 import { getValues } from '../../model/byId';
-import { toAppError } from '../../model/errors';
+import { hasErrorCode, toAppError } from '../../model/errors';
 import { isRefusal } from '../../services/api/ApiError';
 import { uploadPdf } from '../../services/api/pdf';
 import {
@@ -36,6 +36,9 @@ function sendUpload(
       );
       return true;
     } catch (error) {
+      if (hasErrorCode(error, 'session_changed')) {
+        throw error;
+      }
       const { message } = toAppError(error);
       const failure = { message, isFinal: isRefusal(error) };
       await dispatch(commitChanges(teamId, () => [putUpload(upload, failure)]));

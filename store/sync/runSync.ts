@@ -11,7 +11,8 @@ import {
 import { revokeTeam } from '../teams/thunks';
 import type { AppThunk } from '../types';
 import { sendQueue } from './sendQueue';
-import { storageFailed, syncFinished } from './slice';
+import { syncFinished } from './slice';
+import { reportStorageFailure } from './thunks';
 
 function pullChanges(teamId: string): AppThunk {
   return async (dispatch, getState, { api }) => {
@@ -43,9 +44,7 @@ function syncTeam(teamId: string): AppThunk<Promise<boolean>> {
         await dispatch(revokeTeam(teamId));
         return true;
       }
-      if (hasErrorCode(error, 'storage_failed')) {
-        dispatch(storageFailed());
-      }
+      dispatch(reportStorageFailure(error));
       return false;
     }
   };

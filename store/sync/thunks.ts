@@ -1,10 +1,11 @@
+import { hasErrorCode } from '../../model/errors';
 import type { Edit } from '../../services/sync/mutations';
 import { enqueueEdits } from '../../services/sync/queue';
 import type { Change } from '../../services/sync/tables';
 import { commitChanges } from '../cache/thunks';
 import { requireTeamId } from '../session/selectors';
 import type { AppThunk, RootState } from '../types';
-import { connectionChanged } from './slice';
+import { connectionChanged, storageFailed } from './slice';
 
 /** Syncs the account and every team now, ending any backoff. Never rejects. */
 export function refresh(): AppThunk {
@@ -23,6 +24,15 @@ export function reportReachability(isReachable: boolean): AppThunk<void> {
     if (!isReachable) {
       // The retry doubles as the probe that ends the offline state.
       tasks.sync.scheduleRetry();
+    }
+  };
+}
+
+/** Tells the user if `error`, from a background task, is a storage failure. */
+export function reportStorageFailure(error: unknown): AppThunk<void> {
+  return dispatch => {
+    if (hasErrorCode(error, 'storage_failed')) {
+      dispatch(storageFailed());
     }
   };
 }

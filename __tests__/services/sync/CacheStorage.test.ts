@@ -67,3 +67,23 @@ it('removes one team and no other', async () => {
 
   expect(Object.keys(await cacheStorage.readTeams('user'))).toEqual(['team-2']);
 });
+
+it('stays under SQLite’s limit of 999 keys in every call', async () => {
+  const spies = (['getMany', 'setMany', 'removeMany'] as const).map(method =>
+    jest.spyOn(storage, method),
+  );
+  const changes = Array.from({ length: 1200 }, (_, index) =>
+    putRow('songs', `song-${index}`, song),
+  );
+
+  await cacheStorage.writeChanges('user', 'team', changes);
+  const tables = await readTables();
+  await cacheStorage.removeUser('user');
+
+  const keyCounts = spies.flatMap(({ mock }) =>
+    mock.calls.map(([keys]) => Object.keys(keys).length),
+  );
+  expect(Math.max(...keyCounts)).toBeLessThan(1000);
+  expect(Object.keys(tables?.songs ?? {})).toHaveLength(1200);
+  expect(storage.entries.size).toBe(0);
+});
