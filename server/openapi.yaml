@@ -831,6 +831,76 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /pdf/extract:
+    post:
+      operationId: extractPdf
+      description: Returns a best guess at the file's chart, for a member of any team.
+        Stores nothing.
+      tags:
+      - pdf
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ExtractPdfRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExtractedChart'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /services/{serviceId}:
     put:
       operationId: saveService
@@ -1476,6 +1546,144 @@ paths:
                 $ref: '#/components/schemas/SongConflict'
           description: ''
         '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /songs/{songId}/pdf:
+    get:
+      operationId: downloadSongPdf
+      description: Answers 404 `pdf_pending` until the device that chose the file
+        has uploaded it.
+      parameters:
+      - in: query
+        name: fileKey
+        schema:
+          type: string
+          format: uuid
+        description: The default is the song's current `pdfFileKey`.
+      - in: path
+        name: songId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - songs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: uploadSongPdf
+      description: |-
+        With `fileKey`, adds that file and leaves the song's version; a repeat changes nothing.
+
+        Without it, the file becomes the song's chart in a new version.
+      parameters:
+      - in: path
+        name: songId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - songs
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadPdfRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Song'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
           content:
             application/json:
               schema:
@@ -2400,10 +2608,35 @@ components:
       - body_too_large
       - unsupported_media_type
       - idempotency_key_reused
+      - pdf_too_large
+      - pdf_pending
+      - pdf_too_many_pages
+      - pdf_password_protected
+      - pdf_damaged
+      - not_a_pdf
+      - pdf_too_complex
+      - pdf_no_chords
       - rate_limited
       - server_error
       - unavailable
       type: string
+    ExtractPdfRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A PDF of at most 15 MB and 20 pages.
+      required:
+      - file
+    ExtractedChart:
+      type: object
+      properties:
+        text:
+          type: string
+          description: 'Bracket syntax, headed by `{title: ...}` and like directives.'
+      required:
+      - text
     Health:
       type: object
       properties:
@@ -3334,6 +3567,19 @@ components:
           description: An IANA name, such as Pacific/Auckland. A new team defaults
             to UTC.
           maxLength: 64
+    UploadPdfRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A PDF of at most 15 MB and 20 pages.
+        fileKey:
+          type: string
+          format: uuid
+          description: The `pdfFileKey` that the device chose for this file.
+      required:
+      - file
     User:
       type: object
       properties:

@@ -18,6 +18,7 @@ INSTALLED_APPS = [
     "teams",
     "sync",
     "songs",
+    "pdfs",
     "notes",
     "schedule",
     "availability",
@@ -72,6 +73,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "request_code": "300/hour",
         "verify_code": "600/hour",
         "join_team": "20/hour",
+        "pdf": "600/hour",
     },
 }
 
@@ -107,6 +109,8 @@ CELERY_BEAT_SCHEDULE = {
     for task, seconds in {
         "notifications.tasks.deliver_outbox": 10,
         "schedule.tasks.send_merged_updates": 10,
+        "pdfs.tasks.store_received_files": 60,
+        "pdfs.tasks.delete_unreferenced_files": 24 * 3600,
         "accounts.tasks.delete_expired_credentials": 3600,
         "notifications.tasks.delete_expired_notifications": 3600,
         "sync.tasks.delete_expired_idempotency_records": 3600,

@@ -16,6 +16,9 @@ ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 vars().update(env.email_url("EMAIL_URL"))
 
+# The API and the worker both need this directory.
+MEDIA_ROOT = env.str("MEDIA_ROOT")
+
 REDIS_URL = env.str("REDIS_URL")
 PUSH_GATEWAY = env.str("PUSH_GATEWAY", default="notifications.gateway.SocketPushGateway")
 # Unlike the queue-based layer, this one keeps its groups when Redis restarts.

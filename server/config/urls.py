@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("teams.urls")),
     path("", include("sync.urls")),
     path("", include("songs.urls")),
+    path("", include("pdfs.urls")),
     path("", include("notes.urls")),
     path("", include("schedule.urls")),
     path("", include("availability.urls")),

@@ -1,7 +1,9 @@
 """Refuses an oversized request body. Django's ASGI handler would spool all of it first."""
 
 import json
-from collections.abc import Awaitable, Callable, Mapping
+import re
+from collections.abc import Awaitable, Callable, Mapping, Sequence
+from dataclasses import dataclass
 from typing import Any
 
 from core.errors import ApiError, ErrorCode
@@ -13,12 +15,28 @@ Application = Callable[..., Awaitable[None]]
 MAX_BODY_BYTES = 1024 * 1024
 
 
+@dataclass(frozen=True)
+class BodyLimit:
+    path_pattern: str
+    max_bytes: int
+    error_code: ErrorCode
+
+
+DEFAULT_LIMIT = BodyLimit(".*", MAX_BODY_BYTES, ErrorCode.BODY_TOO_LARGE)
+
+
 class BodyLimitMiddleware:
-    def __init__(self, application: Application) -> None:
+    def __init__(self, application: Application, limits: Sequence[BodyLimit]) -> None:
         self.application = application
+        self.limits = limits
+
+    def _get_limit(self, path: str) -> BodyLimit:
+        matches = (limit for limit in self.limits if re.fullmatch(limit.path_pattern, path))
+        return next(matches, DEFAULT_LIMIT)
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
-        max_bytes, error = MAX_BODY_BYTES, ApiError(ErrorCode.BODY_TOO_LARGE)
+        limit = self._get_limit(scope["path"])
+        max_bytes, error = limit.max_bytes, ApiError(limit.error_code)
         if int(dict(scope["headers"]).get(b"content-length", 0)) > max_bytes:
             await _send_error(send, error)
             return

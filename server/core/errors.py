@@ -26,6 +26,23 @@ class ErrorCode(models.TextChoices):
     BODY_TOO_LARGE = "body_too_large", "That's too large to send."
     UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type", "That request couldn't be read."
     IDEMPOTENCY_KEY_REUSED = "idempotency_key_reused", "That change couldn't be saved. Try again."
+    PDF_TOO_LARGE = "pdf_too_large", "This PDF is over 15 MB. Choose a smaller file."
+    PDF_PENDING = "pdf_pending", "This PDF hasn't been uploaded yet."
+    PDF_TOO_MANY_PAGES = "pdf_too_many_pages", "This PDF has too many pages."
+    PDF_PASSWORD_PROTECTED = (
+        "pdf_password_protected",
+        "This PDF needs a password. Save a copy without one and try again.",
+    )
+    PDF_DAMAGED = "pdf_damaged", "This PDF is damaged and can't be opened."
+    NOT_A_PDF = "not_a_pdf", "This file isn't a PDF."
+    PDF_TOO_COMPLEX = (
+        "pdf_too_complex",
+        "This PDF is too complex to read. Export it again and retry.",
+    )
+    PDF_NO_CHORDS = (
+        "pdf_no_chords",
+        "No chords were found in this PDF. You can keep it as a PDF chart.",
+    )
     RATE_LIMITED = "rate_limited", "Too many tries. Wait a while and try again."
     SERVER_ERROR = "server_error", "Something went wrong on our side. Try again."
     UNAVAILABLE = "unavailable", "The server is busy. Try again in a moment."
@@ -51,6 +68,14 @@ STATUS_BY_CODE = {
     ErrorCode.BODY_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.UNSUPPORTED_MEDIA_TYPE: HTTPStatus.UNSUPPORTED_MEDIA_TYPE,
     ErrorCode.IDEMPOTENCY_KEY_REUSED: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.PDF_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.PDF_PENDING: HTTPStatus.NOT_FOUND,
+    ErrorCode.PDF_TOO_MANY_PAGES: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.PDF_PASSWORD_PROTECTED: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.PDF_DAMAGED: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.NOT_A_PDF: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.PDF_TOO_COMPLEX: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.PDF_NO_CHORDS: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.SERVER_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
     ErrorCode.UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,

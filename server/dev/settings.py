@@ -15,6 +15,7 @@ SECRET_KEY = "development-only-key-that-production-settings-never-read"
 ALLOWED_HOSTS = ["*"]
 ROOT_URLCONF = "dev.urls"
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+MEDIA_ROOT = DEV_DIRECTORY / "media"
 
 EMAIL_BACKEND = "dev.outbox.RecordingEmailBackend"
 DEFAULT_FROM_EMAIL = "Psalmkey <psalmkey@example.org>"

@@ -10,6 +10,7 @@ ENVIRONMENT = {
     "ALLOWED_HOSTS": "api.example.org",
     "DATABASE_URL": "postgres://localhost/psalmkey",
     "REDIS_URL": "redis://localhost",
+    "MEDIA_ROOT": "/var/lib/psalmkey",
     "EMAIL_URL": "smtp://localhost:25",
     "DEFAULT_FROM_EMAIL": "psalmkey@example.org",
 }

@@ -8,16 +8,11 @@ from statistics import mode
 from pdfs.extraction.chords import has_bracket_chord, is_chord_line
 from pdfs.extraction.columns import split_columns
 from pdfs.extraction.diagrams import remove_diagram_text
+from pdfs.extraction.footer import take_footer
 from pdfs.extraction.formatting import format_song
+from pdfs.extraction.header import Header, read_title_header, remove_running_header
 from pdfs.extraction.layout import Line, Page, Style
 from pdfs.extraction.lines import group_lines
-from pdfs.extraction.margins import (
-    MIN_TITLE_RATIO,
-    Header,
-    read_title_header,
-    remove_running_header,
-    take_footer,
-)
 from pdfs.extraction.metadata import Metadata
 from pdfs.extraction.rows import Row, build_rows
 from pdfs.extraction.sections import is_lyric_span
@@ -47,7 +42,7 @@ def extract_chart(pages: list[Page]) -> str | None:
 def _read_songs(pages: list[Page]) -> list[Song]:
     songs: list[Song] = []
     for page in pages:
-        lines = remove_diagram_text(group_lines(page.glyphs), page.graphics)
+        lines = group_lines(remove_diagram_text(page))
         if not lines:
             continue
         lyric_style = _find_lyric_style(lines, songs[-1].lyric_style if songs else None)
@@ -89,7 +84,7 @@ def _starts_new_song(header: Header, song: Song) -> bool:
     """Whether the page has another title in the style of the current song's."""
     if header.title_style is None or header.title_style != song.title_style:
         return False
-    is_large = header.title_style.size >= MIN_TITLE_RATIO * song.lyric_style.size
+    is_large = song.lyric_style.is_smaller_than(header.title_style)
     is_repeated = song.metadata["title"].casefold() in header.metadata["title"].casefold()
     return not is_repeated and (is_large or "key" in header.metadata)
 

@@ -11,10 +11,12 @@ MODIFIER = rf"(?:{QUALITY}|\d|[#b/-](?=\d)|-(?![A-G])|[+^°ºøΔ∆*])"
 CHORD = rf"\(?(?:{NOTE}(?:{MODIFIER}|\((?:{MODIFIER}|,)++\))*+(?:/{NOTE})?|/{NOTE})\*?\)?|N\.?C\.?"
 NOTATION = r"\(?(?:[xX×]\d+|\d+[xX×])\)?|[-–—|‖/\\:.,%*~>()\[\]]"
 TOKEN_PATTERN = re.compile(rf"(?P<chord>{CHORD})|(?:{NOTATION})+?")
-# A word such as FACE consists of note names, and is not chords that touch.
+# A word of note names, such as FACE. Only beside a chord is it chords that touch.
 CAPITALS_PATTERN = re.compile(r"[A-G]{2,}\W*")
 BRACKET_CHORD_PATTERN = re.compile(rf"\[(?:{CHORD})\]")
-MIN_CHORD_FRACTION = 0.7
+# Among enough chords, this is a chord in a spelling that the grammar lacks.
+UNKNOWN_CHORD_PATTERN = re.compile(r"[A-H](?![a-z]{3})[^\[\]{}]*")
+MAX_UNKNOWN_WORD_RATIO = 0.35
 
 
 @dataclass(frozen=True)
@@ -30,17 +32,21 @@ class ChordLine:
 def parse_chord_line(line: Line) -> ChordLine | None:
     """Returns None unless `line` is chords, with only notation and remarks among them."""
     words, remarks = _split_remarks(line)
+    if all(CAPITALS_PATTERN.fullmatch(word.text) for word in words):
+        return None
     tokens, chords = [], []
     unknown_count = 0
     for word in words:
         word_tokens = _tokenize_word(word)
-        if word_tokens is None:
-            # Among enough chords, this is a chord in a spelling that the grammar lacks.
-            unknown_count += 1
-            word_tokens = [(word, True)]
-        tokens += [token for token, _ in word_tokens]
-        chords += [token for token, is_chord in word_tokens if is_chord]
-    if not chords or 1 - unknown_count / len(chords) < MIN_CHORD_FRACTION:
+        unknown_count += word_tokens is None
+        if word_tokens is None and not UNKNOWN_CHORD_PATTERN.fullmatch(word.text):
+            remarks.append(word.text)
+            continue
+        for token, is_chord in word_tokens or [(word, True)]:
+            tokens.append(token)
+            if is_chord:
+                chords.append(token)
+    if not chords or unknown_count > MAX_UNKNOWN_WORD_RATIO * len(chords):
         return None
     return ChordLine(line, tokens, chords, remarks)
 
@@ -55,7 +61,7 @@ def has_bracket_chord(text: str) -> bool:
 
 def _tokenize_word(word: Word) -> list[tuple[Word, bool]] | None:
     """Splits `|G-D/F#|` into tokens, each with whether it is a chord. None for other text."""
-    if len(word.text) != len(word.glyphs) or CAPITALS_PATTERN.fullmatch(word.text):
+    if len(word.text) != len(word.glyphs):
         return None
     tokens = []
     index = 0

@@ -3,7 +3,8 @@
 import re
 
 from pdfs.extraction.chords import is_chord_line
-from pdfs.extraction.layout import Box, Line, Word
+from pdfs.extraction.layout import Box, Glyph, Line, Page, Word
+from pdfs.extraction.lines import list_words
 
 # In points.
 MIN_DIAGRAM_SIDE = 18
@@ -13,15 +14,12 @@ MAX_MARK_DISTANCE_EM = 2
 MARK_PATTERN = re.compile(r"[\dxXoOT×○●•\ufffd]+|\d*fr\.?")
 
 
-def remove_diagram_text(lines: list[Line], graphics: list[Box]) -> list[Line]:
-    words = [word for line in lines for word in line.words]
-    diagram_word_ids = {
-        id(word) for box in _find_grids(graphics) for word in _find_diagram_words(words, box)
-    }
-    if not diagram_word_ids:
-        return lines
-    rows = ([word for word in line.words if id(word) not in diagram_word_ids] for line in lines)
-    return [Line(row) for row in rows if row]
+def remove_diagram_text(page: Page) -> list[Glyph]:
+    grids = _find_grids(page.graphics)
+    words = list_words(page.glyphs) if grids else []
+    diagram_words = [word for grid in grids for word in _find_diagram_words(words, grid)]
+    diagram_glyphs = {glyph for word in diagram_words for glyph in word.glyphs}
+    return [glyph for glyph in page.glyphs if glyph not in diagram_glyphs]
 
 
 def _find_grids(graphics: list[Box]) -> list[Box]:
@@ -67,7 +65,14 @@ def _find_diagram_words(words: list[Word], grid: Box) -> list[Word]:
         for word in words
         if _is_near(word, grid, MAX_MARK_DISTANCE_EM) and MARK_PATTERN.fullmatch(word.text)
     ]
-    return [max(names, key=lambda word: word.glyphs[0].baseline), *marks]
+    name = max(names, key=lambda word: word.glyphs[0].baseline)
+    return [name, *(word for word in words if _is_superscript(word, name)), *marks]
+
+
+def _is_superscript(word: Word, name: Word) -> bool:
+    size = name.glyphs[0].style.size
+    height = name.glyphs[0].baseline - word.glyphs[0].baseline
+    return 0 < height < size and abs(word.left - name.right) < size / 4
 
 
 def _is_above(word: Word, grid: Box) -> bool:

@@ -3,13 +3,14 @@
 import re
 from collections.abc import Iterator
 
-from pdfs.extraction.alignment import ChordedLine, is_typeset, merge_chords
+from pdfs.extraction.alignment import BRACKET_TABLE, detect_typesetting, merge_chords
 from pdfs.extraction.chords import ChordLine
+from pdfs.extraction.layout import ChordedLine
 from pdfs.extraction.metadata import Metadata
 from pdfs.extraction.rows import Row
 
 DIRECTIVE_NAMES = ("title", "author", "key", "capo", "tempo", "time", "copyright", "ccli")
-BRACKET_TABLE = str.maketrans("[]{}", "()()")
+MAX_TOUCHING_GAP_EM = 0.1
 BRACKET_PATTERN = re.compile(r"(\[[^\[\]{}]+\])|[\[\]{}]")
 
 
@@ -21,7 +22,9 @@ def format_song(metadata: Metadata, rows: list[Row]) -> str:
 
 
 def _format_rows(rows: list[Row]) -> Iterator[str]:
-    is_exact = is_typeset(ChordedLine(row.chords, row.lyrics) for row in rows if row.lyrics)
+    typesetting = detect_typesetting(
+        [ChordedLine(row.chords, row.lyrics) for row in rows if row.lyrics]
+    )
     is_below_label = False
     for index, row in enumerate(rows):
         # The "1." under a "Verse 1" label is the same section.
@@ -32,9 +35,9 @@ def _format_rows(rows: list[Row]) -> Iterator[str]:
         is_below_label = not row.lyrics and not row.chord_line
 
         if row.lyrics and row.chords:
-            yield merge_chords(ChordedLine(row.chords, row.lyrics), is_exact=is_exact)
+            yield merge_chords(ChordedLine(row.chords, row.lyrics), typesetting)
         elif row.lyrics:
-            yield _escape_unmatched_brackets(row.lyrics.text)
+            yield _format_lyrics(row.lyrics.text)
         elif row.chord_line:
             yield _format_chord_line(row.chord_line)
         if row.chord_line:
@@ -61,7 +64,8 @@ def _format_chord_line(chord_line: ChordLine) -> str:
         is_chord = token in chord_line.chords
         text = token.text.translate(BRACKET_TABLE)
         # Notation that touches, such as "|:", stays together.
-        is_attached = not is_chord and token.left - previous_right < 0.1 * chord_line.line.size
+        gap_em = (token.left - previous_right) / chord_line.line.size
+        is_attached = not is_chord and gap_em < MAX_TOUCHING_GAP_EM
         parts.append(("" if is_attached else " ") + (f"[{text}]" if is_chord else text))
         previous_right = float("-inf") if is_chord else token.right
     return "".join(parts).strip()
@@ -71,6 +75,6 @@ def _format_directive(name: str, value: str) -> str:
     return f"{{{name}: {value.translate(BRACKET_TABLE)}}}"
 
 
-def _escape_unmatched_brackets(text: str) -> str:
-    """Keeps the chords of a chart that was printed in bracket syntax."""
+def _format_lyrics(text: str) -> str:
+    """Keeps the chords of a chart that was printed in bracket syntax, and no other bracket."""
     return BRACKET_PATTERN.sub(lambda match: match[1] or match[0].translate(BRACKET_TABLE), text)

@@ -4,8 +4,9 @@ import ctypes
 import math
 import re
 import unicodedata
-from collections import Counter
 from collections.abc import Iterator
+from dataclasses import dataclass
+from statistics import mode
 
 import pypdfium2
 import pypdfium2.raw as pdfium
@@ -31,32 +32,37 @@ class TooManyCharactersError(Exception):
     pass
 
 
+@dataclass
+class Character:
+    index: int
+    text: str
+    style: Style
+    angle: int
+    precedes_space: bool = False
+
+
 def read_page(page: pypdfium2.PdfPage) -> Page:
     text_page = page.get_textpage()
     character_count = text_page.count_chars()
     if character_count > MAX_PAGE_CHARACTER_COUNT:
-        raise TooManyCharactersError(f"character_count {character_count} exceeds the page limit")
-    characters = list(_read_characters(text_page.raw, character_count))
+        raise TooManyCharactersError(
+            f"character_count {character_count} exceeds the limit {MAX_PAGE_CHARACTER_COUNT}"
+        )
+    characters = _read_characters(text_page.raw, character_count)
 
     # Text at another angle, such as a watermark, is not part of the chart.
-    angle_counts = Counter(angle for _, _, _, angle, _ in characters)
-    page_angle = max(angle_counts, key=angle_counts.__getitem__, default=0)
+    page_angle = mode([character.angle for character in characters] or [0])
     transform = PageTransform(page_angle, page.get_bbox())
-
-    x, y, rectangle = ctypes.c_double(), ctypes.c_double(), pdfium.FS_RECTF()
-    glyphs = []
-    for index, text, style, angle, follows_space in characters:
-        if angle == page_angle and style.size >= MIN_FONT_SIZE:
-            pdfium.FPDFText_GetCharOrigin(text_page.raw, index, x, y)
-            pdfium.FPDFText_GetLooseCharBox(text_page.raw, index, rectangle)
-            left, baseline = transform.map_point(x.value, y.value)
-            box = transform.map_box(
-                rectangle.left, rectangle.bottom, rectangle.right, rectangle.top
-            )
-            if 0 <= baseline <= transform.height:
-                glyphs.append(Glyph(text, left, box.right, baseline, style, follows_space))
-    graphics = [transform.map_box(*bounds) for bounds in _read_graphic_bounds(page)]
-    return Page(transform.height, glyphs, graphics)
+    glyphs = [
+        _read_glyph(text_page.raw, character, transform)
+        for character in characters
+        if character.angle == page_angle and character.style.size >= MIN_FONT_SIZE
+    ]
+    return Page(
+        height=transform.height,
+        glyphs=[glyph for glyph in glyphs if 0 <= glyph.baseline <= transform.height],
+        graphics=[transform.map_box(*bounds) for bounds in _read_graphic_bounds(page)],
+    )
 
 
 class PageTransform:
@@ -77,23 +83,32 @@ class PageTransform:
         return Box(min(x1, x2), min(y1, y2), max(x1, x2), max(y1, y2))
 
 
-def _read_characters(
-    text_page: pdfium.FPDF_TEXTPAGE, character_count: int
-) -> Iterator[tuple[int, str, Style, int, bool]]:
-    """Yields the index, text, style and angle of each visible character, and `follows_space`."""
+def _read_characters(text_page: pdfium.FPDF_TEXTPAGE, character_count: int) -> list[Character]:
     formats: dict[bytes, tuple[Style, int]] = {}
-    follows_space = False
+    characters: list[Character] = []
     for index in range(character_count):
         text = _decode_character(pdfium.FPDFText_GetUnicode(text_page, index))
         if text.isspace():
             # PDFium generates spaces from its own guess at the reading order.
-            follows_space |= not pdfium.FPDFText_IsGenerated(text_page, index)
+            if characters and not pdfium.FPDFText_IsGenerated(text_page, index):
+                characters[-1].precedes_space = True
         elif text:
             object_address = bytes(pdfium.FPDFText_GetTextObject(text_page, index))
             if object_address not in formats:
                 formats[object_address] = _read_format(text_page, index)
-            yield index, text, *formats[object_address], follows_space
-            follows_space = False
+            characters.append(Character(index, text, *formats[object_address]))
+    return characters
+
+
+def _read_glyph(
+    text_page: pdfium.FPDF_TEXTPAGE, character: Character, transform: PageTransform
+) -> Glyph:
+    x, y, bounds = ctypes.c_double(), ctypes.c_double(), pdfium.FS_RECTF()
+    pdfium.FPDFText_GetCharOrigin(text_page, character.index, x, y)
+    pdfium.FPDFText_GetLooseCharBox(text_page, character.index, bounds)
+    left, baseline = transform.map_point(x.value, y.value)
+    right = transform.map_box(bounds.left, bounds.bottom, bounds.right, bounds.top).right
+    return Glyph(character.text, left, right, baseline, character.style, character.precedes_space)
 
 
 def _decode_character(code_point: int) -> str:

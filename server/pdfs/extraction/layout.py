@@ -7,12 +7,20 @@ from typing import NamedTuple
 
 # A wider gap between two words separates spans.
 MIN_SPAN_GAP_EM = 1.2
+MAX_LINE_DISTANCE_EM = 2
+MAX_EXACT_OFFSET_EM = 0.04
+MAX_SMALLER_SIZE_RATIO = 0.93
+# The part of a page's height, at the top and at the bottom, that can be a header or footer.
+MARGIN_FRACTION = 0.12
 
 
 class Style(NamedTuple):
     size: float
     is_bold: bool
     is_italic: bool
+
+    def is_smaller_than(self, other: "Style") -> bool:
+        return self.size < MAX_SMALLER_SIZE_RATIO * other.size
 
 
 class Glyph(NamedTuple):
@@ -21,7 +29,8 @@ class Glyph(NamedTuple):
     right: float
     baseline: float
     style: Style
-    follows_space: bool
+    # Whether the file has a space character after this glyph. Many files have only gaps.
+    precedes_space: bool
 
 
 class Box(NamedTuple):
@@ -99,3 +108,29 @@ class Line:
     @property
     def right(self) -> float:
         return self.words[-1].right
+
+    def is_far_below(self, above: "Line") -> bool:
+        return self.baseline - above.baseline > MAX_LINE_DISTANCE_EM * self.size
+
+
+@dataclass(frozen=True)
+class ChordedLine:
+    """Lyrics, and the chords above them."""
+
+    chords: list[Word]
+    lyrics: Line
+
+    @cached_property
+    def positions(self) -> list[float]:
+        """The x position of each character of `lyrics.text`, and of its end."""
+        positions = []
+        for word in self.lyrics.words:
+            positions += [glyph.left for glyph in word.glyphs for _ in glyph.text]
+            positions.append(word.right)
+        return positions
+
+    def find_exact_index(self, chord: Word) -> int | None:
+        """The first character that starts where `chord` does. A ligature's letters all do."""
+        tolerance = MAX_EXACT_OFFSET_EM * self.lyrics.size
+        offsets = (abs(x - chord.left) for x in self.positions)
+        return next((index for index, offset in enumerate(offsets) if offset < tolerance), None)

@@ -3,14 +3,15 @@
 from collections.abc import Iterable
 from itertools import pairwise
 from operator import attrgetter
-from statistics import median
 
 from pdfs.extraction.layout import Glyph, Line, Word
 
 MAX_BASELINE_JITTER_EM = 0.05
 MAX_SUPERSCRIPT_OFFSET_EM = 0.55
 MIN_WORD_GAP_EM = 0.14
-MAX_LETTER_SPACING_EM = 0.2
+# Ghostscript also writes space characters of almost no width, for kerning.
+MIN_SPACE_WIDTH_EM = 0.05
+MAX_OVERPRINT_FRACTION = 0.4
 
 
 def group_lines(glyphs: Iterable[Glyph]) -> list[Line]:
@@ -26,6 +27,11 @@ def group_lines(glyphs: Iterable[Glyph]) -> list[Line]:
             line_rows.append(row)
     line_rows.sort(key=lambda row: row[0].baseline)
     return [Line(_group_words(row)) for row in line_rows]
+
+
+def list_words(glyphs: Iterable[Glyph]) -> list[Word]:
+    """Groups by exact baseline only, so a superscript is a word of its own."""
+    return [word for row in _group_rows(glyphs) for word in _group_words(row)]
 
 
 def _group_rows(glyphs: Iterable[Glyph]) -> list[list[Glyph]]:
@@ -48,22 +54,22 @@ def _get_max_size(row: list[Glyph]) -> float:
 
 
 def _is_within_line(row: list[Glyph], line_row: list[Glyph]) -> bool:
-    # The second bound keeps two small lines beside a large title apart.
-    size = min(_get_max_size(line_row), 1.7 * _get_max_size(row))
-    return abs(row[0].baseline - line_row[0].baseline) < MAX_SUPERSCRIPT_OFFSET_EM * size
+    size = _get_max_size(line_row)
+    if abs(row[0].baseline - line_row[0].baseline) >= MAX_SUPERSCRIPT_OFFSET_EM * size:
+        return False
+    centers = [(glyph.left + glyph.right) / 2 for glyph in row]
+    overprint_count = sum(
+        any(other.left < center < other.right for other in line_row) for center in centers
+    )
+    return overprint_count <= MAX_OVERPRINT_FRACTION * len(row)
 
 
 def _group_words(row: list[Glyph]) -> list[Word]:
     glyphs = sorted(row, key=attrgetter("left"))
-    gaps = [
-        (glyph.left - previous.right) / glyph.style.size for previous, glyph in pairwise(glyphs)
-    ]
-    letter_gaps = [gap for gap in gaps if gap < MAX_LETTER_SPACING_EM]
-    letter_spacing = max(median(letter_gaps), 0) if len(letter_gaps) > 2 else 0
-
     words = [[glyphs[0]]]
-    for glyph, gap in zip(glyphs[1:], gaps, strict=True):
-        if glyph.follows_space or gap > letter_spacing + MIN_WORD_GAP_EM:
+    for previous, glyph in pairwise(glyphs):
+        min_gap_em = MIN_SPACE_WIDTH_EM if previous.precedes_space else MIN_WORD_GAP_EM
+        if glyph.left - previous.right > min_gap_em * max(previous.style.size, glyph.style.size):
             words.append([])
         words[-1].append(glyph)
     return [Word(word_glyphs) for word_glyphs in words]

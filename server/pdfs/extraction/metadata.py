@@ -11,6 +11,8 @@ TIME = r"(?:[2-79]|12)/(?:2|4|8)"
 FIELD_PATTERNS = [
     (name, re.compile(pattern))
     for name, pattern in [
+        # The app has no field for the first two. They are matched to be left out.
+        ("tuning", rf"(?i:\btuning){SEPARATOR}((?:[A-Ga-g][#b]?[ -]?){{4,6}}|\w+)"),
         ("original_key", rf"(?i:\boriginal key){SEPARATOR}({KEY})"),
         ("key", rf"(?i:\b(?:key(?: of)?|tonart|tono|tom|tonalidad)\b){SEPARATOR}\[?({KEY})\]?"),
         (
@@ -21,18 +23,20 @@ FIELD_PATTERNS = [
         ("tempo", r"(?i)\b(\d{2,3})(?:\.\d+)? ?bpm\b"),
         (
             "time",
-            rf"(?i)(?:\b(?:time(?: sig(?:nature)?)?|meter){SEPARATOR})?(?<![\w/])({TIME})(?![\w/])(?: time)?",
+            rf"(?i)(?:\b(?:time(?: sig(?:nature)?)?|meter){SEPARATOR})?"
+            rf"(?<![\w/])({TIME})(?![\w/])(?: time)?",
         ),
         ("ccli", r"(?i)\b(?:CCLI(?: song)?(?: no\.?| number| id)?[ :#]*|song ?# ?)(\d{3,})"),
     ]
 ]
 COPYRIGHT_PATTERN = re.compile(r"(?i)©|\(c\) ?\d{4}|\bcopyright\b|\bpublic domain\b")
 LICENSE_PATTERN = re.compile(
-    r"(?i)\bCCLI\b|\blicen[cs]e ?(?:#|no\b)|\bfor use (?:solely|by)\b|\ball rights reserved\b"
-    r"|\bused (?:by|with) permission\b|\bwww\.|://"
+    r"(?i)\bCCLI\b|\bsong ?#|\blicen[cs]e ?(?:#|no\b)|\bfor use (?:solely|by)\b"
+    r"|\ball rights reserved\b|\bused (?:by|with) permission\b|\bwww\.|://"
 )
 CREDIT_PATTERN = re.compile(
-    r"(?i)(?:(?:words|music|lyrics|text|written|author|artist)(?: (?:and|&) \w+)?(?: by\b:?|:)|by\b:?) *"
+    r"(?i)(?:(?:words|music|lyrics|text|written|author|artist)(?: (?:and|&) \w+)?"
+    r"(?: by\b:?|:)|by\b:?) *"
 )
 PAGE_NUMBER_PATTERN = re.compile(
     r"(?i)\bpage \d+(?: ?(?:of|/) ?\d+)?|^[-– ]*\d+(?: ?(?:of|/) ?\d+)?[-– ]*$"

@@ -13,6 +13,8 @@ MAX_PAIR_DISTANCE_EM = 2.6
 MAX_PAIR_DISTANCE_RATIO = 1.4
 MIN_STANZA_GAP_RATIO = 1.35
 MIN_COLUMN_OFFSET_EM = 6
+MIN_CHORUS_INDENT_EM = 1
+MAX_TIGHT_DISTANCE_EM = 1.5
 CUSTOM_LABEL_PATTERN = re.compile(r"\[([^\[\]]+)\]:?|((?:[^ :]+ ){0,2}[^ :]+):")
 MAX_CUSTOM_LABEL_WORD_COUNT = 4
 
@@ -38,7 +40,9 @@ def build_rows(columns: list[list[Line]], lyric_style: Style) -> list[Row]:
     rows = [row for column in columns for row in _classify_lines(column)]
     _mark_custom_labels(rows, lyric_style)
     _mark_stanzas(rows)
-    return _pair_rows(rows)
+    rows = _pair_rows(rows)
+    _mark_indented_choruses(rows)
+    return rows
 
 
 def _classify_lines(column: list[Line]) -> list[Row]:
@@ -61,7 +65,8 @@ def _mark_custom_labels(rows: list[Row], lyric_style: Style) -> None:
     for previous, row in pairwise([None, *rows]):
         if row.label or not row.lyrics or len(row.lyrics.words) > MAX_CUSTOM_LABEL_WORD_COUNT:
             continue
-        if previous and previous.chord_line and _is_directly_below(row, 1.5 * row.line.size):
+        is_close = _is_directly_below(row, MAX_TIGHT_DISTANCE_EM * row.line.size)
+        if previous and previous.chord_line and is_close:
             continue
         text = row.lyrics.text
         if match := CUSTOM_LABEL_PATTERN.fullmatch(text):
@@ -112,6 +117,17 @@ def _pair_rows(rows: list[Row]) -> list[Row]:
         else:
             paired_rows.append(row)
     return paired_rows
+
+
+def _mark_indented_choruses(rows: list[Row]) -> None:
+    """In a hymnal, an indented stanza without a number among numbered verses is the chorus."""
+    if not any(row.is_verse_number for row in rows):
+        return
+    for above, row in pairwise(rows):
+        if row.starts_stanza and not row.label and row.lyrics and above.lyrics:
+            indent = row.lyrics.left - above.lyrics.left
+            if indent > MIN_CHORUS_INDENT_EM * row.lyrics.size:
+                row.label = "Chorus"
 
 
 def _is_directly_below(row: Row, max_distance: float) -> bool:

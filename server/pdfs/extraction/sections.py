@@ -34,6 +34,8 @@ class LabeledLine:
 
 def split_label(line: Line) -> LabeledLine:
     """Splits off a label that is the whole line, or that precedes chords or lyrics."""
+    if label := _parse_letter_spaced_label(line):
+        return LabeledLine(label, None)
     words = _remove_order_number(line)
     # Shortest first, so that the A of "Intro A D E" stays a chord.
     for count in range(1, min(len(words), MAX_LABEL_WORD_COUNT) + 1):
@@ -57,6 +59,13 @@ def format_label(name: str) -> str:
     return re.sub(r"\b(?:i{2,3}\b|iv\b|[^\W\d])", lambda match: match[0].upper(), name.lower())
 
 
+def _parse_letter_spaced_label(line: Line) -> str | None:
+    """Reads "V E R S E 1"."""
+    if len(line.words) < 3 or any(len(word.text) > 1 for word in line.words):
+        return None
+    return parse_label(re.sub(r" (?!\d)", "", line.text))
+
+
 def _remove_order_number(line: Line) -> list[Word]:
     """Removes a superscript number, with which some planning tools count the sections."""
     first, *others = line.words
@@ -69,6 +78,8 @@ def _remove_order_number(line: Line) -> list[Word]:
 def _is_label_boundary(words: list[Word], count: int) -> bool:
     line, content = Line(words), Line(words[count:])
     is_set_apart = len(line.spans[0].words) == count or words[count - 1].text[-1] in ":]"
+    if words[count].text.strip("]):.").isdigit():
+        return False
     if parse_label(line.text) and not (is_set_apart and is_chord_line(content)):
         return False
     return is_set_apart or is_chord_line(content)
