@@ -168,3 +168,11 @@ test('downloading, offline and in conflict', async ({
   await openService(page);
   await captureScreen(page, 'schedule-detail-conflict');
 });
+
+test('a tablet in full screen', async ({ openApp, demo }) => {
+  const page = await openApp(demo.ruth);
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openService(page);
+  await getButton(page, 'Full screen').click();
+  await captureScreen(page, 'schedule-full-screen', { sizes: ['tablet'] });
+});

@@ -7,7 +7,12 @@ import type { Service } from '../../../model/types';
 import { Column } from '../../../theme';
 import { PublishSheet } from './PublishSheet';
 
-type Props = { service: Service; isEditable: boolean; onPlaySet: () => void };
+type Props = {
+  service: Service;
+  isEditable: boolean;
+  /** Undefined while the chart is already on screen. */
+  onPlaySet?: () => void;
+};
 
 /** The main actions of Service detail. It applies the bottom inset, even with no action. */
 export function ServiceFooter({
@@ -21,13 +26,16 @@ export function ServiceFooter({
   const hasSongs = service.items.length > 0;
   const canPublish = isEditable && service.status === 'draft';
 
-  if (!hasSongs && !isEditable) {
+  const canPlay = hasSongs && onPlaySet !== undefined;
+  const needsSongs = isEditable && !hasSongs;
+
+  if (!canPlay && !needsSongs && !canPublish) {
     return <Column style={{ height: insets.bottom }} />;
   }
   return (
     <>
       <FooterBar>
-        {hasSongs ? (
+        {canPlay && (
           <Button
             label="Play set"
             icon="play"
@@ -35,7 +43,8 @@ export function ServiceFooter({
             fill
             onPress={onPlaySet}
           />
-        ) : (
+        )}
+        {needsSongs && (
           <Button
             label="Pick songs"
             icon="playlist-plus"

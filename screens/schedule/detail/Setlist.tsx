@@ -33,6 +33,8 @@ const styles = StyleSheet.create({
 type Props = {
   service: Service;
   isEditable: boolean;
+  /** The row whose chart is beside the list. */
+  openItemId?: string;
   header: ReactElement;
   footer: ReactElement;
   onOpenItem: (itemId: string) => void;
@@ -42,6 +44,7 @@ type Props = {
 export function Setlist({
   service,
   isEditable,
+  openItemId,
   header,
   footer,
   onOpenItem,
@@ -94,6 +97,7 @@ export function Setlist({
         item={item}
         index={index}
         isDragging={isActive}
+        isOpen={item.id === openItemId}
         controls={isEditable ? controls : undefined}
         onOpen={() => onOpenItem(item.id)}
       />

@@ -36,6 +36,14 @@ const BottomRule = styled.View`
   background-color: ${({ theme }) => theme.colors.divider};
 `;
 
+const OpenMarker = styled.View`
+  position: absolute;
+  top: 0;
+  bottom: 0;
+  width: 3px;
+  background-color: ${({ theme }) => theme.colors.accent};
+`;
+
 const DragHandle = styled(Touchable)`
   flex-direction: row;
   align-items: center;
@@ -75,6 +83,7 @@ type Props = {
   item: SetlistItem;
   index: number;
   isDragging: boolean;
+  isOpen: boolean;
   /** Undefined for a read-only row. */
   controls?: RowControls;
   onOpen: () => void;
@@ -89,6 +98,7 @@ export function SetlistRow({
   item,
   index,
   isDragging,
+  isOpen,
   controls,
   onOpen,
 }: Props): ReactElement {
@@ -115,7 +125,8 @@ export function SetlistRow({
   );
 
   return (
-    <Container $gap={0} $isHighlighted={isDragging}>
+    <Container $gap={0} $isHighlighted={isDragging || isOpen}>
+      {isOpen && <OpenMarker />}
       {controls && (
         <DragHandle
           aria-label={`Reorder ${title}`}
@@ -129,7 +140,12 @@ export function SetlistRow({
           {position}
         </DragHandle>
       )}
-      <OpenButton aria-label={label} $hasGutters={!controls} onPress={onOpen}>
+      <OpenButton
+        aria-label={label}
+        aria-selected={isOpen || undefined}
+        $hasGutters={!controls}
+        onPress={onOpen}
+      >
         {!controls && position}
         <Column $fill $gap={1}>
           <ListTitle numberOfLines={2}>{title}</ListTitle>

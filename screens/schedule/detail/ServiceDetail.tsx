@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Header } from '../../../components/Header';
+import type { Service } from '../../../model/types';
+import { useAppSelector } from '../../../store/hooks';
+import { selectCanManageServices } from '../../../store/schedule/selectors';
+import { AppScreen } from '../../shared/AppScreen';
+import { SyncBanner } from '../../shared/SyncBanner';
+import { EmbeddedChart } from './EmbeddedChart';
+import { LeaderActions } from './LeaderActions';
+import { Roster } from './Roster';
+import { ServiceFooter } from './ServiceFooter';
+import { ServiceSummary } from './ServiceSummary';
+import { Setlist } from './Setlist';
+import { ShareButton } from './ShareButton';
+import { useChartPane } from './useChartPane';
+
+const SIDE_PANE_WIDTH = 380;
+
+const Panes = styled.View`
+  flex: 1;
+  flex-direction: row;
+`;
+
+const ServicePane = styled.View<{ $isSplit: boolean }>`
+  ${({ $isSplit }) => ($isSplit ? `width: ${SIDE_PANE_WIDTH}px;` : 'flex: 1;')}
+  border-right-width: ${({ $isSplit }) => ($isSplit ? 1 : 0)}px;
+  border-color: ${({ theme }) => theme.colors.border};
+`;
+
+export function ServiceDetail({ service }: { service: Service }): ReactElement {
+  const navigation = useNavigation();
+  const canManage = useAppSelector(selectCanManageServices);
+  const pane = useChartPane(service);
+  const isSplit = pane.layout === 'split';
+  const isEditable = canManage && service.status !== 'cancelled';
+
+  const footer = (
+    <ServiceFooter
+      service={service}
+      isEditable={isEditable}
+      onPlaySet={isSplit ? undefined : () => pane.openItem(service.items[0].id)}
+    />
+  );
+  return (
+    <AppScreen
+      hasBottomInset={false}
+      footer={pane.layout === 'service' && footer}
+    >
+      <Panes>
+        {pane.layout !== 'chart' && (
+          <ServicePane $isSplit={isSplit}>
+            <SyncBanner recordId={service.id} />
+            <Header onBack={navigation.goBack}>
+              <ShareButton service={service} />
+              {canManage && <LeaderActions service={service} />}
+            </Header>
+            <Setlist
+              service={service}
+              isEditable={isEditable}
+              openItemId={isSplit ? pane.itemId : undefined}
+              header={
+                <ServiceSummary service={service} isEditable={isEditable} />
+              }
+              footer={<Roster service={service} />}
+              onOpenItem={pane.openItem}
+            />
+            {isSplit && footer}
+          </ServicePane>
+        )}
+        {pane.layout !== 'service' && (
+          <EmbeddedChart serviceId={service.id} pane={pane} />
+        )}
+      </Panes>
+    </AppScreen>
+  );
+}
