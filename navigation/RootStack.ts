@@ -12,6 +12,7 @@ import { profileScreens } from '../screens/profile/routes';
 import { scheduleModals, scheduleScreens } from '../screens/schedule/routes';
 import { teamScreens } from '../screens/teams/routes';
 import { TeamPickerScreen } from '../screens/teams/TeamPickerScreen';
+import { toolScreens } from '../screens/tools/routes';
 import { isTabRoute } from './tabs';
 import { useAccountStage } from './useAccountStage';
 
@@ -44,6 +45,7 @@ export const RootStack = createNativeStackNavigator({
         ...scheduleScreens,
         ...libraryScreens,
         ...chartScreens,
+        ...toolScreens,
         ...profileScreens,
         ...teamScreens,
       },

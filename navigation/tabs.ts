@@ -1,13 +1,14 @@
 import { StackActions, type StackActionType } from '@react-navigation/native';
 import type { IconName } from '../components/Icon';
 
-export type TabRouteName = 'Home' | 'Library' | 'Profile';
+export type TabRouteName = 'Home' | 'Library' | 'Tools' | 'Profile';
 
 type Tab = { routeName: TabRouteName; label: string; icon: IconName };
 
 export const TABS: readonly Tab[] = [
   { routeName: 'Home', label: 'Services', icon: 'calendar-month' },
   { routeName: 'Library', label: 'Library', icon: 'music-box-multiple' },
+  { routeName: 'Tools', label: 'Tools', icon: 'metronome' },
   { routeName: 'Profile', label: 'Profile', icon: 'account-circle' },
 ];
 

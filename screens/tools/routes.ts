@@ -1,0 +1,3 @@
+import { ToolsScreen } from './ToolsScreen';
+
+export const toolScreens = { Tools: ToolsScreen };
