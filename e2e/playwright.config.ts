@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'speed', testMatch: 'speed/*.speed.ts', timeout: 300_000 },
     {
       name: 'screenshots',
       testMatch: 'screenshots/*.shots.ts',

@@ -1,7 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { appLifecycle } from '../../services/device/native/appLifecycle';
-import { storage } from '../../services/device/native/storage';
 import { getTimeZone } from '../../services/device/native/timeZone';
 import { createKeepAwake } from '../../services/device/createKeepAwake';
 import type { Device } from '../../services/device/types';
@@ -9,6 +8,7 @@ import { recordEvent } from './events';
 import { keychain } from './keychain';
 import { network } from './network';
 import { shareSheet } from './shareSheet';
+import { storage } from './storage';
 import { DateTimePicker } from './DateTimePicker';
 import { notifications } from './notifications';
 import { audioPlayer } from './audioPlayer';
@@ -19,7 +19,7 @@ import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { PdfView } from './PdfView';
 
-/** `storage` (on IndexedDB) and `appLifecycle` run in a browser unchanged. */
+/** `appLifecycle` runs in a browser unchanged. */
 export function createBrowserDevice(): Device {
   return {
     platform: 'android',
