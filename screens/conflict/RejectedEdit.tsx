@@ -8,7 +8,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { FailedEdit } from '../../store/conflicts/selectors';
 import { discardMine, keepMine, saveAsNew } from '../../store/conflicts/thunks';
 import { useAppDispatch, useAsyncAction } from '../../store/hooks';
-import { Body, Card } from '../../theme';
+import { Body } from '../../theme';
 import { AppScreen } from '../shared/AppScreen';
 import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
 
@@ -78,11 +78,9 @@ export function RejectedEdit({ edit }: { edit: FailedEdit }): ReactElement {
           }
         >
           {editText ? (
-            <Card>
-              <Body $font="medium" $centered>
-                {editText}
-              </Body>
-            </Card>
+            <Body $font="semiBold" $centered>
+              “{editText}”
+            </Body>
           ) : null}
           <ErrorText message={(retrying.error ?? copying.error)?.message} />
           {isDeleted && action === 'save' && (
