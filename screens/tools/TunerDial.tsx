@@ -13,7 +13,9 @@ export const IN_TUNE_CENTS = 5;
 const DEGREES_PER_CENT = 1;
 const TICK_CENTS = Array.from({ length: 21 }, (_, index) => index * 5 - 50);
 const NEEDLE_TIMING = { duration: 120 };
-const LABEL_HEIGHT = 28;
+/** As fractions of the radius. The dial is tall enough for the needle at ±50 cents. */
+const NEEDLE_LENGTH = 0.5;
+const DIAL_HEIGHT = 0.7;
 /** The ticks span 50° to each side of a pivot that lies below the dial. */
 const MAX_ANGLE_RADIANS = (50 * DEGREES_PER_CENT * Math.PI) / 180;
 
@@ -82,8 +84,7 @@ type Props = {
 /** Decorative: the reading under it says the same in text. */
 export function TunerDial({ width, cents, needleColor }: Props): ReactElement {
   const radius = width / 2 / Math.sin(MAX_ANGLE_RADIANS);
-  const arcHeight = radius * (1 - Math.cos(MAX_ANGLE_RADIANS));
-  const height = arcHeight + 2.4 * LABEL_HEIGHT;
+  const height = radius * DIAL_HEIGHT;
   const angle = useSharedValue(0);
   const needleStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${angle.value}deg` }],
@@ -99,7 +100,11 @@ export function TunerDial({ width, cents, needleColor }: Props): ReactElement {
       <Animated.View
         style={[styles.spoke, { height: 2 * radius }, needleStyle]}
       >
-        <Mark $color={needleColor} $width={5} $length={radius * 0.5} />
+        <Mark
+          $color={needleColor}
+          $width={5}
+          $length={radius * NEEDLE_LENGTH}
+        />
       </Animated.View>
       <Labels>
         <Secondary allowFontScaling={false}>−50</Secondary>

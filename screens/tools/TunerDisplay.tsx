@@ -19,6 +19,7 @@ const Container = styled.View`
   align-items: center;
   justify-content: center;
   gap: 4px;
+  padding-top: 12px;
 `;
 
 const NoteBox = styled.View`
