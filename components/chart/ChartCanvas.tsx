@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import { ChartHeading } from './ChartHeading';
 import type { ChartBlock, ChartPage, SlotId } from './chartPage';
 import { ChartRow, createRowStyles } from './ChartRow';
+import { formatSectionTitle } from './sectionTitle';
 
 /** Height in points that stays mounted above and below the viewport. */
 const OVERSCAN = 500;
@@ -14,7 +15,7 @@ type Props = {
   page: ChartPage;
   scrollOffset: number;
   viewportHeight: number;
-  renderSlot?: (slotId: SlotId) => ReactNode;
+  renderSlot?: (slotId: SlotId, width: number) => ReactNode;
   onAddNote?: (sectionLabel: string) => void;
 };
 
@@ -40,13 +41,15 @@ export function ChartCanvas({
         top < scrollOffset + viewportHeight + OVERSCAN),
   );
 
-  function renderBlock({ content, key, top }: ChartBlock): ReactElement {
+  function renderBlock({ content, key, left, top }: ChartBlock): ReactElement {
     switch (content.kind) {
       case 'heading':
         return (
           <ChartHeading
             key={key}
             label={content.section.label ?? ''}
+            title={formatSectionTitle(content.section)}
+            left={left}
             top={top}
             width={columnWidth}
             metrics={metrics}
@@ -59,14 +62,18 @@ export function ChartCanvas({
             key={key}
             chords={content.row.chords}
             lyrics={content.row.lyrics}
+            left={left}
             top={top}
             styles={rowStyles}
           />
         );
       case 'slot':
         return (
-          <View key={key} style={[styles.slot, { top, width: columnWidth }]}>
-            {renderSlot?.(content.slotId)}
+          <View
+            key={key}
+            style={[styles.slot, { left, top, width: columnWidth }]}
+          >
+            {renderSlot?.(content.slotId, columnWidth)}
           </View>
         );
     }

@@ -25,6 +25,9 @@ const AddNoteButton = styled(Touchable)`
 
 type Props = {
   label: string;
+  /** The label with its repeat count. */
+  title: string;
+  left: number;
   top: number;
   width: number;
   metrics: ChartMetrics;
@@ -33,13 +36,15 @@ type Props = {
 
 export const ChartHeading = memo(function ChartHeadingView({
   label,
+  title,
+  left,
   top,
   width,
   metrics: { headingFontSize, headingHeight },
   onAddNote,
 }: Props): ReactElement {
   return (
-    <Container $gap={10} style={{ top, width, height: headingHeight }}>
+    <Container $gap={10} style={{ left, top, width, height: headingHeight }}>
       <Label
         role="heading"
         allowFontScaling={false}
@@ -47,7 +52,7 @@ export const ChartHeading = memo(function ChartHeadingView({
         $font="bold"
         style={{ fontSize: headingFontSize, lineHeight: headingFontSize * 1.3 }}
       >
-        {label}
+        {title}
       </Label>
       <Rule />
       {onAddNote && (

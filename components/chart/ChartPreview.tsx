@@ -1,5 +1,6 @@
 import {
   memo,
+  useCallback,
   useDeferredValue,
   useLayoutEffect,
   useMemo,
@@ -14,10 +15,11 @@ import { useReadingPosition } from './useReadingPosition';
 import { useViewSize } from './useViewSize';
 
 const PADDING = 14;
+const TOP_PADDING = 8;
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: PADDING, paddingVertical: PADDING / 2 },
+  content: { paddingHorizontal: PADDING, paddingTop: TOP_PADDING },
 });
 
 type Props = {
@@ -47,17 +49,22 @@ const ScrollingChart = memo(function ScrollingChartView({
     () => buildChartPage(parseChart(chartText), { width, fontSize }),
     [chartText, width, fontSize],
   );
-  const { renderOffset, trackScrollOffset } = useReadingPosition(
-    page,
-    scrollViewRef,
+  const scrollToOffset = useCallback(
+    (y: number) => scrollViewRef.current?.scrollTo({ y, animated: false }),
+    [],
   );
+  const { renderOffset, trackOffset } = useReadingPosition({
+    page,
+    viewportHeight: size.height - TOP_PADDING,
+    scrollToOffset,
+  });
 
   useLayoutEffect(() => {
     if (focusedLineIndex !== undefined) {
       const y = findLineTop(page, focusedLineIndex) - size.height / 3;
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
+      scrollToOffset(Math.max(0, y));
     }
-  }, [page, focusedLineIndex, size.height]);
+  }, [page, focusedLineIndex, size.height, scrollToOffset]);
 
   return (
     <View style={styles.container} {...viewProps}>
@@ -70,7 +77,7 @@ const ScrollingChart = memo(function ScrollingChartView({
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         contentContainerStyle={styles.content}
-        onScroll={event => trackScrollOffset(event.nativeEvent.contentOffset.y)}
+        onScroll={event => trackOffset(event.nativeEvent.contentOffset.y)}
       >
         <ChartCanvas
           page={page}

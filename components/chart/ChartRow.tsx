@@ -39,17 +39,24 @@ export function createRowStyles(
   };
 }
 
-type Props = { chords: string; lyrics: string; top: number; styles: RowStyles };
+type Props = {
+  chords: string;
+  lyrics: string;
+  left: number;
+  top: number;
+  styles: RowStyles;
+};
 
 /** Chords above lyrics. The chart has its own font size, so the system font scale is off. */
 export const ChartRow = memo(function ChartRowView({
   chords,
   lyrics,
+  left,
   top,
   styles,
 }: Props): ReactElement {
   return (
-    <View style={[styles.row, { top }]}>
+    <View style={[styles.row, { left, top }]}>
       {chords !== '' && (
         <Text allowFontScaling={false} style={styles.chords}>
           {chords}

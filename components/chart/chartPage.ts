@@ -11,6 +11,8 @@ import {
   type ChartMetrics,
 } from './chartMetrics';
 
+export const BOTTOM_MARGIN = 8;
+
 /** Space for content other than chart text: around the chart, or under the heading of a section index. */
 export type SlotId = 'top' | 'bottom' | number;
 
@@ -26,6 +28,7 @@ export type ChartBlock = {
   /** Unique within a page. */
   key: string;
   sectionIndex: number;
+  left: number;
   top: number;
   height: number;
 };
@@ -42,12 +45,13 @@ export type ChartPage = {
 export type PageOptions = {
   width: number;
   fontSize: number;
-  slotHeights?: SlotMap<number>;
+  /** Returns 0 for an empty slot. */
+  getSlotHeight?: (slotId: SlotId, width: number) => number;
 };
 
 export function buildChartPage(
   chart: Chart,
-  { width, fontSize, slotHeights = {} }: PageOptions,
+  { width, fontSize, getSlotHeight = () => 0 }: PageOptions,
 ): ChartPage {
   const metrics = getChartMetrics(fontSize);
   const { sections } = layoutChart(chart, {
@@ -66,13 +70,13 @@ export function buildChartPage(
     const previous = blocks[blocks.length - 1];
     const key =
       previous?.lineId === lineId ? `${lineId}:${blocks.length}` : lineId;
-    blocks.push({ content, lineId, key, sectionIndex, top, height });
+    blocks.push({ content, lineId, key, sectionIndex, left: 0, top, height });
     top += height;
   }
 
   function addSlot(slotId: SlotId): void {
-    const height = slotHeights[slotId];
-    if (height !== undefined) {
+    const height = getSlotHeight(slotId, width);
+    if (height > 0) {
       addBlock({ kind: 'slot', slotId }, `slot-${slotId}`, height);
     }
   }
@@ -90,5 +94,5 @@ export function buildChartPage(
   });
   addSlot('bottom');
 
-  return { blocks, metrics, columnWidth: width, height: top };
+  return { blocks, metrics, columnWidth: width, height: top + BOTTOM_MARGIN };
 }

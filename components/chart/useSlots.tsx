@@ -1,51 +1,49 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SlotId, SlotMap } from './chartPage';
 
 /** The height of one line of a note, used until a slot has been measured. */
-const ESTIMATED_SLOT_HEIGHT = 48;
+const ESTIMATED_SLOT_HEIGHT = 49;
 
 type Slots = {
-  slotHeights: SlotMap<number>;
-  renderSlot: (slotId: SlotId) => ReactNode;
+  /** Returns 0 for an empty slot. */
+  getSlotHeight: (slotId: SlotId, width: number) => number;
+  renderSlot: (slotId: SlotId, width: number) => ReactNode;
 };
 
-/** Measures the content of `slots`, which is proportional text and has no computable height. */
+/**
+ * Measures the content of `slots`, whose proportional text has no computable
+ * height. Heights are kept per width: with one height per slot, a chart at the
+ * limit of fitting would alternate between one and two columns.
+ */
 export function useSlots(slots: SlotMap<ReactNode>): Slots {
-  const [measuredHeights, setMeasuredHeights] = useState<
-    Record<string, number>
-  >({});
+  const [heights, setHeights] = useState<Record<string, number>>({});
   // A string, so that new elements in the same slots do not lay the page out again.
   const filledSlotIds = Object.entries(slots)
-    .flatMap(([slotId, content]) => (content ? [slotId] : []))
-    .join();
+    .map(([slotId, content]) => (content ? `<${slotId}>` : ''))
+    .join('');
 
-  const slotHeights = useMemo(
-    () =>
-      Object.fromEntries(
-        filledSlotIds
-          .split(',')
-          .map(slotId => [
-            slotId,
-            measuredHeights[slotId] ?? ESTIMATED_SLOT_HEIGHT,
-          ]),
-      ),
-    [filledSlotIds, measuredHeights],
+  const getSlotHeight = useCallback(
+    (slotId: SlotId, width: number) =>
+      filledSlotIds.includes(`<${slotId}>`)
+        ? (heights[`${slotId}:${width}`] ?? ESTIMATED_SLOT_HEIGHT)
+        : 0,
+    [filledSlotIds, heights],
   );
 
-  function updateHeight(slotId: SlotId, height: number): void {
-    setMeasuredHeights(heights =>
-      height === 0 || heights[slotId] === height
-        ? heights
-        : { ...heights, [slotId]: height },
-    );
-  }
-
-  function renderSlot(slotId: SlotId): ReactNode {
+  function renderSlot(slotId: SlotId, width: number): ReactNode {
+    const key = `${slotId}:${width}`;
+    const updateHeight = (height: number): void =>
+      setHeights(current =>
+        height === 0 || current[key] === height
+          ? current
+          : { ...current, [key]: height },
+      );
     return (
       <View
+        key={key}
         onLayout={event =>
-          updateHeight(slotId, Math.round(event.nativeEvent.layout.height))
+          updateHeight(Math.round(event.nativeEvent.layout.height))
         }
       >
         {slots[slotId]}
@@ -53,5 +51,5 @@ export function useSlots(slots: SlotMap<ReactNode>): Slots {
     );
   }
 
-  return { slotHeights, renderSlot };
+  return { getSlotHeight, renderSlot };
 }

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useRegisterOpenSheet } from './openSheets';
 
 type Props = { label: string; onRequestClose: () => void; children: ReactNode };
 
@@ -18,6 +19,7 @@ export function SheetWindow({
   onRequestClose,
   children,
 }: Props): ReactElement {
+  useRegisterOpenSheet();
   const content = (
     <KeyboardAvoidingView
       behavior="padding"

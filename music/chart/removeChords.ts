@@ -2,12 +2,13 @@ import type { Chart, ChartLine } from './types';
 
 const LETTER = /\p{L}/u;
 
-/** The lyrics-only form of `chart`. Headings stay, and chord-only lines go. */
+/** The lyrics-only form of `chart`. Sections keep their indexes, and chord-only lines go. */
 export function removeChords(chart: Chart): Chart {
   return {
-    sections: chart.sections
-      .map(section => ({ ...section, lines: extractLyrics(section.lines) }))
-      .filter(section => section.label !== null || section.lines.length > 0),
+    sections: chart.sections.map(section => ({
+      ...section,
+      lines: extractLyrics(section.lines),
+    })),
   };
 }
 

@@ -1,25 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import type { SetlistItem, Song } from '../../model/types';
-import { useAppSelector } from '../../store/hooks';
-import { selectSong } from '../../store/songs/selectors';
 import { useChart } from '../../store/songs/useChart';
 import { Column } from '../../theme';
-import { ChartUnavailable } from '../shared/ChartUnavailable';
-import { ChartFooter } from './ChartFooter';
-import { ChartHeader } from './ChartHeader';
 import { ChartPlayer } from './ChartPlayer';
 import { usePinnedValue } from './hooks/usePinnedValue';
-import { SwipeArea } from './setlist/SwipeArea';
-import type { SetlistRow } from './setlist/types';
+import type { ChartFrameProps } from './types';
+import { UnloadedChart } from './UnloadedChart';
 
-type Props = {
-  songId: string;
-  row?: SetlistRow;
-  setlistBar?: ReactNode;
-  headerActions?: ReactNode;
-  onBack?: () => void;
-};
+type Props = ChartFrameProps & { songId: string };
 
 function hasSameChart(first: Song, second: Song): boolean {
   return (
@@ -31,13 +20,15 @@ function hasSameChart(first: Song, second: Song): boolean {
 }
 
 function hasSameArrangement(first: SetlistItem, second: SetlistItem): boolean {
-  return first.key === second.key;
+  return (
+    first.key === second.key &&
+    JSON.stringify(first.sectionOrder) === JSON.stringify(second.sectionOrder)
+  );
 }
 
 /** Chart view for one song, in any state. Give it a `key` per song or setlist row. */
 export function ChartPane({ songId, row, ...frameProps }: Props): ReactElement {
   const { song: latestSong, status, retry } = useChart(songId);
-  const title = useAppSelector(state => selectSong(state, songId)?.title);
   const song = usePinnedValue(latestSong, hasSameChart);
   const item = usePinnedValue(
     row?.item,
@@ -51,17 +42,14 @@ export function ChartPane({ songId, row, ...frameProps }: Props): ReactElement {
   }
 
   if (!song.value) {
-    const { onBack, headerActions, setlistBar } = frameProps;
     return (
-      <Column $fill>
-        <ChartHeader title={title ?? 'Chart'} onBack={onBack}>
-          {headerActions}
-        </ChartHeader>
-        <SwipeArea onPrevious={row?.onPrevious} onNext={row?.onNext}>
-          <ChartUnavailable status={status} onRetry={retry} />
-        </SwipeArea>
-        {setlistBar ? <ChartFooter>{setlistBar}</ChartFooter> : null}
-      </Column>
+      <UnloadedChart
+        songId={songId}
+        status={status}
+        onRetry={retry}
+        row={row}
+        {...frameProps}
+      />
     );
   }
   return (

@@ -1,47 +1,34 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import styled from 'styled-components/native';
-import { Badge } from '../../components/Badge';
+import { useRef, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { formatKeySetting } from '../../model/chartKey';
 import type { Song } from '../../model/types';
-import { useAppSelector } from '../../store/hooks';
-import { selectChartPrefs } from '../../store/preferences/selectors';
-import { Column, metrics, Row } from '../../theme';
-import { Callout } from './Callout';
+import { Column } from '../../theme';
+import { ChartBody } from './body/ChartBody';
+import type { ChartBodyHandle } from './body/types';
 import { ChartFooter } from './ChartFooter';
 import { ChartHeader } from './ChartHeader';
-import { ChartToolbar } from './ChartToolbar';
-import { createSlots } from './createSlots';
-import { useChartNotes } from './notes/useChartNotes';
-import { Button } from '../../components/Button';
-import { EmptyChart } from './EmptyChart';
-import { useAccidentalPref } from './hooks/useAccidentalPref';
+import { useAutoScroll } from './hooks/useAutoScroll';
+import { useCompactLayout } from './hooks/useCompactLayout';
+import { useCurrentSection } from './hooks/useCurrentSection';
 import { useDisplayedChart } from './hooks/useDisplayedChart';
 import { useKeySetting } from './hooks/useKeySetting';
-import { KeyControls } from './KeyControls';
+import { useChartNotes } from './notes/useChartNotes';
+import { SectionBar } from './SectionBar';
+import { changeSong } from './setlist/changeSong';
 import { SwipeArea } from './setlist/SwipeArea';
-import type { SetlistRow } from './setlist/types';
-import { DisplaySheet } from './sheets/DisplaySheet';
-import { KeySheet } from './sheets/KeySheet';
-import { TextChart } from './TextChart';
+import { usePedal, useStage } from './stage/stageContext';
+import { AutoScrollBar } from './toolbar/AutoScrollBar';
+import { ChartToolbar } from './toolbar/ChartToolbar';
+import { MetronomeBar } from './toolbar/MetronomeBar';
+import type { ChartFrameProps } from './types';
 
-const RoleRow = styled(Row)`
-  padding: 4px ${metrics.gutter}px;
-`;
-
-type Props = {
-  song: Song;
-  row?: SetlistRow;
-  setlistBar?: ReactNode;
-  headerActions?: ReactNode;
-  onBack?: () => void;
-};
+type Props = ChartFrameProps & { song: Song };
 
 function formatTempo({ bpm, timeSig }: Song): string {
   return [bpm && `${bpm} BPM`, timeSig].filter(Boolean).join(' · ');
 }
 
-/** A loaded chart with its header, toolbar and sheets. */
+/** A loaded chart with its header and controls. */
 export function ChartPlayer({
   song,
   row,
@@ -49,32 +36,38 @@ export function ChartPlayer({
   headerActions,
   onBack,
 }: Props): ReactElement {
-  const accidentalPref = useAccidentalPref();
-  const { fontSize } = useAppSelector(state =>
-    selectChartPrefs(state, song.id),
-  );
+  const { isNarrow, isShort } = useCompactLayout();
+  const { metronomeMode } = useStage();
   const keyControl = useKeySetting(song, row);
-  const chart = useDisplayedChart(song, keyControl.setting, accidentalPref);
-  const [openSheet, setOpenSheet] = useState<'key' | 'display' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-  const notes = useChartNotes(song.id, chart);
-  const rowNote = row?.item.notes ? (
-    <Callout icon="account-group-outline" tone="accent" text={row.item.notes} />
-  ) : null;
-  const hasHeadings = chart.sections.some(section => section.label !== null);
-  const addNoteButton = !hasHeadings && notes.addNote && (
-    <Row>
-      <Button
-        variant="text"
-        icon="note-plus-outline"
-        label="Add a note"
-        onPress={() => notes.addNote?.(null)}
-      />
-    </Row>
+  const { sections, chart } = useDisplayedChart(
+    song,
+    row?.item.sectionOrder ?? null,
+    keyControl.setting,
   );
-  const slots = createSlots(
-    [rowNote, ...notes.topCallouts, addNoteButton],
-    notes.sectionCallouts,
+  const currentSection = useCurrentSection();
+  const notes = useChartNotes(song.id, sections);
+  const autoScroll = useAutoScroll(song.id);
+  const bodyRef = useRef<ChartBodyHandle>(null);
+  usePedal(direction => bodyRef.current?.scrollPage(direction));
+
+  const notesSwitch = (
+    <IconButton
+      icon="note-text-outline"
+      label="Notes"
+      isOn={notes.isVisible}
+      onPress={notes.toggle}
+    />
+  );
+  const sectionBar = (
+    <SectionBar
+      sections={sections}
+      currentIndex={currentSection.index}
+      roleText={row?.roleText}
+      onSelect={currentSection.jumpTo}
+      onAddNote={notes.addNote}
+    >
+      {isNarrow && notesSwitch}
+    </SectionBar>
   );
 
   return (
@@ -85,6 +78,7 @@ export function ChartPlayer({
         tempoText={formatTempo(song)}
         onBack={onBack}
       >
+        {isShort && <Column $fill>{sectionBar}</Column>}
         <IconButton
           icon="restore"
           label={keyControl.resetLabel}
@@ -93,54 +87,36 @@ export function ChartPlayer({
         />
         {headerActions}
       </ChartHeader>
-      {row?.roleText ? (
-        <RoleRow>
-          <Badge label={row.roleText} />
-        </RoleRow>
-      ) : null}
+      {!isShort && sectionBar}
       <SwipeArea onPrevious={row?.onPrevious} onNext={row?.onNext}>
-        {chart.sections.length > 0 ? (
-          <TextChart
-            chart={chart}
-            fontSize={fontSize}
-            slots={slots}
-            onAddNote={notes.addNote}
-          />
-        ) : (
-          <EmptyChart />
-        )}
+        <ChartBody
+          ref={bodyRef}
+          song={song}
+          chart={chart}
+          notes={notes}
+          rowNote={row?.item.notes}
+          sectionJump={currentSection.jump}
+          onSectionChange={currentSection.setIndex}
+          onEdgeReached={direction => changeSong(row, direction)}
+          {...autoScroll.scrollProps}
+        />
       </SwipeArea>
       <ChartFooter>
+        {metronomeMode !== 'off' && <MetronomeBar song={song} />}
+        {autoScroll.status !== 'off' && (
+          <AutoScrollBar songId={song.id} autoScroll={autoScroll} />
+        )}
         {setlistBar}
         <ChartToolbar
-          keyControls={
-            <KeyControls
-              keySetting={keyControl.setting}
-              onStepKey={keyControl.step}
-              onOpenKeySheet={() => setOpenSheet('key')}
-            />
-          }
+          song={song}
+          chart={chart}
+          keyControl={keyControl}
+          autoScroll={autoScroll}
         >
-          <IconButton
-            icon="format-size"
-            label="Display"
-            onPress={() => setOpenSheet('display')}
-          />
-          <IconButton
-            icon="note-text-outline"
-            label="Notes"
-            isOn={notes.isVisible}
-            onPress={notes.toggle}
-          />
+          {!isNarrow && notesSwitch}
         </ChartToolbar>
       </ChartFooter>
       {notes.editor}
-      {openSheet === 'key' && (
-        <KeySheet keyControl={keyControl} onClose={closeSheet} />
-      )}
-      {openSheet === 'display' && (
-        <DisplaySheet songId={song.id} onClose={closeSheet} />
-      )}
     </Column>
   );
 }

@@ -5,7 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { AppScreen } from '../shared/AppScreen';
 import { ChartPane } from './ChartPane';
-import { useKeepAwake } from './hooks/useKeepAwake';
+import { Stage } from './stage/Stage';
 
 type Props = StaticScreenProps<{ songId: string }>;
 
@@ -13,14 +13,16 @@ type Props = StaticScreenProps<{ songId: string }>;
 export function ChartScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
   const { songId } = route.params;
-  useKeepAwake();
+
   return (
     <AppScreen hasBottomInset={false}>
-      <ChartPane
-        key={songId}
-        songId={songId}
-        onBack={() => navigation.goBack()}
-      />
+      <Stage>
+        <ChartPane
+          key={songId}
+          songId={songId}
+          onBack={() => navigation.goBack()}
+        />
+      </Stage>
     </AppScreen>
   );
 }

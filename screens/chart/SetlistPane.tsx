@@ -12,10 +12,10 @@ import { useChart } from '../../store/songs/useChart';
 import { Column } from '../../theme';
 import { ChartHeader } from './ChartHeader';
 import { ChartPane } from './ChartPane';
-import { useKeepAwake } from './hooks/useKeepAwake';
 import { SetlistBar } from './setlist/SetlistBar';
 import type { SetlistRow } from './setlist/types';
 import { useSetlistPosition } from './setlist/useSetlistPosition';
+import { Stage } from './stage/Stage';
 
 const NO_ITEMS: SetlistItem[] = [];
 
@@ -43,7 +43,7 @@ export function SetlistPane({
   const [keySettings, setKeySettings] = useState<Record<string, KeySetting>>(
     {},
   );
-  useKeepAwake();
+
   // Loaded ahead, so that a swipe shows the next chart in its first frame.
   useChart(position?.nextItem?.songId);
 
@@ -75,7 +75,7 @@ export function SetlistPane({
     onNext: nextItem && (() => onItemChange(nextItem.id)),
   };
   return (
-    <Column $fill>
+    <Stage>
       {isRemoved && (
         <Banner
           icon="playlist-remove"
@@ -97,6 +97,6 @@ export function SetlistPane({
         headerActions={headerActions}
         onBack={onBack}
       />
-    </Column>
+    </Stage>
   );
 }

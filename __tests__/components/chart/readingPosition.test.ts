@@ -22,7 +22,7 @@ test('the top line stays at the top when the chart wraps differently', () => {
   const secondLine = smallPage.blocks[2];
   const position = getReadingPosition(smallPage, secondLine.top + 1);
 
-  const offset = getScrollOffset(largePage, position);
+  const offset = getScrollOffset(largePage, position, 100);
 
   expect(findBlockAt(largePage, offset)?.lineId).toBe(secondLine.lineId);
 });
@@ -30,15 +30,19 @@ test('the top line stays at the top when the chart wraps differently', () => {
 test('a position maps back to the offset that it was read at', () => {
   const position = getReadingPosition(largePage, 333);
 
-  expect(getScrollOffset(largePage, position)).toBeCloseTo(333);
+  expect(getScrollOffset(largePage, position, 100)).toBeCloseTo(333);
 });
 
 test('overscrolling above the top reads as the top', () => {
   const position = getReadingPosition(smallPage, -40);
 
-  expect(getScrollOffset(largePage, position)).toBe(0);
+  expect(getScrollOffset(largePage, position, 100)).toBe(0);
 });
 
-test('a position whose line is gone maps to the top', () => {
-  expect(getScrollOffset(smallPage, { lineId: '9:9', fraction: 0.5 })).toBe(0);
+test('a position whose line is gone maps to the start of its section', () => {
+  const position = { sectionIndex: 1, lineId: '1:99', fraction: 0.5 };
+
+  const offset = getScrollOffset(largePage, position, 100);
+
+  expect(findBlockAt(largePage, offset)?.lineId).toBe('1:heading');
 });

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { placeNotes, toNoteLabel } from '../../../model/notes';
 import type { PersonalNote } from '../../../model/types';
-import type { Chart } from '../../../music';
+import type { ChartSection } from '../../../music';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSongNotes } from '../../../store/notes/selectors';
 import type { NoteEdit } from '../../../store/notes/thunks';
@@ -30,8 +30,11 @@ export type ChartNotes = {
   editor: ReactNode;
 };
 
-/** The layer of personal notes over `chart`. */
-export function useChartNotes(songId: string, chart: Chart): ChartNotes {
+/** The layer of personal notes over `sections`. */
+export function useChartNotes(
+  songId: string,
+  sections: ChartSection[],
+): ChartNotes {
   const dispatch = useAppDispatch();
   const isVisible = useAppSelector(state => selectSettings(state).showNotes);
   const notes = useAppSelector(state =>
@@ -42,9 +45,9 @@ export function useChartNotes(songId: string, chart: Chart): ChartNotes {
     () =>
       placeNotes(
         notes,
-        chart.sections.map(section => section.label),
+        sections.map(section => section.label),
       ),
-    [notes, chart],
+    [notes, sections],
   );
   const addNote = useCallback(
     (label: string | null) =>

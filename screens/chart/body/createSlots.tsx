@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import styled from 'styled-components/native';
-import type { SlotMap } from '../../components/chart/chartPage';
+import type { SlotMap } from '../../../components/chart/chartPage';
 
 const Stack = styled.View`
   gap: 6px;

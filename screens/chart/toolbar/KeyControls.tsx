@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { IconButton } from '../../components/IconButton';
-import { StepperFrame } from '../../components/Stepper';
-import { Touchable } from '../../components/Touchable';
-import type { KeySetting } from '../../model/chartKey';
-import { Caption, ListTitle, metrics, Row } from '../../theme';
+import { IconButton } from '../../../components/IconButton';
+import { StepperFrame } from '../../../components/Stepper';
+import { Touchable } from '../../../components/Touchable';
+import type { KeySetting } from '../../../model/chartKey';
+import { Caption, ListTitle, metrics, Row } from '../../../theme';
 
 const KeyButton = styled(Touchable)`
   min-width: ${metrics.touchTarget}px;
@@ -37,7 +37,7 @@ export function KeyControls({
 }: Props): ReactElement {
   const capoColor = capo > 0 ? 'accentText' : 'textSecondary';
   return (
-    <Row $gap={4}>
+    <Row $gap={3}>
       <StepperFrame>
         <IconButton
           icon="minus"

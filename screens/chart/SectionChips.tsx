@@ -1,0 +1,78 @@
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { formatRepeatedLabel } from '../../components/chart/sectionTitle';
+import { Chip } from '../../components/Chip';
+import type { ChartSection } from '../../music';
+import { metrics } from '../../theme';
+
+const styles = StyleSheet.create({
+  // The vertical padding keeps each chip's hitSlop inside the list.
+  content: {
+    gap: 6,
+    paddingVertical: 4,
+    paddingHorizontal: metrics.gutter,
+    alignItems: 'center',
+  },
+});
+
+type Props = {
+  sections: ChartSection[];
+  currentIndex: number;
+  onSelect: (sectionIndex: number) => void;
+};
+
+/** The sections in playing order; a tap jumps to one. */
+export const SectionChips = memo(function SectionChipsView({
+  sections,
+  currentIndex,
+  onSelect,
+}: Props): ReactElement {
+  const listRef = useRef<FlatList>(null);
+  const entries = useMemo(
+    () =>
+      sections.flatMap((section, sectionIndex) =>
+        section.label === null ? [] : [{ section, sectionIndex }],
+      ),
+    [sections],
+  );
+  const currentEntryIndex = entries.findIndex(
+    entry => entry.sectionIndex === currentIndex,
+  );
+
+  useEffect(() => {
+    if (currentEntryIndex !== -1) {
+      listRef.current?.scrollToIndex({
+        index: currentEntryIndex,
+        viewPosition: 0.5,
+      });
+    }
+  }, [currentEntryIndex]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      horizontal
+      role="radiogroup"
+      aria-label="Sections"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      windowSize={5}
+      data={entries}
+      extraData={currentIndex}
+      keyExtractor={entry => String(entry.sectionIndex)}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+      }
+      renderItem={({ item: { section, sectionIndex } }) => (
+        <Chip
+          role="radio"
+          label={formatRepeatedLabel(section.shortLabel, section.repeatCount)}
+          aria-label={formatRepeatedLabel(section.label, section.repeatCount)}
+          color={section.isOutsideOrder ? 'textSecondary' : 'text'}
+          isSelected={sectionIndex === currentIndex}
+          onPress={() => onSelect(sectionIndex)}
+        />
+      )}
+    />
+  );
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { ChordDiagrams } from '../../../components/chart/ChordDiagrams';
+import type { Song } from '../../../model/types';
+import type { Chart } from '../../../music';
+import { useAppSelector } from '../../../store/hooks';
+import {
+  selectChartPrefs,
+  selectSettings,
+} from '../../../store/preferences/selectors';
+import { Callout } from '../Callout';
+import type { ChartNotes } from '../notes/useChartNotes';
+import { createSlots } from './createSlots';
+import { EmptyChart } from './EmptyChart';
+import { TextChart } from './TextChart';
+import type { ChartScrollOptions } from './useChartScroll';
+
+const MAX_DIAGRAM_COUNT = 20;
+
+type Props = ChartScrollOptions & {
+  song: Song;
+  chart: Chart;
+  notes: ChartNotes;
+  /** The leader's note on the setlist row. */
+  rowNote: string | null | undefined;
+};
+
+/** The scrolling part of Chart view, with the notes and diagrams around the chart. */
+export function ChartBody({
+  song,
+  chart,
+  notes,
+  rowNote,
+  ...scrollOptions
+}: Props): ReactElement {
+  const fontSize = useAppSelector(
+    state => selectChartPrefs(state, song.id).fontSize,
+  );
+  const { chartMode, fitToScreen, showDiagrams } =
+    useAppSelector(selectSettings);
+  const callouts = [
+    rowNote ? (
+      <Callout icon="account-group-outline" tone="accent" text={rowNote} />
+    ) : null,
+    ...notes.topCallouts,
+  ];
+
+  if (chart.sections.length === 0) {
+    return <EmptyChart {...scrollOptions} callouts={callouts} />;
+  }
+  const diagrams = showDiagrams && chartMode === 'chords' && (
+    <ChordDiagrams chart={chart} maxCount={MAX_DIAGRAM_COUNT} />
+  );
+  return (
+    <TextChart
+      {...scrollOptions}
+      chart={chart}
+      fontSize={fontSize}
+      fitToScreen={fitToScreen}
+      slots={createSlots([...callouts, diagrams], notes.sectionCallouts)}
+      onAddNote={notes.addNote}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  useCallback,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+} from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import {
+  useAnimatedRef,
+  useReducedMotion,
+  useSharedValue,
+  type AnimatedRef,
+} from 'react-native-reanimated';
+import type { ChartPage } from '../../../components/chart/chartPage';
+import {
+  getCurrentSectionIndex,
+  getMaxScrollOffset,
+  getSectionStart,
+} from '../../../components/chart/readingPosition';
+import { useReadingPosition } from '../../../components/chart/useReadingPosition';
+import type { PedalDirection } from '../../../services/device/types';
+import type { ScrollProps, SectionJump } from './types';
+import { useAutoScrollFrames } from './useAutoScrollFrames';
+
+/** Share of the viewport that a pedal scrolls; the rest stays visible for context. */
+const PAGE_SHARE = 0.75;
+/** A pedal changes song when fewer points than this remain to scroll. */
+const EDGE_TOLERANCE = 12;
+
+export type ChartScrollOptions = ScrollProps & {
+  sectionJump: SectionJump | null;
+  onSectionChange: (sectionIndex: number) => void;
+};
+
+type ChartScroll = {
+  renderOffset: number;
+  scrollViewProps: ScrollViewProps & { ref: AnimatedRef<ScrollView> };
+};
+
+/** Everything that moves a text chart: the finger, section jumps, the pedal and auto-scroll. */
+export function useChartScroll(
+  page: ChartPage,
+  viewportHeight: number,
+  options: ChartScrollOptions,
+): ChartScroll {
+  const { autoScrollSpeed, sectionJump } = options;
+  const scrollViewRef = useAnimatedRef<ScrollView>();
+  const autoScrollOffset = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
+  const maxOffset = getMaxScrollOffset(page, viewportHeight);
+  const isAutoScrolling = autoScrollSpeed > 0;
+
+  const scrollToOffset = useCallback(
+    (y: number, animated = false) => {
+      autoScrollOffset.value = y;
+      scrollViewRef.current?.scrollTo({ y, animated });
+    },
+    [autoScrollOffset, scrollViewRef],
+  );
+  const position = useReadingPosition({ page, viewportHeight, scrollToOffset });
+
+  const startFromCurrentOffset = useEffectEvent(() => {
+    autoScrollOffset.value = position.getOffset();
+  });
+  useLayoutEffect(() => {
+    if (isAutoScrolling) {
+      startFromCurrentOffset();
+    }
+  }, [isAutoScrolling]);
+  useAutoScrollFrames({
+    scrollViewRef,
+    offset: autoScrollOffset,
+    maxOffset,
+    speed: autoScrollSpeed,
+    onEnd: options.onAutoScrollEnd,
+  });
+
+  const showSection = useEffectEvent((sectionIndex: number) =>
+    position.moveTo(getSectionStart(sectionIndex)),
+  );
+  useLayoutEffect(() => {
+    if (sectionJump) {
+      showSection(sectionJump.sectionIndex);
+    }
+  }, [sectionJump]);
+
+  function scrollPage(direction: PedalDirection): void {
+    const offset = position.getOffset();
+    const distance =
+      (direction === 'forward' ? 1 : -1) * viewportHeight * PAGE_SHARE;
+    const targetOffset = Math.max(0, Math.min(maxOffset, offset + distance));
+    if (Math.abs(targetOffset - offset) < EDGE_TOLERANCE) {
+      options.onEdgeReached(direction);
+    } else {
+      scrollToOffset(targetOffset, !isMotionReduced && !isAutoScrolling);
+    }
+  }
+  useImperativeHandle(options.ref, () => ({ scrollPage }));
+
+  function handleScroll(offset: number): void {
+    if (position.trackOffset(offset) && maxOffset > 0) {
+      options.onSectionChange(
+        getCurrentSectionIndex(page, offset, viewportHeight),
+      );
+    }
+  }
+
+  return {
+    renderOffset: position.renderOffset,
+    scrollViewProps: {
+      ref: scrollViewRef,
+      scrollEventThrottle: 16,
+      onScroll: event => handleScroll(event.nativeEvent.contentOffset.y),
+      onScrollBeginDrag: options.onTouchStart,
+      onContentSizeChange: position.handleContentSizeChange,
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useIsAnySheetOpen } from '../../../components/sheet/openSheets';
+import { useDevice } from '../../../contexts';
+import { Column } from '../../../theme';
+import {
+  StageContext,
+  type MetronomeMode,
+  type PedalHandler,
+} from './stageContext';
+
+function PedalListener({
+  onPress,
+}: {
+  onPress: PedalHandler;
+}): ReactElement | null {
+  const { PedalInput } = useDevice();
+  const isFocused = useIsFocused();
+  const isSheetOpen = useIsAnySheetOpen();
+  // PedalInput holds the keyboard focus, and takes it back when it mounts again.
+  return isFocused && !isSheetOpen ? <PedalInput onPress={onPress} /> : null;
+}
+
+/** What lasts from one song to the next: the wake lock, the pedal and the metronome switch. */
+export function Stage({ children }: { children: ReactNode }): ReactElement {
+  const { keepAwake } = useDevice();
+  const pedalHandlerRef = useRef<PedalHandler>(null);
+  const [metronomeMode, setMetronomeMode] = useState<MetronomeMode>('off');
+  const context = useMemo(
+    () => ({ pedalHandlerRef, metronomeMode, setMetronomeMode }),
+    [metronomeMode],
+  );
+  useFocusEffect(useCallback(() => keepAwake.acquire(), [keepAwake]));
+
+  return (
+    <Column $fill>
+      <StageContext value={context}>{children}</StageContext>
+      <PedalListener
+        onPress={direction => pedalHandlerRef.current?.(direction)}
+      />
+    </Column>
+  );
+}

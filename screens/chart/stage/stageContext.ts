@@ -1,0 +1,31 @@
+import {
+  createContext,
+  useContext,
+  useImperativeHandle,
+  type RefObject,
+} from 'react';
+import type { PedalDirection } from '../../../services/device/types';
+
+export type PedalHandler = (direction: PedalDirection) => void;
+export type MetronomeMode = 'off' | 'silent' | 'audible';
+
+type StageState = {
+  pedalHandlerRef: RefObject<PedalHandler | null>;
+  metronomeMode: MetronomeMode;
+  setMetronomeMode: (mode: MetronomeMode) => void;
+};
+
+export const StageContext = createContext<StageState | null>(null);
+
+export function useStage(): StageState {
+  const stage = useContext(StageContext);
+  if (!stage) {
+    throw new Error('useStage requires a Stage ancestor');
+  }
+  return stage;
+}
+
+/** Sends pedal presses to `handler` while the calling component is mounted. */
+export function usePedal(handler: PedalHandler): void {
+  useImperativeHandle(useStage().pedalHandlerRef, () => handler);
+}
