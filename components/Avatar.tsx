@@ -27,7 +27,7 @@ function getInitials(name: string): string {
 
 function getAvatarColor(name: string): string {
   const checksum = Array.from(name).reduce(
-    (sum, character) => sum + character.charCodeAt(0),
+    (sum, character, index) => sum + (index + 1) * character.charCodeAt(0),
     0,
   );
   return avatarColors[checksum % avatarColors.length];

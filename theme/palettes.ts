@@ -68,4 +68,9 @@ export const avatarColors = [
   '#1D7038',
   '#8A5A12',
   '#33569B',
+  '#A23B2A',
+  '#5C6B1F',
+  '#6B3FA0',
+  '#1B6A94',
+  '#55606E',
 ];
