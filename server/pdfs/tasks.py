@@ -43,7 +43,8 @@ def _store_file(pdf_file: PdfFile) -> None:
 @shared_task
 def delete_unreferenced_files() -> None:
     """Deletes the files of deleted songs and teams, and those that no version refers to."""
-    files = PdfFile.objects.defer("unstored_content")
+    # A file that is still being stored waits for the next run.
+    files = PdfFile.objects.filter(unstored_content=None)
     referenced_files = files.filter(
         Q(song__pdf_file_key=F("key")) | Q(song__revisions__pdf_file_key=F("key"))
     )

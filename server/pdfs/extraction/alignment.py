@@ -1,11 +1,10 @@
 """Merges a line of chords into the lyrics below it."""
 
 import re
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable
 
 from pdfs.extraction.layout import ChordedLine, Word
-from pdfs.extraction.padding import find_gap_padding, find_hyphen_padding, has_written_spaces
+from pdfs.extraction.padding import find_hyphen_padding
 from pdfs.extraction.syllables import find_syllable_starts
 
 MIN_EXACT_FRACTION = 0.6
@@ -15,31 +14,21 @@ SHARED_SYLLABLE_PENALTY_EM = 0.5
 BRACKET_TABLE = str.maketrans("[]{}", "()()")
 
 
-@dataclass(frozen=True)
-class Typesetting:
-    # Whether chords start exactly at letters. If not, they were aligned by hand with spaces.
-    is_exact: bool
-    has_written_spaces: bool
-
-
-def detect_typesetting(lines: Sequence[ChordedLine]) -> Typesetting:
+def has_exact_positions(lines: Iterable[ChordedLine]) -> bool:
+    """Whether chords start exactly at letters. If not, they were aligned by hand with spaces."""
     exact_matches = [
         line.find_exact_index(chord) is not None
         for line in lines
         for chord in line.chords
         if chord.left < line.lyrics.right
     ]
-    is_exact = sum(exact_matches) >= MIN_EXACT_FRACTION * len(exact_matches)
-    return Typesetting(is_exact, has_written_spaces=is_exact and has_written_spaces(lines))
+    return sum(exact_matches) >= MIN_EXACT_FRACTION * len(exact_matches)
 
 
-def merge_chords(line: ChordedLine, typesetting: Typesetting) -> str:
+def merge_chords(line: ChordedLine, *, is_exact: bool) -> str:
     """Returns the lyrics without padding, with each chord in brackets before its syllable."""
-    chords_by_index = _place_chords(line, is_exact=typesetting.is_exact)
+    chords_by_index = _place_chords(line, is_exact=is_exact)
     padding_indexes = find_hyphen_padding(line, chords_by_index)
-    if typesetting.has_written_spaces:
-        padding_indexes |= find_gap_padding(line, chords_by_index)
-
     text = line.lyrics.text.translate(BRACKET_TABLE)
     parts = []
     for index, character in enumerate(text):

@@ -19,20 +19,20 @@ def split_columns(lines: list[Line]) -> list[list[Line]]:
     """Returns blocks of lines: what is above the columns, each column, and what is below."""
     if not lines:
         return []
-    lyric_spans = [span for line in lines for span in line.spans if is_lyric_span(span)]
+    lyric_spans = [list(filter(is_lyric_span, line.spans)) for line in lines]
     for edge in _find_column_edges(lines):
         start, end = _find_gutter_range(lines, edge)
         if end - start < MIN_COLUMN_LINE_FRACTION * len(lines):
             continue
-        top, bottom = lines[start].baseline - 1, lines[end - 1].baseline + 1
-        is_left = [span.left < edge for span in lyric_spans if top <= span.baseline <= bottom]
+        is_left = [span.left < edge for spans in lyric_spans[start:end] for span in spans]
         if min(is_left.count(True), is_left.count(False)) < MIN_COLUMN_LYRIC_COUNT:
             continue
         glyphs = [glyph for line in lines[start:end] for glyph in line.glyphs]
         left_lines = group_lines(glyph for glyph in glyphs if glyph.left < edge)
         right_lines = group_lines(glyph for glyph in glyphs if glyph.left >= edge)
         # An indented chorus is to the right of a short verse, but not beside it.
-        if right_lines[0].baseline < left_lines[-1].baseline:
+        top, bottom = right_lines[0].baseline, right_lines[-1].baseline
+        if any(top <= line.baseline <= bottom for line in left_lines):
             blocks = [lines[:start], left_lines, *split_columns(right_lines), lines[end:]]
             return [block for block in blocks if block]
     return [lines]

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 
-from pdfs.extraction.alignment import BRACKET_TABLE, detect_typesetting, merge_chords
+from pdfs.extraction.alignment import BRACKET_TABLE, has_exact_positions, merge_chords
 from pdfs.extraction.chords import ChordLine
 from pdfs.extraction.layout import ChordedLine
 from pdfs.extraction.metadata import Metadata
@@ -22,8 +22,8 @@ def format_song(metadata: Metadata, rows: list[Row]) -> str:
 
 
 def _format_rows(rows: list[Row]) -> Iterator[str]:
-    typesetting = detect_typesetting(
-        [ChordedLine(row.chords, row.lyrics) for row in rows if row.lyrics]
+    is_exact = has_exact_positions(
+        ChordedLine(row.chords, row.lyrics) for row in rows if row.lyrics
     )
     is_below_label = False
     for index, row in enumerate(rows):
@@ -35,7 +35,7 @@ def _format_rows(rows: list[Row]) -> Iterator[str]:
         is_below_label = not row.lyrics and not row.chord_line
 
         if row.lyrics and row.chords:
-            yield merge_chords(ChordedLine(row.chords, row.lyrics), typesetting)
+            yield merge_chords(ChordedLine(row.chords, row.lyrics), is_exact=is_exact)
         elif row.lyrics:
             yield _format_lyrics(row.lyrics.text)
         elif row.chord_line:

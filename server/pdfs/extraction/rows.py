@@ -52,7 +52,7 @@ def _classify_lines(column: list[Line]) -> list[Row]:
     for line, distance in zip(column, distances, strict=True):
         labeled = split_label(line)
         row = Row(line, distance, column_left, labeled.label, labeled.is_verse_number)
-        row.chord_line = labeled.content and parse_chord_line(labeled.content)
+        row.chord_line = parse_chord_line(labeled.content) if labeled.content else None
         row.lyrics = None if row.chord_line else labeled.content
         rows.append(row)
     return rows
@@ -62,7 +62,7 @@ def _mark_custom_labels(rows: list[Row], lyric_style: Style) -> None:
     """Finds labels with unknown names, by their punctuation or by the style of the known ones."""
     label_rows = [row for row in rows if row.label and not row.lyrics and not row.chord_line]
     label_styles = {row.line.style for row in label_rows} - {lyric_style}
-    for previous, row in pairwise([None, *rows]):
+    for previous, row in zip([None, *rows], rows, strict=False):
         if row.label or not row.lyrics or len(row.lyrics.words) > MAX_CUSTOM_LABEL_WORD_COUNT:
             continue
         is_close = _is_directly_below(row, MAX_TIGHT_DISTANCE_EM * row.line.size)

@@ -22,6 +22,8 @@ LABEL_PATTERN = re.compile(
 )
 VERSE_NUMBER_PATTERN = re.compile(r"(\d{1,2})([.):]?)")
 MAX_LABEL_WORD_COUNT = 6
+# Wider than a space in a monospace font.
+MIN_LABEL_GAP_EM = 0.7
 
 
 @dataclass(frozen=True)
@@ -77,7 +79,12 @@ def _remove_order_number(line: Line) -> list[Word]:
 
 def _is_label_boundary(words: list[Word], count: int) -> bool:
     line, content = Line(words), Line(words[count:])
-    is_set_apart = len(line.spans[0].words) == count or words[count - 1].text[-1] in ":]"
+    label_end, content_start = words[count - 1].glyphs[-1], words[count].glyphs[0]
+    is_set_apart = (
+        label_end.text in ":]"
+        or content_start.left - label_end.right > MIN_LABEL_GAP_EM * line.size
+    )
+    # The number of "Verse 1", and the remark of "Chorus: (softly)", belong to the label.
     if words[count].text.strip("]):.").isdigit():
         return False
     if parse_label(line.text) and not (is_set_apart and is_chord_line(content)):

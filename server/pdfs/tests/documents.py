@@ -2,6 +2,9 @@
 
 from io import BytesIO
 
+from PIL import Image
+from pypdf import PdfWriter
+from pypdf.generic import DecodedStreamObject
 from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 
@@ -51,3 +54,36 @@ def build_chart_pdf(line="[G]Amazing [C]grace", *, page_count=1, **canvas_option
     for _ in range(page_count):
         document.draw_chart(line).end_page()
     return document.build()
+
+
+def edit_pdf(content, edit):
+    """Returns `content` after `edit` has changed it through a pypdf PdfWriter."""
+    writer = PdfWriter(clone_from=BytesIO(content))
+    edit(writer)
+    output = BytesIO()
+    writer.write(output)
+    return output.getvalue()
+
+
+def build_encrypted_pdf(*, user_password, algorithm="AES-256"):
+    return edit_pdf(
+        build_chart_pdf(),
+        lambda writer: writer.encrypt(user_password, "owner", algorithm=algorithm),
+    )
+
+
+def build_scanned_pdf():
+    output = BytesIO()
+    Image.new("L", (850, 1100), "white").save(output, "PDF")
+    return output.getvalue()
+
+
+def build_expanding_pdf(*, operator_count):
+    """A small file whose page decompresses to `operator_count` drawing operators."""
+
+    def replace_contents(writer):
+        stream = DecodedStreamObject()
+        stream.set_data(b"0 0 1 1 re f\n" * operator_count)
+        writer.pages[0].replace_contents(stream.flate_encode())
+
+    return edit_pdf(build_chart_pdf(), replace_contents)
