@@ -174,3 +174,25 @@ it('refuses to delete a song that upcoming services use', async () => {
     'Used in 2 upcoming services',
   );
 });
+
+it('sends a song’s deletion after the earlier edits of its service', async () => {
+  const song = team.addSong();
+  const { id } = team.addService({ items: [buildSetlistItem(song)] });
+  const store = await startStore(team, team.leader);
+  await store.setConnected(false);
+  await store.dispatch(updateService(id, () => ({ title: 'Easter' })));
+  await store.dispatch(updateService(id, () => ({ items: [] })));
+  await store.dispatch(deleteSong(song.id));
+  await flushPromises();
+  store.connection.requestLog.length = 0;
+
+  await store.setConnected(true);
+
+  expect(
+    store.connection.requestLog.filter(line => /^(PUT|DELETE)/.test(line)),
+  ).toEqual([
+    `PUT /services/${id}`,
+    `PUT /services/${id}`,
+    `DELETE /songs/${song.id}`,
+  ]);
+});

@@ -5,10 +5,15 @@ import type { Edit, Mutation, SyncState } from './mutations';
 import { rebaseEdit } from './rebase';
 import { type Change, deleteRow, putRow, type Tables } from './tables';
 
-export function sortMutations(mutations: ById<Mutation>): Mutation[] {
-  return getValues(mutations).sort(
-    (left, right) => left.sequence - right.sequence,
-  );
+/** Committing outcomes in batches keeps a large import from slowing the screens. */
+const MAX_BATCH_SIZE = 25;
+
+function compareSequence(left: Mutation, right: Mutation): number {
+  return left.sequence - right.sequence;
+}
+
+function sortMutations(mutations: ById<Mutation>): Mutation[] {
+  return getValues(mutations).sort(compareSequence);
 }
 
 /** Returns each record's mutations in order. Only the first can have failed. */
@@ -22,7 +27,9 @@ export function getRecordMutations(
   tables: Tables,
   recordId: string,
 ): Mutation[] {
-  return groupMutationsByRecord(tables.mutations)[recordId] ?? [];
+  return getValues(tables.mutations)
+    .filter(({ record }) => record.id === recordId)
+    .sort(compareSequence);
 }
 
 export function deleteMutations(mutations: readonly Mutation[]): Change[] {
@@ -97,14 +104,14 @@ function getReferencedSongIds({ action, collection, record }: Edit): string[] {
 }
 
 /**
- * Returns the oldest mutation that can be sent. A failed mutation, or one in
- * `deferredIds`, blocks only the later mutations of its own record, and those
- * that refer to a song that it would have created.
+ * Returns the oldest mutations that can be sent without each other's outcome.
+ * A failed mutation, or one in `deferredIds`, blocks only the later mutations
+ * of its own record, and those that refer to a song that it would have created.
  */
-export function findSendableMutation(
+export function getSendableBatch(
   tables: Tables,
   deferredIds: ReadonlySet<string>,
-): Mutation | undefined {
+): Mutation[] {
   const mutations = sortMutations(tables.mutations);
   const uncreatedIds = new Set(
     mutations
@@ -112,18 +119,31 @@ export function findSendableMutation(
       .map(({ record }) => record.id),
   );
   const blockedRecordIds = new Set<string>();
+  const batchByRecordId = new Map<string, Mutation>();
+
   for (const mutation of mutations) {
+    const recordId = mutation.record.id;
+    const missingSongIds = getReferencedSongIds(mutation).filter(id =>
+      uncreatedIds.has(id),
+    );
+    const dependsOnBatch = [recordId, ...missingSongIds].some(id =>
+      batchByRecordId.has(id),
+    );
+    if (dependsOnBatch || batchByRecordId.size === MAX_BATCH_SIZE) {
+      break;
+    }
     const isBlocked =
       mutation.failure !== null ||
       deferredIds.has(mutation.id) ||
-      blockedRecordIds.has(mutation.record.id) ||
-      getReferencedSongIds(mutation).some(id => uncreatedIds.has(id));
-    if (!isBlocked) {
-      return mutation;
+      blockedRecordIds.has(recordId) ||
+      missingSongIds.length > 0;
+    if (isBlocked) {
+      blockedRecordIds.add(recordId);
+    } else {
+      batchByRecordId.set(recordId, mutation);
     }
-    blockedRecordIds.add(mutation.record.id);
   }
-  return undefined;
+  return [...batchByRecordId.values()];
 }
 
 /**

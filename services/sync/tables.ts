@@ -107,3 +107,18 @@ export function putRowIfChanged<Name extends TableName>(
     JSON.stringify(currentValue) === JSON.stringify(value);
   return isUnchanged ? [] : [putRow(table, id, value)];
 }
+
+/** Computes the changes of a transaction from the current tables. */
+export type Transaction = (tables: Tables) => Change[];
+
+/** Returns one transaction in which each of `transactions` sees those before it. */
+export function combineTransactions(transactions: Transaction[]): Transaction {
+  return initialTables => {
+    let tables = initialTables;
+    return transactions.flatMap(transaction => {
+      const changes = transaction(tables);
+      tables = applyChanges(tables, changes);
+      return changes;
+    });
+  };
+}

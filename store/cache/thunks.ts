@@ -3,7 +3,7 @@ import type { Team } from '../../model/types';
 import {
   type Change,
   putRowIfChanged,
-  type Tables,
+  type Transaction,
 } from '../../services/sync/tables';
 import { requireUserId } from '../session/selectors';
 import { storageFailed } from '../sync/slice';
@@ -27,7 +27,7 @@ function writeThenDispatch(teamId: string, changes: Change[]): AppThunk {
  */
 export function commitChanges(
   teamId: string,
-  getChanges: (tables: Tables) => Change[],
+  getChanges: Transaction,
 ): AppThunk {
   return (dispatch, getState, { cacheMutex }) =>
     cacheMutex.runExclusive(async () => {

@@ -4,39 +4,34 @@ import {
   acknowledgeMutation,
   rejectMutation,
 } from '../../services/sync/outcomes';
-import { findSendableMutation } from '../../services/sync/queue';
+import { getSendableBatch } from '../../services/sync/queue';
 import { sendMutation } from '../../services/sync/sendMutation';
+import {
+  combineTransactions,
+  type Transaction,
+} from '../../services/sync/tables';
 import { selectTeamTables } from '../cache/selectors';
 import { commitChanges } from '../cache/thunks';
 import type { AppThunk } from '../types';
 
-/** Sends `mutation` and stores the outcome. Resolves false to retry later. */
+/** Resolves with the outcome of `mutation`, or null after a server error. */
 function deliverMutation(
-  teamId: string,
   mutation: Mutation,
-): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { api, device }) => {
+): AppThunk<Promise<Transaction | null>> {
+  return async (_dispatch, _getState, { api, device }) => {
     try {
       const savedRecord = await sendMutation(api, mutation);
-      await dispatch(
-        commitChanges(teamId, tables =>
-          acknowledgeMutation(tables, mutation, savedRecord),
-        ),
-      );
+      return tables => acknowledgeMutation(tables, mutation, savedRecord);
     } catch (error) {
+      if (isRefusal(error)) {
+        return tables =>
+          rejectMutation(tables, mutation, error, () => device.generateUuid());
+      }
       if (error instanceof ApiError && error.status === 500) {
-        return false;
+        return null;
       }
-      if (!isRefusal(error)) {
-        throw error;
-      }
-      await dispatch(
-        commitChanges(teamId, tables =>
-          rejectMutation(tables, mutation, error, () => device.generateUuid()),
-        ),
-      );
+      throw error;
     }
-    return true;
   };
 }
 
@@ -46,13 +41,27 @@ function deliverMutation(
  */
 export function sendQueue(teamId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
+    const userId = getState().session.user?.id;
     const deferredIds = new Set<string>();
-    const findNext = (): Mutation | undefined =>
-      findSendableMutation(selectTeamTables(getState(), teamId), deferredIds);
+    const getNextBatch = (): Mutation[] =>
+      getSendableBatch(selectTeamTables(getState(), teamId), deferredIds);
 
-    for (let mutation = findNext(); mutation; mutation = findNext()) {
-      if (!(await dispatch(deliverMutation(teamId, mutation)))) {
-        deferredIds.add(mutation.id);
+    for (let batch = getNextBatch(); batch.length > 0; batch = getNextBatch()) {
+      const outcomes: Transaction[] = [];
+      try {
+        for (const mutation of batch) {
+          const outcome = await dispatch(deliverMutation(mutation));
+          if (outcome) {
+            outcomes.push(outcome);
+          } else {
+            deferredIds.add(mutation.id);
+          }
+        }
+      } finally {
+        // An outcome that is not stored is replayed by its idempotency key.
+        if (getState().session.user?.id === userId) {
+          await dispatch(commitChanges(teamId, combineTransactions(outcomes)));
+        }
       }
     }
     return deferredIds.size === 0;
