@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 
 from pdfs.extraction.layout import ChordedLine, Word
-from pdfs.extraction.padding import find_hyphen_padding
+from pdfs.extraction.padding import find_padding
 from pdfs.extraction.syllables import find_syllable_starts
 
 MIN_EXACT_FRACTION = 0.6
@@ -28,7 +28,7 @@ def has_exact_positions(lines: Iterable[ChordedLine]) -> bool:
 def merge_chords(line: ChordedLine, *, is_exact: bool) -> str:
     """Returns the lyrics without padding, with each chord in brackets before its syllable."""
     chords_by_index = _place_chords(line, is_exact=is_exact)
-    padding_indexes = find_hyphen_padding(line, chords_by_index)
+    padding_indexes = find_padding(line, chords_by_index)
     text = line.lyrics.text.translate(BRACKET_TABLE)
     parts = []
     for index, character in enumerate(text):

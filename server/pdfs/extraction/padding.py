@@ -1,4 +1,4 @@
-"""Finds the hyphens with which a chart stretches a word under crowded chords."""
+"""Finds the hyphens and gaps with which a chart stretches a word under crowded chords."""
 
 import re
 from collections.abc import Collection
@@ -7,9 +7,23 @@ from pdfs.extraction.layout import ChordedLine
 
 MAX_CHORD_SPACING_EM = 0.6
 HYPHENS_PATTERN = re.compile(r"(?<=[^\W\d_]) ?[-–_]+(?: [-–_]+)* ?(?=[^\W\d_])")
+# Any other gap can be one between words, and joining two words is the worse error.
+GAP_BEFORE_ENDING_PATTERN = re.compile(
+    r"(?<=[^\W\d_]) (?=(?:ings?|ly|ty|ry|ia|iou?r|eth|est|ed|ness|ful|tures?|[st]ions?)\b)"
+)
 
 
-def find_hyphen_padding(line: ChordedLine, chord_indexes: Collection[int]) -> set[int]:
+def find_padding(line: ChordedLine, chord_indexes: Collection[int]) -> set[int]:
+    """The indexes of the characters to remove from the lyrics."""
+    gap_indexes = {
+        match.start()
+        for match in GAP_BEFORE_ENDING_PATTERN.finditer(line.lyrics.text)
+        if match.end() in chord_indexes and _is_crowded(line, match.start())
+    }
+    return gap_indexes | _find_hyphen_padding(line, chord_indexes)
+
+
+def _find_hyphen_padding(line: ChordedLine, chord_indexes: Collection[int]) -> set[int]:
     """The character indexes of the padding in "ho - ly" and "Je---sus"."""
     text = line.lyrics.text
     indexes: set[int] = set()

@@ -44,12 +44,14 @@ def test_chords_past_the_lyrics_follow_them():
     [
         ("G    C", "Ho - ly", "[G]Ho[C]ly"),
         ("Gsus C", "Je---sus", "[Gsus]Je[C]sus"),
+        ("Gsus C", "Ho   ly", "[Gsus]Ho[C]ly"),
+        ("Gsus C", "Day  long", "[Gsus]Day [C]long"),
         ("G C", "A-men", "[G]A[C]men"),
         ("G     C", "Blood-bought", "[G]Blood-[C]bought"),
         ("G      C", "Lord - Jesus", "[G]Lord - [C]Jesus"),
     ],
 )
-def test_only_hyphens_that_pad_a_word_are_removed(chords, lyrics, expected):
+def test_only_padding_inside_a_word_is_removed(chords, lyrics, expected):
     assert extract_monospace(chords, lyrics) == [expected]
 
 
