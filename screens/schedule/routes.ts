@@ -1,5 +1,6 @@
 import { AddSongsScreen } from './AddSongsScreen';
 import { HomeScreen } from './HomeScreen';
+import { SectionOrderScreen } from './sectionOrder/SectionOrderScreen';
 import { ServiceDetailScreen } from './ServiceDetailScreen';
 import { ServiceEditorScreen } from './ServiceEditorScreen';
 
@@ -12,4 +13,5 @@ export const scheduleScreens = {
 export const scheduleModals = {
   ServiceEditor: ServiceEditorScreen,
   AddSongs: AddSongsScreen,
+  SectionOrder: SectionOrderScreen,
 };

@@ -156,3 +156,49 @@ it('opens a row in its service key', async () => {
 
   expect(screen.getByText(/Key of E/)).toBeVisible();
 });
+
+it("shows a row's section order", async () => {
+  addSetlist(
+    team,
+    ['Dawn'],
+    {},
+    { sectionOrder: ['Verse 1', 'Chorus', 'Chorus'] },
+  );
+
+  await renderServiceDetail(team, team.member);
+
+  expect(screen.getByText('V1 Ch ×2')).toBeVisible();
+});
+
+describe('a PDF chart', () => {
+  beforeEach(() => {
+    team.addService({
+      items: [
+        buildSetlistItem(team.addPdfSong({ title: 'Dawn', originalKey: 'D' })),
+      ],
+    });
+  });
+
+  it('is marked on its row', async () => {
+    await renderServiceDetail(team, team.member);
+
+    expect(screen.getByText('PDF chart')).toBeVisible();
+  });
+
+  it('names its own key when the service key differs', async () => {
+    await renderServiceDetail(team, team.leader);
+
+    await pressButton('Change key of Dawn');
+    await pressControl('radio', 'E');
+
+    expect(screen.getByText('PDF chart is in D')).toBeVisible();
+  });
+
+  it('has no section order', async () => {
+    await renderServiceDetail(team, team.leader);
+
+    await pressButton('Options for Dawn');
+
+    expect(screen.queryByRole('button', { name: 'Section order' })).toBeNull();
+  });
+});

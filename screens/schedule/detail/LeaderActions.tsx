@@ -7,15 +7,16 @@ import type { Service } from '../../../model/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { cancelService, deleteService } from '../../../store/services/thunks';
 import { ConfirmActionSheet } from '../../shared/ConfirmActionSheet';
-import { PublishSheet } from './PublishSheet';
+
+type Props = { service: Service; onPublish: () => void };
 
 /** A leader's buttons in Service detail's header, and the sheets that they open. */
-export function LeaderActions({ service }: { service: Service }): ReactElement {
+export function LeaderActions({ service, onPublish }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const [openSheet, setOpenSheet] = useState<
-    'menu' | 'publish' | 'cancel' | 'delete' | null
+    'menu' | 'cancel' | 'delete' | null
   >(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { id: serviceId, title, status } = service;
@@ -57,7 +58,7 @@ export function LeaderActions({ service }: { service: Service }): ReactElement {
             status === 'cancelled' && {
               label: 'Publish again',
               icon: 'send-outline',
-              onPress: () => setOpenSheet('publish'),
+              onPress: onPublish,
             },
             status !== 'published' && {
               label: deleteLabel,
@@ -69,9 +70,7 @@ export function LeaderActions({ service }: { service: Service }): ReactElement {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'publish' && (
-        <PublishSheet service={service} onClose={closeSheet} />
-      )}
+
       {openSheet === 'cancel' && (
         <ConfirmActionSheet
           title="Cancel this service?"

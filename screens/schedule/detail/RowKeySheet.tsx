@@ -37,7 +37,11 @@ export function RowKeySheet({ service, item, onClose }: Props): ReactElement {
   return (
     <Sheet
       title={getSongTitle(song)}
-      subtitle="Everyone's chart opens in this key."
+      subtitle={
+        song?.chartType === 'pdf'
+          ? `PDF charts can't be transposed. The chart stays in ${song.originalKey} and names the key you choose.`
+          : "Everyone's chart opens in this key."
+      }
       onClose={onClose}
     >
       <KeyGrid

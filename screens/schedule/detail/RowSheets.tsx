@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MenuSheet } from '../../../components/sheet/MenuSheet';
 import { getSongTitle } from '../../../model/serviceText';
@@ -29,6 +30,7 @@ export function RowSheets({
   onSheetChange,
   onMove,
 }: Props): ReactElement | null {
+  const navigation = useNavigation();
   const editService = useEditService(service.id);
   const songsById = useAppSelector(selectSongsById);
   const index = service.items.findIndex(({ id }) => id === sheet.itemId);
@@ -36,7 +38,8 @@ export function RowSheets({
     return null;
   }
   const item = service.items[index];
-  const title = getSongTitle(songsById[item.songId]);
+  const song = songsById[item.songId];
+  const title = getSongTitle(song);
   const openSheet = (name: RowSheet['name']): void =>
     onSheetChange({ name, itemId: item.id });
   const sheetProps = { service, item, onClose: () => onSheetChange(null) };
@@ -74,6 +77,15 @@ export function RowSheets({
               label: item.notes ? 'Edit note' : 'Add note',
               icon: 'note-text-outline',
               onPress: () => openSheet('note'),
+            },
+            song?.chartType === 'text' && {
+              label: 'Section order',
+              icon: 'format-list-numbered',
+              onPress: () =>
+                navigation.navigate('SectionOrder', {
+                  serviceId: service.id,
+                  itemId: item.id,
+                }),
             },
             index > 0 && {
               label: 'Move up',

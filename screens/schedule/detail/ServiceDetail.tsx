@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Header } from '../../../components/Header';
 import type { Service } from '../../../model/types';
@@ -9,6 +9,7 @@ import { AppScreen } from '../../shared/AppScreen';
 import { SyncBanner } from '../../shared/SyncBanner';
 import { EmbeddedChart } from './EmbeddedChart';
 import { LeaderActions } from './LeaderActions';
+import { PublishSheet } from './PublishSheet';
 import { Roster } from './Roster';
 import { ServiceFooter } from './ServiceFooter';
 import { ServiceSummary } from './ServiceSummary';
@@ -33,12 +34,15 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
   const navigation = useNavigation();
   const canManage = useAppSelector(selectCanManageServices);
   const pane = useChartPane(service);
+  const [isPublishSheetOpen, setIsPublishSheetOpen] = useState(false);
+  const openPublishSheet = (): void => setIsPublishSheetOpen(true);
   const isSplit = pane.layout === 'split';
   const isEditable = canManage && service.status !== 'cancelled';
 
   const footer = (
     <ServiceFooter
       service={service}
+      onPublish={openPublishSheet}
       isEditable={isEditable}
       onPlaySet={isSplit ? undefined : () => pane.openItem(service.items[0].id)}
     />
@@ -54,7 +58,9 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
             <SyncBanner recordId={service.id} />
             <Header onBack={navigation.goBack}>
               <ShareButton service={service} />
-              {canManage && <LeaderActions service={service} />}
+              {canManage && (
+                <LeaderActions service={service} onPublish={openPublishSheet} />
+              )}
             </Header>
             <Setlist
               service={service}
@@ -73,6 +79,12 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
           <EmbeddedChart serviceId={service.id} pane={pane} />
         )}
       </Panes>
+      {isPublishSheetOpen && (
+        <PublishSheet
+          service={service}
+          onClose={() => setIsPublishSheetOpen(false)}
+        />
+      )}
     </AppScreen>
   );
 }

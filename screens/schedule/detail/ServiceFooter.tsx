@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { FooterBar } from '../../../components/FooterBar';
 import type { Service } from '../../../model/types';
 import { Column } from '../../../theme';
-import { PublishSheet } from './PublishSheet';
 
 type Props = {
   service: Service;
   isEditable: boolean;
   /** Undefined while the chart is already on screen. */
   onPlaySet?: () => void;
+  onPublish: () => void;
 };
 
 /** The main actions of Service detail. It applies the bottom inset, even with no action. */
@@ -19,13 +19,12 @@ export function ServiceFooter({
   service,
   isEditable,
   onPlaySet,
+  onPublish,
 }: Props): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const [isPublishSheetOpen, setIsPublishSheetOpen] = useState(false);
   const hasSongs = service.items.length > 0;
   const canPublish = isEditable && service.status === 'draft';
-
   const canPlay = hasSongs && onPlaySet !== undefined;
   const needsSongs = isEditable && !hasSongs;
 
@@ -33,44 +32,36 @@ export function ServiceFooter({
     return <Column style={{ height: insets.bottom }} />;
   }
   return (
-    <>
-      <FooterBar>
-        {canPlay && (
-          <Button
-            label="Play set"
-            icon="play"
-            variant={canPublish ? 'outlined' : 'filled'}
-            fill
-            onPress={onPlaySet}
-          />
-        )}
-        {needsSongs && (
-          <Button
-            label="Pick songs"
-            icon="playlist-plus"
-            variant="filled"
-            fill
-            onPress={() =>
-              navigation.navigate('AddSongs', { serviceId: service.id })
-            }
-          />
-        )}
-        {canPublish && (
-          <Button
-            label="Publish"
-            icon="send"
-            variant={hasSongs ? 'filled' : 'outlined'}
-            fill
-            onPress={() => setIsPublishSheetOpen(true)}
-          />
-        )}
-      </FooterBar>
-      {isPublishSheetOpen && (
-        <PublishSheet
-          service={service}
-          onClose={() => setIsPublishSheetOpen(false)}
+    <FooterBar>
+      {canPlay && (
+        <Button
+          label="Play set"
+          icon="play"
+          variant={canPublish ? 'outlined' : 'filled'}
+          fill
+          onPress={onPlaySet}
         />
       )}
-    </>
+      {needsSongs && (
+        <Button
+          label="Pick songs"
+          icon="playlist-plus"
+          variant="filled"
+          fill
+          onPress={() =>
+            navigation.navigate('AddSongs', { serviceId: service.id })
+          }
+        />
+      )}
+      {canPublish && (
+        <Button
+          label="Publish"
+          icon="send"
+          variant={hasSongs ? 'filled' : 'outlined'}
+          fill
+          onPress={onPublish}
+        />
+      )}
+    </FooterBar>
   );
 }

@@ -6,18 +6,15 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
 import { useTheme } from 'styled-components/native';
+import { DRAG_LIST_PROPS } from '../../../components/DragHandle';
 import { moveItem } from '../../../model/setlist';
 import type { Service, SetlistItem } from '../../../model/types';
 import { useRefresh } from '../../../store/sync/useRefresh';
 import { metrics } from '../../../theme';
 import { EmptySetlist } from './EmptySetlist';
 import { RowSheets, type RowSheet } from './RowSheets';
-import { DRAG_HANDLE_WIDTH, SetlistRow } from './SetlistRow';
+import { SetlistRow } from './SetlistRow';
 import { useEditService } from './useEditService';
-
-// Outside the handles, the drag gesture would compete with scrolling and pull-to-refresh.
-const DRAG_AREA = { left: 0, width: DRAG_HANDLE_WIDTH };
-const DRAG_ACTIVATION_DISTANCE = 10;
 
 const styles = StyleSheet.create({
   container: {
@@ -111,8 +108,7 @@ export function Setlist({
         keyExtractor={item => item.id}
         renderItem={renderItem}
         onDragEnd={dropRow}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
-        dragHitSlop={DRAG_AREA}
+        {...DRAG_LIST_PROPS}
         containerStyle={styles.container}
         style={styles.list}
         contentContainerStyle={styles.content}

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Icon } from '../../../components/Icon';
+import { DragHandle } from '../../../components/DragHandle';
 import { IconButton } from '../../../components/IconButton';
 import { KeyBadge } from '../../../components/KeyBadge';
 import { Touchable } from '../../../components/Touchable';
-import { formatOwnRoles } from '../../../model/assignments';
-import { formatAssignedPeople, getSongTitle } from '../../../model/serviceText';
+import { getSongTitle } from '../../../model/serviceText';
 import type { SetlistItem } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
-import { selectOwnUserId } from '../../../store/schedule/selectors';
 import { selectSong } from '../../../store/songs/selectors';
-import { selectMembersById } from '../../../store/teams/selectors';
 import {
   Body,
   Column,
@@ -20,8 +17,7 @@ import {
   Row,
   Secondary,
 } from '../../../theme';
-
-export const DRAG_HANDLE_WIDTH = 62;
+import { useRowDetails } from './useRowDetails';
 
 const Container = styled(Row)<{ $isHighlighted: boolean }>`
   background-color: ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'surface' : 'background']};
@@ -42,14 +38,6 @@ const OpenMarker = styled.View`
   bottom: 0;
   width: 3px;
   background-color: ${({ theme }) => theme.colors.accent};
-`;
-
-const DragHandle = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  align-self: stretch;
-  width: ${DRAG_HANDLE_WIDTH}px;
-  padding-left: 10px;
 `;
 
 const Position = styled(Body).attrs({
@@ -89,11 +77,6 @@ type Props = {
   onOpen: () => void;
 };
 
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-];
-
 export function SetlistRow({
   item,
   index,
@@ -103,21 +86,13 @@ export function SetlistRow({
   onOpen,
 }: Props): ReactElement {
   const song = useAppSelector(state => selectSong(state, item.songId));
-  const userId = useAppSelector(selectOwnUserId);
-  const membersById = useAppSelector(selectMembersById);
   const title = getSongTitle(song);
-  const people = formatAssignedPeople(item.assignments, membersById, userId);
-  const ownRoles = formatOwnRoles(item.assignments, userId);
-  const subtitle = people || ownRoles ? people : 'No one assigned';
+  const details = useRowDetails(item, song);
   const label = [
     `${index + 1}. ${title}`,
     `key ${item.key}`,
-    subtitle,
-    ownRoles,
-    item.notes,
-  ]
-    .filter(Boolean)
-    .join(', ');
+    ...details.map(({ text }) => text),
+  ].join(', ');
   const position = (
     <Position $font="mono" $color="textSecondary">
       {index + 1}
@@ -129,14 +104,10 @@ export function SetlistRow({
       {isOpen && <OpenMarker />}
       {controls && (
         <DragHandle
-          aria-label={`Reorder ${title}`}
-          accessibilityActions={MOVE_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            controls.onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-          }
-          onPressIn={controls.onDrag}
+          label={title}
+          onDrag={controls.onDrag}
+          onMove={controls.onMove}
         >
-          <Icon name="drag-vertical" color="textSecondary" />
           {position}
         </DragHandle>
       )}
@@ -149,19 +120,16 @@ export function SetlistRow({
         {!controls && position}
         <Column $fill $gap={1}>
           <ListTitle numberOfLines={2}>{title}</ListTitle>
-          {subtitle ? (
-            <Secondary numberOfLines={3}>{subtitle}</Secondary>
-          ) : null}
-          {ownRoles && (
-            <Secondary $font="semiBold" $color="accentText">
-              {ownRoles}
+          {details.map(({ text, color, font }, detailIndex) => (
+            <Secondary
+              key={detailIndex}
+              $color={color}
+              $font={font}
+              numberOfLines={3}
+            >
+              {text}
             </Secondary>
-          )}
-          {item.notes ? (
-            <Secondary $color="warning" numberOfLines={2}>
-              {item.notes}
-            </Secondary>
-          ) : null}
+          ))}
         </Column>
         {!controls && <KeyBadge musicalKey={item.key} />}
       </OpenButton>

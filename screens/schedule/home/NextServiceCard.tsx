@@ -31,6 +31,10 @@ const Summary = styled(Touchable)`
   gap: 10px;
 `;
 
+const Badges = styled(Row)`
+  flex-shrink: 1;
+`;
+
 export function NextServiceCard({
   service,
 }: {
@@ -72,10 +76,10 @@ export function NextServiceCard({
             {startText} · {formatSongCount(service)}
           </Secondary>
         </Column>
-        <Row>
-          <Row $fill $wrap $gap={6}>
+        <Row $spread $wrap>
+          <Badges $wrap $gap={6}>
             <ServiceBadges service={service} />
-          </Row>
+          </Badges>
           <AvatarStack
             members={getAssignedMembers(
               getServiceAssignments(service),
