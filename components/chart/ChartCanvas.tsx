@@ -15,6 +15,7 @@ type Props = {
   page: ChartPage;
   scrollOffset: number;
   viewportHeight: number;
+  currentSectionIndex?: number;
   renderSlot?: (slotId: SlotId, width: number) => ReactNode;
   onAddNote?: (sectionLabel: string) => void;
 };
@@ -24,6 +25,7 @@ export function ChartCanvas({
   page,
   scrollOffset,
   viewportHeight,
+  currentSectionIndex,
   renderSlot,
   onAddNote,
 }: Props): ReactElement {
@@ -41,7 +43,13 @@ export function ChartCanvas({
         top < scrollOffset + viewportHeight + OVERSCAN),
   );
 
-  function renderBlock({ content, key, left, top }: ChartBlock): ReactElement {
+  function renderBlock({
+    content,
+    key,
+    sectionIndex,
+    left,
+    top,
+  }: ChartBlock): ReactElement {
     switch (content.kind) {
       case 'heading':
         return (
@@ -49,6 +57,7 @@ export function ChartCanvas({
             key={key}
             label={content.section.label ?? ''}
             title={formatSectionTitle(content.section)}
+            isCurrent={sectionIndex === currentSectionIndex}
             left={left}
             top={top}
             width={columnWidth}

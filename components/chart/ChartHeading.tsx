@@ -27,6 +27,7 @@ type Props = {
   label: string;
   /** The label with its repeat count. */
   title: string;
+  isCurrent: boolean;
   left: number;
   top: number;
   width: number;
@@ -37,6 +38,7 @@ type Props = {
 export const ChartHeading = memo(function ChartHeadingView({
   label,
   title,
+  isCurrent,
   left,
   top,
   width,
@@ -50,6 +52,7 @@ export const ChartHeading = memo(function ChartHeadingView({
         allowFontScaling={false}
         numberOfLines={1}
         $font="bold"
+        $color={isCurrent ? 'accentText' : 'textSecondary'}
         style={{ fontSize: headingFontSize, lineHeight: headingFontSize * 1.3 }}
       >
         {title}

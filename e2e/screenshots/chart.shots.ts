@@ -96,3 +96,29 @@ test('personal notes', async ({ openApp, demo }) => {
   await page.getByRole('button', { name: /^Your note: Tacet/ }).click();
   await captureScreen(page, 'chart-note-editor');
 });
+
+test('stage mode', async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await playSet(page);
+  await page.getByRole('button', { name: /^Next:/ }).click();
+  await page.getByRole('button', { name: 'Display' }).click();
+  await page.getByRole('switch', { name: 'Show chord diagrams' }).click();
+  await captureScreen(page, 'chart-stage-display');
+  await dismissSheet(page);
+  await captureScreen(page, 'chart-stage-diagrams');
+
+  await page.getByRole('button', { name: 'Display' }).click();
+  await page.getByRole('tab', { name: 'Numbers' }).click();
+  await page.getByRole('switch', { name: 'Fit song to screen' }).click();
+  await dismissSheet(page);
+  await captureScreen(page, 'chart-stage-fit');
+});
+
+test('auto-scroll and metronome', async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await playSet(page);
+  await page.getByRole('switch', { name: 'Metronome' }).click();
+  await page.getByRole('switch', { name: 'Auto-scroll' }).click();
+  await page.getByRole('button', { name: 'Pause scrolling' }).click();
+  await captureScreen(page, 'chart-stage-running');
+});

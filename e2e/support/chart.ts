@@ -92,3 +92,33 @@ export async function addNote(
   await page.getByRole('textbox', { name: 'Your note' }).fill(text);
   await page.getByRole('button', { name: 'Save note' }).click();
 }
+
+export function getScrollOffset(page: Page): Promise<number> {
+  return getChart(page).evaluate(chart => chart.scrollTop);
+}
+
+/** Returns chart text of `verseCount` verses, whose lines read "Verse 2 line 3 ...". */
+export function buildVerses(verseCount: number): string {
+  return Array.from({ length: verseCount }, (_, index) => {
+    const lines = [1, 2, 3, 4].map(
+      line => `[G]Verse ${index + 1} line ${line} of the [C]song`,
+    );
+    return [`{Verse ${index + 1}}`, ...lines].join('\n');
+  }).join('\n');
+}
+
+/** Expects `text` within the first 100 points of the chart's viewport. */
+export async function expectAtChartTop(
+  page: Page,
+  text: string,
+): Promise<void> {
+  await expect(async () => {
+    const chartBox = await getChart(page).boundingBox();
+    const textBox = await getChart(page)
+      .getByText(text)
+      .first()
+      .boundingBox({ timeout: 1000 });
+    expect(textBox!.y - chartBox!.y).toBeGreaterThanOrEqual(0);
+    expect(textBox!.y - chartBox!.y).toBeLessThan(100);
+  }).toPass({ timeout: 10_000 });
+}

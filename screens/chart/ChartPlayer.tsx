@@ -1,4 +1,5 @@
 import { useRef, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { IconButton } from '../../components/IconButton';
 import { formatKeySetting } from '../../model/chartKey';
 import type { Song } from '../../model/types';
@@ -21,6 +22,10 @@ import { AutoScrollBar } from './toolbar/AutoScrollBar';
 import { ChartToolbar } from './toolbar/ChartToolbar';
 import { MetronomeBar } from './toolbar/MetronomeBar';
 import type { ChartFrameProps } from './types';
+
+const InlineSectionBar = styled.View`
+  flex: 1.6;
+`;
 
 type Props = ChartFrameProps & { song: Song };
 
@@ -62,7 +67,7 @@ export function ChartPlayer({
     <SectionBar
       sections={sections}
       currentIndex={currentSection.index}
-      roleText={row?.roleText}
+      roleText={isNarrow ? null : row?.roleText}
       onSelect={currentSection.jumpTo}
       onAddNote={notes.addNote}
     >
@@ -78,7 +83,7 @@ export function ChartPlayer({
         tempoText={formatTempo(song)}
         onBack={onBack}
       >
-        {isShort && <Column $fill>{sectionBar}</Column>}
+        {isShort && <InlineSectionBar>{sectionBar}</InlineSectionBar>}
         <IconButton
           icon="restore"
           label={keyControl.resetLabel}
@@ -94,7 +99,9 @@ export function ChartPlayer({
           song={song}
           chart={chart}
           notes={notes}
+          roleText={isNarrow ? row?.roleText : null}
           rowNote={row?.item.notes}
+          currentSectionIndex={currentSection.index}
           sectionJump={currentSection.jump}
           onSectionChange={currentSection.setIndex}
           onEdgeReached={direction => changeSong(row, direction)}

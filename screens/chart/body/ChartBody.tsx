@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Badge } from '../../../components/Badge';
 import { ChordDiagrams } from '../../../components/chart/ChordDiagrams';
 import type { Song } from '../../../model/types';
 import type { Chart } from '../../../music';
@@ -7,6 +8,7 @@ import {
   selectChartPrefs,
   selectSettings,
 } from '../../../store/preferences/selectors';
+import { Row } from '../../../theme';
 import { Callout } from '../Callout';
 import type { ChartNotes } from '../notes/useChartNotes';
 import { createSlots } from './createSlots';
@@ -20,6 +22,8 @@ type Props = ChartScrollOptions & {
   song: Song;
   chart: Chart;
   notes: ChartNotes;
+  /** Set when the section bar has no room for it. */
+  roleText: string | null | undefined;
   /** The leader's note on the setlist row. */
   rowNote: string | null | undefined;
 };
@@ -29,6 +33,7 @@ export function ChartBody({
   song,
   chart,
   notes,
+  roleText,
   rowNote,
   ...scrollOptions
 }: Props): ReactElement {
@@ -38,6 +43,11 @@ export function ChartBody({
   const { chartMode, fitToScreen, showDiagrams } =
     useAppSelector(selectSettings);
   const callouts = [
+    roleText ? (
+      <Row>
+        <Badge label={roleText} />
+      </Row>
+    ) : null,
     rowNote ? (
       <Callout icon="account-group-outline" tone="accent" text={rowNote} />
     ) : null,

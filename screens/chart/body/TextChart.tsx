@@ -71,6 +71,7 @@ export function TextChart({
             page={page}
             scrollOffset={renderOffset}
             viewportHeight={height}
+            currentSectionIndex={scrollOptions.currentSectionIndex}
             renderSlot={renderSlot}
             onAddNote={onAddNote}
           />

@@ -28,6 +28,7 @@ const PAGE_SHARE = 0.75;
 const EDGE_TOLERANCE = 12;
 
 export type ChartScrollOptions = ScrollProps & {
+  currentSectionIndex: number;
   sectionJump: SectionJump | null;
   onSectionChange: (sectionIndex: number) => void;
 };

@@ -5,7 +5,7 @@ const MIN_FULL_TOOLBAR_WIDTH = 372;
 const MIN_STACKED_BARS_HEIGHT = 480;
 
 type CompactLayout = {
-  /** A small phone: the notes switch moves from the toolbar to the section bar. */
+  /** A small phone: the notes switch moves to the section bar, and the role from there into the chart. */
   isNarrow: boolean;
   /** A phone on its side: the bars share rows, to leave the height to the chart. */
   isShort: boolean;
