@@ -1,13 +1,16 @@
 import threading
+from contextlib import ExitStack
 
+import httpx
 import pytest
 import uvicorn
 
 from dev import outbox
+from dev.processes import wait_until
 from teams.models import TeamRole
-from tests.api import build_item, post_service_action, put_service
+from tests.api import build_item, create_token, post_service_action, put_service
 from tests.factories import MembershipFactory, SongFactory, TeamFactory, UserFactory
-from tests.polling import wait_until
+from tests.sockets import DeviceSocket
 
 
 @pytest.fixture
@@ -70,3 +73,31 @@ def server_url(transactional_db):
     yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
     server.should_exit = True
     thread.join()
+
+
+@pytest.fixture
+def open_socket(server_url):
+    """Returns a function that connects a socket, and authenticates it when given a user."""
+    with ExitStack() as sockets:
+
+        def connect(user=None):
+            socket = sockets.enter_context(DeviceSocket(server_url))
+            if user:
+                socket.authenticate(create_token(user))
+            return socket
+
+        yield connect
+
+
+@pytest.fixture
+def create_live_client(server_url):
+    """Returns a factory of HTTP clients whose requests reach the sockets of `open_socket`."""
+    with ExitStack() as clients:
+
+        def create(user=None, *, token=None):
+            headers = {"Authorization": f"Bearer {token or create_token(user)}"}
+            return clients.enter_context(
+                httpx.Client(base_url=server_url, headers=headers, timeout=30)
+            )
+
+        yield create

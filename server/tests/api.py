@@ -56,11 +56,15 @@ def build_item(song, *assignments, **fields):
     }
 
 
+def format_days_from_now(day_count):
+    return (timezone.now() + timedelta(days=day_count)).isoformat()
+
+
 def build_service_body(team, **fields):
     return {
         "teamId": str(team.id),
         "title": "Sunday Morning",
-        "startsAt": (timezone.now() + timedelta(days=3)).isoformat(),
+        "startsAt": format_days_from_now(3),
         "items": [],
         "version": 0,
         **fields,
@@ -79,3 +83,45 @@ def edit_service(user, service, **fields):
 def post_service_action(user, service, action):
     path = f"/services/{service['id']}/{action}"
     return create_client(user).post(path, {"version": service["version"]})
+
+
+def build_note_body(song, **fields):
+    return {
+        "songId": str(song.id),
+        "sectionLabel": "Verse 1",
+        "text": "Start softly",
+        "version": 0,
+        **fields,
+    }
+
+
+def put_note(user, song, note_id=None, **fields):
+    return create_client(user).put(f"/notes/{note_id or uuid4()}", build_note_body(song, **fields))
+
+
+def build_away_period_body(team, **fields):
+    return {
+        "teamId": str(team.id),
+        "startDate": "2030-01-04",
+        "endDate": "2030-01-07",
+        "version": 0,
+        **fields,
+    }
+
+
+def put_away_period(user, team, period_id=None, **fields):
+    path = f"/away-periods/{period_id or uuid4()}"
+    return create_client(user).put(path, build_away_period_body(team, **fields))
+
+
+def put_rsvp(user, service, status):
+    return create_client(user).put(f"/services/{service['id']}/rsvp", {"status": status})
+
+
+def delete_member(caller, team, user):
+    return create_client(caller).delete(f"/teams/{team.id}/members/{user.id}")
+
+
+def get_synced_service(user, team):
+    (service,) = get_sync_page(user, team)["services"]
+    return service

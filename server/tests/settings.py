@@ -10,3 +10,4 @@ MAX_SIGN_IN_CODES_PER_HOUR = base_settings.MAX_SIGN_IN_CODES_PER_HOUR
 base_settings.DATABASES["default"]["TEST"] = {
     "NAME": base_settings.env.str("TEST_DATABASE_NAME", default="psalmkey_test")
 }
+base_settings.DATABASES["default"]["OPTIONS"]["options"] = "-c synchronous_commit=off"

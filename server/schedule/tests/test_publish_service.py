@@ -8,6 +8,7 @@ from tests.api import (
     get_error,
     get_sync_page,
     post_service_action,
+    put_service,
 )
 
 # Delivery starts on commit.
@@ -83,3 +84,12 @@ def test_publish_service_returns_409_when_version_is_stale(leader, draft):
 
     assert get_error(post_service_action(leader, draft, "publish")) == (409, "version_conflict")
     assert Service.objects.get().status == "draft"
+
+
+def test_publish_service_pushes_to_the_band_before_any_song_is_chosen(team, leader, member, pushes):
+    band = [{"userId": str(member.id), "role": role} for role in ("keys", "lead")]
+    service = put_service(leader, team, bandAssignments=band).json()
+
+    post_service_action(leader, service, "publish")
+
+    assert pushes[0]["body"].endswith("You: Lead vocal, Keys")

@@ -17,6 +17,8 @@ def test_put_song_creates_version_1_with_every_field(team, member):
         "tags": ["Hymn"],
         "youtubeUrl": "https://youtu.be/abc",
         "spotifyUrl": "https://open.spotify.com/track/abc",
+        "copyright": "Public domain",
+        "ccliNumber": "22025",
         "chartText": "  [G]Hello\n",
     }
 
@@ -112,6 +114,9 @@ def test_put_song_accepts_a_valid_value(team, member, field, value):
         ("bpm", 29),
         ("bpm", 251),
         ("timeSig", "4/3"),
+        ("ccliNumber", "12a"),
+        ("copyright", "a" * 301),
+        ("pdfFileKey", "chart.pdf"),
         ("tags", ["a"] * 21),
         ("tags", ["a" * 41]),
         ("chartText", "a" * 20_001),

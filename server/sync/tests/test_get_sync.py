@@ -1,6 +1,10 @@
 from uuid import uuid4
 
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
 from tests.api import create_client, get_error, get_sync_page, put_song
+from tests.factories import bulk_create_services
 
 
 def get_titles(page):
@@ -90,3 +94,29 @@ def test_sync_returns_400_for_a_malformed_cursor(team, member):
 
 def test_sync_returns_403_for_a_team_that_does_not_exist(user):
     assert get_error(create_client(user).get(f"/teams/{uuid4()}/sync")) == (403, "not_a_member")
+
+
+def test_first_sync_omits_earlier_notifications_on_every_page(team, member, published, monkeypatch):
+    monkeypatch.setattr("sync.selectors.PAGE_SIZE", 1)
+    put_song(member, team)
+    pages = [get_sync_page(member, team)]
+    while pages[-1]["hasMore"]:
+        pages.append(get_sync_page(member, team, pages[-1]["cursor"]))
+
+    assert [page["notifications"] for page in pages] == [[], []]
+
+
+def test_sync_makes_as_many_queries_for_500_services_as_for_5(team, member, song):
+    client = create_client(member)
+
+    def count_queries(service_count):
+        with CaptureQueriesContext(connection) as queries:
+            page = client.get(f"/teams/{team.id}/sync").json()
+        assert len(page["services"]) == service_count
+        return len(queries)
+
+    bulk_create_services(team, song, member, 5)
+    expected_count = count_queries(5)
+    bulk_create_services(team, song, member, 495)
+
+    assert count_queries(500) == expected_count
