@@ -57,3 +57,16 @@ test('switching teams shows the other library', async ({
   await expect(page.getByText('This Little Light')).toBeVisible();
   await expect(page.getByText('Doxology')).toBeHidden();
 });
+
+test('dismissing the sheet asks before it discards a typed name', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createUser());
+  await getButton(page, 'Create team').click();
+  await page.getByLabel('Team name').fill('Youth Band');
+
+  await getButton(page, 'Dismiss').click({ position: { x: 10, y: 10 } });
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByLabel('Team name')).toHaveValue('Youth Band');
+});

@@ -1,5 +1,6 @@
 import {
   useRef,
+  useState,
   type ComponentProps,
   type ReactElement,
   type ReactNode,
@@ -7,6 +8,7 @@ import {
 import type { TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { Sheet } from '../../components/sheet/Sheet';
 import { TextField } from '../../components/TextField';
 import { useTextForm } from './useTextForm';
@@ -26,12 +28,12 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A sheet that asks for one line of text. */
+/** A sheet that asks for text, and asks again before discarding it. */
 export function PromptSheet({
   title,
   subtitle,
   field,
-  initialValue,
+  initialValue = '',
   schema,
   submitLabel,
   isDestructive = false,
@@ -40,6 +42,7 @@ export function PromptSheet({
   children,
 }: Props): ReactElement {
   const inputRef = useRef<TextInput>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useTextForm({
     initialValue,
     schema,
@@ -48,12 +51,29 @@ export function PromptSheet({
       onClose();
     },
   });
+  // The text of a destructive prompt is only a confirmation.
+  const hasUnsavedText =
+    !isDestructive && form.fieldProps.value.trim() !== initialValue;
+
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmSheet
+        title="Discard what you typed?"
+        message="It hasn't been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
   return (
     <Sheet
       title={title}
       subtitle={subtitle}
       onOpened={() => inputRef.current?.focus()}
-      onClose={onClose}
+      onClose={hasUnsavedText ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {children}
       <TextField

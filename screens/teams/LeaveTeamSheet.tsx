@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { formatCount } from '../../model/formatCount';
 import { isLastLeader } from '../../model/permissions';
 import type { Team } from '../../model/types';
+import { selectFailedEdits } from '../../store/conflicts/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
 import { leaveTeam } from '../../store/teams/rosterThunks';
@@ -14,6 +16,10 @@ export function LeaveTeamSheet({ team, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const members = useAppSelector(selectMembers);
+  // Leaving sends the pending edits first; only the failed ones are lost.
+  const lostCount = useAppSelector(state => selectFailedEdits(state).length);
+  const loss =
+    lostCount > 0 ? ` and lose ${formatCount(lostCount, 'unsent change')}` : '';
 
   if (user && isLastLeader(members, user.id)) {
     return (
@@ -26,7 +32,7 @@ export function LeaveTeamSheet({ team, onClose }: Props): ReactElement {
   }
   return (
     <ConfirmActionSheet
-      title={`Leave ${team.name}?`}
+      title={`Leave ${team.name}${loss}?`}
       message="You're taken off its upcoming services, and its charts are removed from this device. You'll need an invite code to come back."
       confirmLabel="Leave team"
       isDestructive

@@ -53,6 +53,18 @@ test('a conflict found in the background leads to the choice', async () => {
   expect(screen.getByRole('button', { name: 'Keep mine' })).toBeOnTheScreen();
 });
 
+test('leaving the team warns of an edit in conflict', async () => {
+  const { team, song, app } = await renameSongOffline();
+  team.editSong(song.id, { title: 'Noon' });
+  team.addMember({ displayName: 'Anna Lind' }, 'leader');
+  await app.setConnected(true);
+
+  await openTab('Profile');
+  await pressButton('Leave team');
+
+  expect(screen.getByText(/and lose 1 unsent change/)).toBeOnTheScreen();
+});
+
 test('staying signed in keeps the unsent edit', async () => {
   const { team, app } = await renameSongOffline();
   await openTab('Profile');
