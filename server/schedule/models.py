@@ -39,6 +39,9 @@ class Service(VersionedRecord):
             )
         ]
 
+    def is_upcoming(self) -> bool:
+        return self.starts_at >= self.team.get_start_of_today()
+
     def get_assignments(self) -> list["Assignment | BandAssignment"]:
         row_assignments = [entry for item in self.items.all() for entry in item.assignments.all()]
         return [*self.band_assignments.all(), *row_assignments]

@@ -10,7 +10,7 @@ from schedule import notices
 from schedule.models import Assignment, BandAssignment, Rsvp, Service, ServiceStatus
 from schedule.selectors import filter_mentioning, select_service_documents, select_upcoming_services
 from schedule.serializers import ServiceContentSerializer
-from schedule.setlist import Values, replace_band, replace_items
+from schedule.setlist import Values, replace_band, replace_items, require_playable_songs
 from sync.changes import record_changes
 from sync.models import Collection
 from sync.versions import check_base_version, check_delete_version
@@ -40,15 +40,20 @@ def save_service(
     service = service or _build_service(team=team, service_id=service_id)
     previous_content = ServiceContentSerializer(service).data
     previous_user_ids = service.get_assigned_user_ids()
+    was_upcoming = version > 0 and service.is_upcoming()
     service.save_next_version(updated_by=user, **fields)
     replace_items(team=team, service=service, items=items)
+    require_playable_songs(service)
     if band_assignments is not None:
         replace_band(team=team, service=service, assignments=band_assignments)
     record_changes(team, Collection.SERVICES, [service.id])
 
     service = select_service_documents().get(id=service_id)
-    is_published = service.status == ServiceStatus.PUBLISHED
-    if is_published and ServiceContentSerializer(service).data != previous_content:
+    if (
+        service.status == ServiceStatus.PUBLISHED
+        and (was_upcoming or service.is_upcoming())
+        and ServiceContentSerializer(service).data != previous_content
+    ):
         user_ids = previous_user_ids | service.get_assigned_user_ids()
         notices.notify_update(team=team, service=service, user_ids=user_ids)
     return service
@@ -63,6 +68,7 @@ def change_service_status(
     if service.status == status:
         return service
     service.save_next_version(updated_by=user, status=status)
+    require_playable_songs(service)
     record_changes(team, Collection.SERVICES, [service.id])
     notices.notify_status_change(team=team, service=service)
     return service

@@ -1,7 +1,12 @@
-from django.db.models import Q, QuerySet
+from collections.abc import Iterable, Mapping
+from typing import Any
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, Q, QuerySet
+from django.db.models.functions import JSONObject
 
 from accounts.models import User
-from schedule.models import Assignment, BandAssignment, Rsvp, Service, ServiceStatus
+from schedule.models import Assignment, BandAssignment, Rsvp, Service, ServiceStatus, SetlistItem
 from songs.models import Song
 from teams.models import Team
 
@@ -9,6 +14,34 @@ from teams.models import Team
 def select_service_documents() -> QuerySet[Service]:
     """Services with their child rows, in a constant number of queries."""
     return Service.objects.prefetch_related("items__assignments", "band_assignments", "rsvps")
+
+
+def select_service_values(services: QuerySet[Service]) -> Iterable[Mapping[str, Any]]:
+    """The same documents as dictionaries, in one query.
+
+    A full sync page has over 20,000 child rows, which take seconds to load as model instances.
+    """
+    service_id = OuterRef("id")
+    items = _aggregate(
+        SetlistItem.objects.filter(service=service_id),
+        "public_id",
+        "song_id",
+        "key",
+        "notes",
+        "section_order",
+        assignments=_aggregate(Assignment.objects.filter(item=OuterRef("id")), "user_id", "role"),
+    )
+    band = _aggregate(BandAssignment.objects.filter(service=service_id), "user_id", "role")
+    rsvps = _aggregate(Rsvp.objects.filter(service=service_id), "user_id", "status")
+    # An annotation cannot have the name of a relation, so the children share one JSON object.
+    children = JSONObject(items=items, band_assignments=band, rsvps=rsvps)
+    return [{**row, **row["children"]} for row in services.annotate(children=children).values()]
+
+
+def _aggregate(rows: QuerySet[Any], *names: str, **arrays: ArraySubquery) -> ArraySubquery:
+    """Returns `rows` as an array of JSON objects, in their model's default order."""
+    json_object = JSONObject(**{name: name for name in names}, **arrays)
+    return ArraySubquery(rows.order_by(*rows.model._meta.ordering).values(json=json_object))
 
 
 def select_upcoming_services(team: Team) -> QuerySet[Service]:

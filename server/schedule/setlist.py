@@ -6,7 +6,8 @@ from uuid import UUID
 
 from rest_framework.exceptions import ValidationError
 
-from schedule.models import Assignment, BandAssignment, Service, SetlistItem
+from schedule.models import Assignment, BandAssignment, Service, ServiceStatus, SetlistItem
+from songs.models import Song
 from sync.models import Collection
 from teams.models import Team
 
@@ -56,6 +57,15 @@ def replace_band(*, team: Team, service: Service, assignments: list[Values]) -> 
         BandAssignment(service=service, user_id=user_id, role=role)
         for user_id, role in _get_unique_pairs(assignments, assignable_ids)
     )
+
+
+def require_playable_songs(service: Service) -> None:
+    """Refuses a deleted song in a service that is still to be played."""
+    if service.status == ServiceStatus.CANCELLED or not service.is_upcoming():
+        return
+    if song := Song.objects.filter(setlist_items__service=service, is_deleted=True).first():
+        message = f"“{song.title}” was deleted from the library. Remove it from the setlist first."
+        raise ValidationError({"items": message})
 
 
 def _check_songs(*, team: Team, song_ids: set[UUID]) -> None:

@@ -1,13 +1,12 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
-from typing import Any
 from uuid import UUID
 
-from django.db.models import Model, Q, QuerySet
+from django.db.models import Q
 
 from notes.models import PersonalNote
-from schedule.selectors import select_service_documents
+from schedule.selectors import select_service_values
 from songs.models import Song
 from sync.cursor import Cursor
 from sync.models import Change, Collection
@@ -21,7 +20,7 @@ class SyncPage:
     membership: Membership
     cursor: Cursor
     has_more: bool = False
-    records: dict[str, Iterable[Model]] = field(default_factory=lambda: defaultdict(list))
+    records: dict[str, Iterable[object]] = field(default_factory=lambda: defaultdict(list))
     deletions: list[Change] = field(default_factory=list)
 
 
@@ -52,21 +51,20 @@ def get_sync_page(*, membership: Membership, since: Cursor) -> SyncPage:
 
 def _select_changed_records(
     membership: Membership, changes: list[Change]
-) -> dict[str, Iterable[Model]]:
+) -> dict[str, Iterable[object]]:
     record_ids: dict[str, list[UUID]] = defaultdict(list)
     for change in changes:
         if not change.is_deleted:
             record_ids[change.collection].append(change.record_id)
-    # Django runs no query for an empty list of ids.
-    return {
-        collection.value: _select_records(membership, collection, record_ids[collection])
-        for collection in Collection
-    }
+    records: dict[str, Iterable[object]] = defaultdict(list)
+    for collection, ids in record_ids.items():
+        records[collection] = _select_records(membership, Collection(collection), ids)
+    return records
 
 
 def _select_records(
     membership: Membership, collection: Collection, ids: list[UUID]
-) -> QuerySet[Any]:
+) -> Iterable[object]:
     team = membership.team
     match collection:
         case Collection.MEMBERS:
@@ -74,7 +72,7 @@ def _select_records(
         case Collection.SONGS:
             return Song.objects.filter(team=team, id__in=ids, is_deleted=False).defer("chart_text")
         case Collection.SERVICES:
-            return select_service_documents().filter(team=team, id__in=ids, is_deleted=False)
+            return select_service_values(team.services.filter(id__in=ids, is_deleted=False))
         case Collection.NOTES:
             return PersonalNote.objects.filter(
                 user_id=membership.user_id, id__in=ids, is_deleted=False

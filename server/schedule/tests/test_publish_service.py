@@ -93,3 +93,13 @@ def test_publish_service_pushes_to_the_band_before_any_song_is_chosen(team, lead
     post_service_action(leader, service, "publish")
 
     assert pushes[0]["body"].endswith("You: Lead vocal, Keys")
+
+
+def test_publish_service_refuses_a_song_deleted_while_it_was_cancelled(leader, song, published):
+    cancelled = post_service_action(leader, published, "cancel").json()
+    create_client(leader).delete(f"/songs/{song.id}")
+
+    response = post_service_action(leader, cancelled, "publish")
+
+    assert response.json()["message"].startswith("“Amazing Grace” was deleted from the library.")
+    assert Service.objects.get().status == "cancelled"

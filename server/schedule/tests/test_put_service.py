@@ -134,6 +134,18 @@ def test_put_service_keeps_the_deleted_song_and_former_member_of_a_past_service(
     assert edit_service(leader, service, title="Renamed").json()["items"] == service["items"]
 
 
+def test_put_service_refuses_to_move_a_deleted_song_into_the_future(team, leader, song):
+    service = put_service(
+        leader, team, startsAt=format_days_from_now(-7), items=[build_item(song)]
+    ).json()
+    create_client(leader).delete(f"/songs/{song.id}")
+
+    response = edit_service(leader, service, startsAt=format_days_from_now(7))
+
+    assert get_error(response) == (400, "validation_failed")
+    assert get_synced_service(leader, team) == service
+
+
 def test_put_service_drops_a_member_who_left_during_the_edit(team, leader, member, draft):
     delete_member(member, team, member)
 

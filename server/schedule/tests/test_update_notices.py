@@ -4,7 +4,7 @@ from django.db.models import F
 from schedule.models import Service
 from schedule.notices import UPDATE_MERGE_WINDOW
 from schedule.tasks import send_merged_updates
-from tests.api import build_item, edit_service, post_service_action
+from tests.api import build_item, edit_service, format_days_from_now, post_service_action
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -79,5 +79,13 @@ def test_a_save_that_changes_nothing_does_not_push(leader, published, pushes):
 
 def test_an_edit_of_a_draft_does_not_push(leader, draft, pushes):
     edit_titles(leader, draft, "First")
+
+    assert not pushes
+
+
+def test_an_edit_of_a_past_service_does_not_push(leader, published, pushes):
+    Service.objects.update(starts_at=format_days_from_now(-30))
+
+    edit_service(leader, published, startsAt=format_days_from_now(-30), title="Corrected")
 
     assert not pushes
