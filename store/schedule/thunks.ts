@@ -1,7 +1,12 @@
 import { AppError } from '../../model/errors';
 import { SERVICE_LIMITS } from '../../model/serviceValidation';
-import type { Service, SetlistItem, SongSummary } from '../../model/types';
-import { updateService } from '../services/thunks';
+import type {
+  Service,
+  ServiceFields,
+  SetlistItem,
+  SongSummary,
+} from '../../model/types';
+import { createServices, updateService } from '../services/thunks';
 import { selectSong } from '../songs/selectors';
 import type { AppThunk } from '../types';
 import { selectLastUsedKey } from './selectors';
@@ -37,5 +42,20 @@ export function addSongsToService(
         };
       }),
     );
+  };
+}
+
+/** Creates a draft from each of `copies`, with new row ids and without deleted songs. Resolves with the ids. */
+export function createServiceCopies(
+  copies: readonly ServiceFields[],
+): AppThunk<Promise<string[]>> {
+  return (dispatch, getState, { device }) => {
+    const fieldsList = copies.map(fields => ({
+      ...fields,
+      items: fields.items
+        .filter(({ songId }) => selectSong(getState(), songId))
+        .map(item => ({ ...item, id: device.generateUuid() })),
+    }));
+    return dispatch(createServices(fieldsList));
   };
 }

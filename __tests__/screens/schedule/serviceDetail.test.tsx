@@ -144,3 +144,14 @@ it('says so when the open service is deleted', async () => {
 
   expect(screen.getByText('Service not found')).toBeVisible();
 });
+
+it('does not publish a setlist that has a deleted song', async () => {
+  const { items } = addSetlist(team, ['Dawn', 'Noon'], { status: 'cancelled' });
+  team.deleteSong(items[1].songId);
+  await renderServiceDetail(team, team.leader);
+
+  await chooseServiceAction('Publish again');
+
+  expect(screen.getByText(/^Song 2 is no longer in the library/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Publish now' })).toBeNull();
+});

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { neverRespond } from '../../../dev/fakeServer';
 import { enterText, pressButton } from '../../support/controls';
 import { renderApp } from '../../support/renderApp';
 import {
   addSetlist,
+  getRowTitles,
   pickDateTime,
   renderServiceDetail,
 } from '../../support/serviceScreens';
@@ -109,4 +111,31 @@ it('restores unsaved changes after a restart', async () => {
   await pressButton('+ Service');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Easter');
+});
+
+it('saves as a new draft when the service was deleted during editing', async () => {
+  const { id } = addSetlist(team, ['Dawn'], { status: 'draft' });
+  const app = await renderServiceDetail(team, team.leader);
+  await pressButton('Edit service');
+  await enterText('Title', 'Easter');
+  team.db.deleteRecord('services', team.id, id);
+  await app.sync();
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Easter' })).toBeVisible();
+  expect(getRowTitles()).toEqual(['1. Dawn']);
+});
+
+it('closes without a question while a stored save waits for the server', async () => {
+  team.addService();
+  const app = await renderServiceDetail(team, team.leader);
+  await pressButton('Edit service');
+  await enterText('Title', 'Easter');
+  app.connection.fault = neverRespond;
+  await pressButton('Save');
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('heading', { name: 'Easter' })).toBeVisible();
 });

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/sheet/Sheet';
 import { useShowToast } from '../../../components/toast/ToastProvider';
 import {
   getAssignedMembers,
@@ -7,6 +9,7 @@ import {
 import type { Service } from '../../../model/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { publishService } from '../../../store/services/thunks';
+import { selectSongsById } from '../../../store/songs/selectors';
 import { selectMembersById } from '../../../store/teams/selectors';
 import { ConfirmActionSheet } from '../../shared/ConfirmActionSheet';
 
@@ -32,11 +35,27 @@ export function PublishSheet({ service, onClose }: Props): ReactElement {
     membersById,
   );
 
+  const songsById = useAppSelector(selectSongsById);
+  const deletedIndex = service.items.findIndex(
+    ({ songId }) => !songsById[songId],
+  );
+
   async function publish(): Promise<void> {
     await dispatch(publishService(service.id));
     showToast({ message: 'Published to the team' });
   }
 
+  if (deletedIndex !== -1) {
+    return (
+      <Sheet
+        title="A song was deleted"
+        subtitle={`Song ${deletedIndex + 1} is no longer in the library. Remove it from the set, then publish.`}
+        onClose={onClose}
+      >
+        <Button label="Back to the setlist" onPress={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <ConfirmActionSheet
       title="Publish this service?"

@@ -37,13 +37,12 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
   const [isPublishSheetOpen, setIsPublishSheetOpen] = useState(false);
   const openPublishSheet = (): void => setIsPublishSheetOpen(true);
   const isSplit = pane.layout === 'split';
-  const isEditable = canManage && service.status !== 'cancelled';
 
   const footer = (
     <ServiceFooter
       service={service}
       onPublish={openPublishSheet}
-      isEditable={isEditable}
+      isEditable={canManage}
       onPlaySet={isSplit ? undefined : () => pane.openItem(service.items[0].id)}
     />
   );
@@ -64,10 +63,10 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
             </Header>
             <Setlist
               service={service}
-              isEditable={isEditable}
+              isEditable={canManage}
               openItemId={isSplit ? pane.itemId : undefined}
               header={
-                <ServiceSummary service={service} isEditable={isEditable} />
+                <ServiceSummary service={service} isEditable={canManage} />
               }
               footer={<Roster service={service} />}
               onOpenItem={pane.openItem}

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ErrorText } from '../../../components/ErrorText';
 import { Header } from '../../../components/Header';
@@ -7,45 +7,39 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { TextField } from '../../../components/TextField';
 import { useDevice } from '../../../contexts';
 import { validateService } from '../../../model/serviceValidation';
-import { waitForSyncState } from '../../../store/conflicts/thunks';
+import type { Service } from '../../../model/types';
 import {
-  getServiceDraftFields,
   serviceDraftReducer,
   type ServiceDraft,
 } from '../../../store/drafts/serviceDraft';
 import { useDraft } from '../../../store/drafts/useDraft';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useAsyncAction,
-} from '../../../store/hooks';
+import { useAppSelector, useAsyncAction } from '../../../store/hooks';
 import { selectToday } from '../../../store/services/selectors';
-import { createService, updateService } from '../../../store/services/thunks';
 import { selectTimeZone } from '../../../store/teams/selectors';
 import { Secondary } from '../../../theme';
 import { AppScreen } from '../../shared/AppScreen';
 import { DateTimeField } from '../../shared/DateTimeField';
 import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
+import { useSaveService } from './useSaveService';
 
 type Props = {
   /** Undefined for a new service. */
-  serviceId?: string;
+  openedService?: Service;
   /** Read once, at mount. */
   initialDraft: ServiceDraft;
 };
 
 export function ServiceEditor({
-  serviceId,
+  openedService,
   initialDraft,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const device = useDevice();
   const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { draft, dispatchDraft, isDirty, isRestored, discardDraft } = useDraft(
-    `service:${serviceId ?? 'new'}`,
+    `service:${openedService?.id ?? 'new'}`,
     serviceDraftReducer,
     initialDraft,
   );
@@ -54,6 +48,7 @@ export function ServiceEditor({
     message: "Your changes to this service haven't been saved.",
     onDiscard: discardDraft,
   });
+  const { isDeleted, saveDraft } = useSaveService(openedService);
   const errors = validateService(draft);
 
   const saving = useAsyncAction(async () => {
@@ -61,31 +56,21 @@ export function ServiceEditor({
     if (Object.values(errors).some(Boolean)) {
       return;
     }
-    const fields = getServiceDraftFields(draft, timeZone);
-    let exitAction = StackActions.pop();
-    if (!serviceId) {
-      const createdId = await dispatch(
-        createService({ ...fields, items: [], bandAssignments: [] }),
-      );
-      exitAction = StackActions.replace('ServiceDetail', {
-        serviceId: createdId,
-      });
-    } else if (isDirty) {
-      await dispatch(updateService(serviceId, () => fields, draft.version));
-      if ((await dispatch(waitForSyncState(serviceId))) === 'conflict') {
-        exitAction = StackActions.replace('Conflict', { recordId: serviceId });
-      }
+    if (openedService && !isDirty && !isDeleted) {
+      navigation.goBack();
+      return;
     }
-    discardDraft();
-    allowExit();
-    navigation.dispatch(exitAction);
+    await saveDraft(draft, () => {
+      discardDraft();
+      allowExit();
+    });
   });
 
   return (
     <AppScreen
       header={
         <Header
-          title={serviceId ? 'Edit service' : 'New service'}
+          title={openedService ? 'Edit service' : 'New service'}
           onClose={navigation.goBack}
         >
           <HeaderButton
@@ -99,6 +84,12 @@ export function ServiceEditor({
     >
       <ScrollContent>
         <ErrorText message={saving.error?.message} />
+        {isDeleted && (
+          <Secondary $color="warning">
+            Another leader deleted this service. Save keeps it as a new draft,
+            with its setlist.
+          </Secondary>
+        )}
         {isRestored && (
           <Secondary $color="warning">
             We kept the changes you hadn't saved.
@@ -110,7 +101,7 @@ export function ServiceEditor({
           error={hasSubmitted || draft.title !== '' ? errors.title : undefined}
           autoCapitalize="words"
           returnKeyType="done"
-          selectTextOnFocus={!serviceId}
+          selectTextOnFocus={!openedService}
           onChangeText={value => dispatchDraft({ field: 'title', value })}
         />
         <DateTimeField
