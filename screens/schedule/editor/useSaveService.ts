@@ -10,7 +10,7 @@ import { createServiceCopies } from '../../../store/schedule/thunks';
 import { selectService } from '../../../store/services/selectors';
 import { createService, updateService } from '../../../store/services/thunks';
 import { selectTimeZone } from '../../../store/teams/selectors';
-import { useExitAfterSync } from '../../shared/useExitAfterSync';
+import { useCloseAfterSave } from '../../shared/useCloseAfterSave';
 
 type ServiceSaver = {
   /** True when `openedService` was deleted during editing; a save then creates a new service. */
@@ -24,7 +24,7 @@ export function useSaveService(
 ): ServiceSaver {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const exitAfterSync = useExitAfterSync();
+  const closeAfterSave = useCloseAfterSave();
   const timeZone = useAppSelector(selectTimeZone);
   const isDeleted = useAppSelector(
     state =>
@@ -55,7 +55,7 @@ export function useSaveService(
         updateService(openedService.id, () => fields, draft.version),
       );
       onStored();
-      await exitAfterSync(openedService.id);
+      await closeAfterSave(openedService.id);
     }
   }
 
