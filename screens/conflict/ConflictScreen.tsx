@@ -10,6 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { selectFailedEdit } from '../../store/conflicts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { AppScreen } from '../shared/AppScreen';
+import { DeletionConflict } from './DeletionConflict';
 import { RejectedEdit } from './RejectedEdit';
 import { ServiceConflict } from './ServiceConflict';
 import { SongConflict } from './SongConflict';
@@ -42,11 +43,19 @@ export function ConflictScreen({
       </AppScreen>
     );
   }
-  if (edit.action === 'save' && edit.collection === 'songs' && edit.theirs) {
-    return <SongConflict mine={edit.mine} theirs={edit.theirs} />;
+  if (edit.collection === 'songs' && edit.theirs) {
+    return edit.action === 'save' ? (
+      <SongConflict mine={edit.mine} theirs={edit.theirs} />
+    ) : (
+      <DeletionConflict theirs={edit.theirs} />
+    );
   }
-  if (edit.action === 'save' && edit.collection === 'services' && edit.theirs) {
-    return <ServiceConflict mine={edit.mine} theirs={edit.theirs} />;
+  if (edit.collection === 'services' && edit.theirs) {
+    return edit.action === 'save' ? (
+      <ServiceConflict mine={edit.mine} theirs={edit.theirs} />
+    ) : (
+      <DeletionConflict theirs={edit.theirs} />
+    );
   }
   return <RejectedEdit edit={edit} />;
 }

@@ -29,13 +29,22 @@ function getEditText({ mine }: FailedEdit): string | null {
   return 'text' in mine ? mine.text : null;
 }
 
+function getHeadline({ kind, action, collection }: FailedEdit): string {
+  const noun = RECORD_NOUNS[collection];
+  if (kind === 'deleted') {
+    return `Someone deleted this ${noun}`;
+  }
+  return action === 'delete'
+    ? `This ${noun} wasn't deleted`
+    : "This change wasn't accepted";
+}
+
 /** An edit that the server refused, or whose record someone deleted. */
 export function RejectedEdit({ edit }: { edit: FailedEdit }): ReactElement {
   const { recordId, collection, action, kind } = edit;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const noun = RECORD_NOUNS[collection];
   const editText = getEditText(edit);
   const isDeleted = kind === 'deleted';
 
@@ -68,11 +77,7 @@ export function RejectedEdit({ edit }: { edit: FailedEdit }): ReactElement {
       <ScrollContent>
         <EmptyState
           icon={isDeleted ? 'trash-can-outline' : 'alert-circle-outline'}
-          title={
-            isDeleted
-              ? `Someone deleted this ${noun}`
-              : "This change wasn't accepted"
-          }
+          title={getHeadline(edit)}
           message={
             isDeleted ? 'Your change is still on this device.' : edit.message
           }
@@ -85,7 +90,7 @@ export function RejectedEdit({ edit }: { edit: FailedEdit }): ReactElement {
           <ErrorText message={(retrying.error ?? copying.error)?.message} />
           {isDeleted && action === 'save' && (
             <Button
-              label={`Save as a new ${noun}`}
+              label={`Save as a new ${RECORD_NOUNS[collection]}`}
               variant="filled"
               isBusy={copying.isPending}
               onPress={() => copying.run()}

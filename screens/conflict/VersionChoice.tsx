@@ -8,17 +8,17 @@ import { Header } from '../../components/Header';
 import { ScrollContent } from '../../components/ScrollContent';
 import { formatTimestamp } from '../../model/dates';
 import type { Difference } from '../../model/differences';
-import { getFirstName } from '../../model/names';
-import type { Member, Service, Song } from '../../model/types';
+import type { Service, Song } from '../../model/types';
 import { discardMine, keepMine } from '../../store/conflicts/thunks';
 import {
   useAppDispatch,
   useAppSelector,
   useAsyncAction,
 } from '../../store/hooks';
-import { selectMembersById, selectTimeZone } from '../../store/teams/selectors';
+import { selectTimeZone } from '../../store/teams/selectors';
 import { Body, Column, Row, Secondary } from '../../theme';
 import { AppScreen } from '../shared/AppScreen';
+import { useOtherEditor } from './useOtherEditor';
 
 type Props = {
   mine: Song | Service;
@@ -27,20 +27,6 @@ type Props = {
   /** Says what happens to the version that is not chosen. */
   consequence: string;
 };
-
-function describeOtherEditor(
-  editor: Member | undefined,
-  ownUserId: string | null,
-): { subject: string; versionName: string } {
-  if (!editor) {
-    return { subject: 'A former member', versionName: 'Theirs' };
-  }
-  if (editor.userId === ownUserId) {
-    return { subject: 'Your other device', versionName: 'Theirs' };
-  }
-  const firstName = getFirstName(editor.displayName);
-  return { subject: firstName, versionName: `${firstName}'s` };
-}
 
 export function VersionChoice({
   mine,
@@ -51,11 +37,7 @@ export function VersionChoice({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const timeZone = useAppSelector(selectTimeZone);
-  const membersById = useAppSelector(selectMembersById);
-  const { subject, versionName } = describeOtherEditor(
-    membersById[theirs.updatedBy ?? ''],
-    mine.updatedBy,
-  );
+  const { subject, versionName } = useOtherEditor(theirs.updatedBy);
   const choice = useAsyncAction(async (resolveConflict: typeof keepMine) => {
     await dispatch(resolveConflict(mine.id));
     navigation.goBack();

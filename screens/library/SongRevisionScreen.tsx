@@ -13,13 +13,15 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useShowToast } from '../../components/toast/ToastProvider';
 import { listChangedFields } from '../../model/songDifferences';
 import type { SongRevision } from '../../model/types';
-import { useAppDispatch } from '../../store/hooks';
+import { selectFailedEdit } from '../../store/conflicts/selectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { restoreSongRevision } from '../../store/songs/historyThunks';
 import { useChart } from '../../store/songs/useChart';
 import { Content, metrics, Secondary } from '../../theme';
 import { AppScreen } from '../shared/AppScreen';
 import { ChartUnavailable } from '../shared/ChartUnavailable';
 import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
+import { SyncBanner } from '../shared/SyncBanner';
 import { RevisionChanges } from './history/RevisionChanges';
 import { useRevisionText } from './history/useRevisionText';
 
@@ -51,8 +53,14 @@ export function SongRevisionScreen({
   const { name, editorName } = useRevisionText(revision);
   const [tab, setTab] = useState<'changes' | 'chart'>('changes');
   const [isConfirming, setIsConfirming] = useState(false);
+  // A restore would replace the failed edit, which exists nowhere else.
+  const hasFailedEdit = useAppSelector(
+    state => selectFailedEdit(state, songId) !== undefined,
+  );
   const canRestore =
-    song !== undefined && listChangedFields(revision, song).length > 0;
+    song !== undefined &&
+    !hasFailedEdit &&
+    listChangedFields(revision, song).length > 0;
 
   async function restoreRevision(): Promise<void> {
     await dispatch(restoreSongRevision(revision));
@@ -77,6 +85,7 @@ export function SongRevisionScreen({
 
   return (
     <AppScreen
+      banner={<SyncBanner recordId={songId} />}
       header={<Header title={name} onBack={navigation.goBack} />}
       footer={
         canRestore && (

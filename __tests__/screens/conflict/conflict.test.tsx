@@ -3,7 +3,7 @@ import { limitFault, respondWithError } from '../../../dev/fakeServer';
 import { enterText, pressButton } from '../../support/controls';
 import { getInstantInDays } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { renderSongEditor } from '../../support/songScreens';
+import { renderSongDetail, renderSongEditor } from '../../support/songScreens';
 import { TestTeam } from '../../support/TestTeam';
 
 async function startEditingTempo() {
@@ -129,3 +129,38 @@ test('a stale service gives the choice', async () => {
   expect(screen.getByLabelText('Yours: Evensong')).toBeOnTheScreen();
   expect(screen.getByLabelText(/: Compline$/)).toBeOnTheScreen();
 });
+
+test('no version can be restored over an unresolved conflict', async () => {
+  await openSongConflict();
+  await pressButton('Close');
+  await pressButton('History');
+
+  await pressButton(/Version 2/);
+
+  expect(screen.queryByText('Restore this version')).toBeNull();
+  expect(screen.getByText(/Tap to choose/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Keep it', 1],
+  ['Delete anyway', 0],
+])(
+  '%s resolves the deletion of a song edited since',
+  async (label, songCount) => {
+    const team = new TestTeam();
+    const song = team.addSong({ title: 'Dawn' });
+    const app = await renderSongDetail(team, 'Dawn');
+    await app.setConnected(false);
+    await pressButton('More');
+    await pressButton('Delete song');
+    await pressButton('Delete song');
+    team.editSong(song.id, { bpm: 68 });
+    await app.setConnected(true);
+    await pressButton(/Tap to review/);
+    await pressButton(/Dawn/);
+
+    await pressButton(label);
+
+    expect(team.songs).toHaveLength(songCount);
+  },
+);

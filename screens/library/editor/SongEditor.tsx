@@ -6,7 +6,6 @@ import { Header } from '../../../components/Header';
 import { HeaderButton } from '../../../components/HeaderButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { validateSong } from '../../../model/songValidation';
-import { waitForSyncState } from '../../../store/conflicts/thunks';
 import {
   getDraftFields,
   songDraftReducer,
@@ -17,6 +16,7 @@ import { useAppDispatch, useAsyncAction } from '../../../store/hooks';
 import { saveSong } from '../../../store/songs/thunks';
 import { Content, Secondary } from '../../../theme';
 import { AppScreen } from '../../shared/AppScreen';
+import { useCloseAfterSave } from '../../shared/useCloseAfterSave';
 import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
 import { ChartTab } from './ChartTab';
 import { DetailsTab } from './DetailsTab';
@@ -41,6 +41,7 @@ type Props = {
 export function SongEditor({ songId, initialDraft }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const closeAfterSave = useCloseAfterSave();
   const [tab, setTab] = useState<'details' | 'chart'>('details');
   const { draft, dispatchDraft, isDirty, isRestored, discardDraft } = useDraft(
     `song:${songId ?? 'new'}`,
@@ -71,19 +72,11 @@ export function SongEditor({ songId, initialDraft }: Props): ReactElement {
     );
     discardDraft();
     allowExit();
-    if (!songId) {
+    if (songId) {
+      await closeAfterSave(songId);
+    } else {
       navigation.dispatch(
         StackActions.replace('SongDetail', { songId: savedId }),
-      );
-      return;
-    }
-    const syncState = await dispatch(waitForSyncState(songId));
-    // The user can close the editor during the wait.
-    if (navigation.isFocused()) {
-      navigation.dispatch(
-        syncState === 'conflict' || syncState === 'refused'
-          ? StackActions.replace('Conflict', { recordId: songId })
-          : StackActions.pop(),
       );
     }
   });

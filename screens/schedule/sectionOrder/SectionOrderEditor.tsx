@@ -31,6 +31,7 @@ import {
   Secondary,
 } from '../../../theme';
 import { AppScreen } from '../../shared/AppScreen';
+import { useCloseAfterSave } from '../../shared/useCloseAfterSave';
 import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
 import { StepList } from './StepList';
 import { createSteps, stepsReducer } from './stepsReducer';
@@ -59,6 +60,7 @@ export function SectionOrderEditor({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const closeAfterSave = useCloseAfterSave();
   const [openedVersion] = useState(service.version);
   const [initialOrder] = useState(() =>
     resolveSectionOrder(chart, item.sectionOrder),
@@ -80,22 +82,23 @@ export function SectionOrderEditor({
   });
 
   const saving = useAsyncAction(async () => {
-    if (isDirty) {
-      const isAsWritten =
-        order.length === 0 || isSameOrder(order, writtenOrder);
-      const sectionOrder = isAsWritten ? null : order;
-      await dispatch(
-        updateService(
-          service.id,
-          ({ items }) => ({
-            items: updateItem(items, item.id, () => ({ sectionOrder })),
-          }),
-          openedVersion,
-        ),
-      );
+    if (!isDirty) {
+      navigation.goBack();
+      return;
     }
+    const isAsWritten = order.length === 0 || isSameOrder(order, writtenOrder);
+    const sectionOrder = isAsWritten ? null : order;
+    await dispatch(
+      updateService(
+        service.id,
+        ({ items }) => ({
+          items: updateItem(items, item.id, () => ({ sectionOrder })),
+        }),
+        openedVersion,
+      ),
+    );
     allowExit();
-    navigation.goBack();
+    await closeAfterSave(service.id);
   });
 
   const summary = (
