@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { getServiceFields } from '../../../model/services';
 import type { Service } from '../../../model/types';
 import {
   getServiceDraftFields,
@@ -43,10 +42,9 @@ export function useSaveService(
       onStored();
       navigation.dispatch(StackActions.replace('ServiceDetail', { serviceId }));
     } else if (isDeleted) {
+      const { items, bandAssignments } = openedService;
       const [serviceId] = await dispatch(
-        createServiceCopies([
-          { ...getServiceFields(openedService), ...fields },
-        ]),
+        createServiceCopies([{ ...fields, items, bandAssignments }]),
       );
       onStored();
       navigation.dispatch(StackActions.popTo('ServiceDetail', { serviceId }));
