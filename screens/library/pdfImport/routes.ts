@@ -1,0 +1,3 @@
+import { PdfImportScreen } from './PdfImportScreen';
+
+export const pdfImportModals = { PdfImport: PdfImportScreen };
