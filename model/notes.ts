@@ -16,7 +16,7 @@ export function toNoteLabel(label: string | null): string {
   return [...(label ?? '')].slice(0, MAX_SECTION_LABEL_LENGTH).join('').trim();
 }
 
-export type NotePlacement = {
+export type NoteGroups = {
   /** Notes on the whole chart, and those whose section is gone. */
   topNotes: PersonalNote[];
   /** One list per element of `sectionLabels`. */
@@ -24,10 +24,10 @@ export type NotePlacement = {
 };
 
 /** Puts each note on every section with its label, ignoring case. */
-export function placeNotes(
+export function groupNotesBySection(
   notes: PersonalNote[],
   sectionLabels: (string | null)[],
-): NotePlacement {
+): NoteGroups {
   if (notes.length === 0) {
     return { topNotes: [], sectionNotes: [] };
   }

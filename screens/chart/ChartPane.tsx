@@ -4,6 +4,7 @@ import type { SetlistItem, Song } from '../../model/types';
 import { useChart } from '../../store/songs/useChart';
 import { Column } from '../../theme';
 import { ChartPlayer } from './ChartPlayer';
+import { FailedEditBanner } from './FailedEditBanner';
 import { usePinnedValue } from './hooks/usePinnedValue';
 import type { ChartFrameProps } from './types';
 import { UnloadedChart } from './UnloadedChart';
@@ -54,6 +55,7 @@ export function ChartPane({ songId, row, ...frameProps }: Props): ReactElement {
   }
   return (
     <Column $fill>
+      <FailedEditBanner recordId={songId} />
       {(song.isOutdated || item.isOutdated) && (
         <Banner
           icon="refresh"

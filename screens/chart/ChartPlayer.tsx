@@ -1,7 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { IconButton } from '../../components/IconButton';
-import { formatKeySetting } from '../../model/chartKey';
 import type { Song } from '../../model/types';
 import { Column } from '../../theme';
 import { ChartBody } from './body/ChartBody';
@@ -21,6 +20,7 @@ import { usePedal, useStage } from './stage/stageContext';
 import { AutoScrollBar } from './toolbar/AutoScrollBar';
 import { ChartToolbar } from './toolbar/ChartToolbar';
 import { MetronomeBar } from './toolbar/MetronomeBar';
+import { PdfNotice } from './toolbar/PdfNotice';
 import type { ChartFrameProps } from './types';
 
 const InlineSectionBar = styled.View`
@@ -79,17 +79,19 @@ export function ChartPlayer({
     <Column $fill>
       <ChartHeader
         title={song.title}
-        keyText={formatKeySetting(keyControl.setting)}
+        keyText={keyControl.summary}
         tempoText={formatTempo(song)}
         onBack={onBack}
       >
         {isShort && <InlineSectionBar>{sectionBar}</InlineSectionBar>}
-        <IconButton
-          icon="restore"
-          label={keyControl.resetLabel}
-          disabled={!keyControl.canReset}
-          onPress={keyControl.reset}
-        />
+        {!keyControl.isFixed && (
+          <IconButton
+            icon="restore"
+            label={keyControl.resetLabel}
+            disabled={!keyControl.canReset}
+            onPress={keyControl.reset}
+          />
+        )}
         {headerActions}
       </ChartHeader>
       {!isShort && sectionBar}
@@ -109,6 +111,7 @@ export function ChartPlayer({
         />
       </SwipeArea>
       <ChartFooter>
+        {song.chartType === 'pdf' && <PdfNotice song={song} />}
         {metronomeMode !== 'off' && <MetronomeBar song={song} />}
         {autoScroll.status !== 'off' && (
           <AutoScrollBar songId={song.id} autoScroll={autoScroll} />

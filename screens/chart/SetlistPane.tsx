@@ -12,6 +12,7 @@ import { useChart } from '../../store/songs/useChart';
 import { Column } from '../../theme';
 import { ChartHeader } from './ChartHeader';
 import { ChartPane } from './ChartPane';
+import { FailedEditBanner } from './FailedEditBanner';
 import { SetlistBar } from './setlist/SetlistBar';
 import type { SetlistRow } from './setlist/types';
 import { useSetlistPosition } from './setlist/useSetlistPosition';
@@ -25,6 +26,7 @@ type Props = {
   onItemChange: (itemId: string) => void;
   /** Icon buttons at the end of the header. */
   headerActions?: ReactNode;
+  /** Omitted beside Service detail, which has its own back button and sync banner. */
   onBack?: () => void;
 };
 
@@ -76,6 +78,7 @@ export function SetlistPane({
   };
   return (
     <Stage>
+      {onBack && <FailedEditBanner recordId={serviceId} />}
       {isRemoved && (
         <Banner
           icon="playlist-remove"

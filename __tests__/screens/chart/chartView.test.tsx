@@ -186,6 +186,30 @@ describe('a chart that is not on the device', () => {
   });
 });
 
+test('shows the credits under the chart', async () => {
+  await renderChart({
+    author: 'Ada Example',
+    copyright: '2001 Example Music',
+    ccliNumber: '22025',
+  });
+
+  expect(
+    screen.getByText('Ada Example · © 2001 Example Music · CCLI Song 22025'),
+  ).toBeOnTheScreen();
+});
+
+test('shares the chart as text in the key shown', async () => {
+  const { app } = await renderChart();
+  await chooseKey('A');
+  await pressButton('Key A');
+
+  await pressButton('Share in A');
+
+  expect(app.device.shareSheet.sharedTexts).toEqual([
+    expect.stringContaining('A     E/G#\nHello world'),
+  ]);
+});
+
 test('a song without chart text says how to add one', async () => {
   await renderChart({ chartText: '' });
 

@@ -3,6 +3,10 @@ import { chooseKey } from '../../support/chart';
 import { pressButton } from '../../support/controls';
 import { buildSetlistItem } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
+import {
+  chooseRowAction,
+  renderServiceDetail,
+} from '../../support/serviceScreens';
 import { createSetlist } from '../../support/setlist';
 import { TestTeam } from '../../support/TestTeam';
 
@@ -83,6 +87,19 @@ test('one song twice in a set keeps the key of each row', async () => {
   expect(screen.getByText('A E/G#')).toBeOnTheScreen();
   await pressButton('Previous song');
   expect(screen.getByText('G D/F#')).toBeOnTheScreen();
+});
+
+test('warns when the setlist on this device is an edit that conflicts', async () => {
+  const { team, service, items } = createSetlist();
+  const app = await renderServiceDetail(team, team.leader);
+  await app.setConnected(false);
+  await chooseRowAction('Dusk', 'Move up');
+  team.editService(service.id, { items: [{ ...items[0], key: 'A' }] });
+  await pressButton('Play set');
+
+  await app.setConnected(true);
+
+  expect(screen.getByText(/Changed by someone else too/)).toBeOnTheScreen();
 });
 
 describe('changes by others while a chart is open', () => {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { Badge } from '../../../components/Badge';
 import { ChordDiagrams } from '../../../components/chart/ChordDiagrams';
+import { formatCredits } from '../../../model/songCredits';
 import type { Song } from '../../../model/types';
 import type { Chart } from '../../../music';
 import { useAppSelector } from '../../../store/hooks';
@@ -8,15 +10,20 @@ import {
   selectChartPrefs,
   selectSettings,
 } from '../../../store/preferences/selectors';
-import { Row } from '../../../theme';
+import { Caption, Row } from '../../../theme';
 import { Callout } from '../Callout';
 import type { ChartNotes } from '../notes/useChartNotes';
 import { createSlots } from './createSlots';
 import { EmptyChart } from './EmptyChart';
+import { PdfChart } from './PdfChart';
 import { TextChart } from './TextChart';
 import type { ChartScrollOptions } from './useChartScroll';
 
 const MAX_DIAGRAM_COUNT = 20;
+
+const Credits = styled(Caption).attrs({ $font: 'regular' })`
+  padding-top: 8px;
+`;
 
 type Props = ChartScrollOptions & {
   song: Song;
@@ -35,7 +42,10 @@ export function ChartBody({
   notes,
   roleText,
   rowNote,
-  ...scrollOptions
+  currentSectionIndex,
+  sectionJump,
+  onSectionChange,
+  ...scrollProps
 }: Props): ReactElement {
   const fontSize = useAppSelector(
     state => selectChartPrefs(state, song.id).fontSize,
@@ -54,19 +64,35 @@ export function ChartBody({
     ...notes.topCallouts,
   ];
 
-  if (chart.sections.length === 0) {
-    return <EmptyChart {...scrollOptions} callouts={callouts} />;
+  if (song.chartType === 'pdf') {
+    return (
+      <PdfChart
+        {...scrollProps}
+        key={song.pdfFileKey}
+        song={song}
+        callouts={callouts}
+      />
+    );
   }
+  if (chart.sections.length === 0) {
+    return <EmptyChart {...scrollProps} callouts={callouts} />;
+  }
+  const credits = formatCredits(song);
   const diagrams = showDiagrams && chartMode === 'chords' && (
     <ChordDiagrams chart={chart} maxCount={MAX_DIAGRAM_COUNT} />
   );
   return (
     <TextChart
-      {...scrollOptions}
+      {...scrollProps}
+      currentSectionIndex={currentSectionIndex}
+      sectionJump={sectionJump}
+      onSectionChange={onSectionChange}
       chart={chart}
       fontSize={fontSize}
       fitToScreen={fitToScreen}
-      slots={createSlots([...callouts, diagrams], notes.sectionCallouts)}
+      slots={createSlots([...callouts, diagrams], notes.sectionCallouts, [
+        credits ? <Credits>{credits}</Credits> : null,
+      ])}
       onAddNote={notes.addNote}
     />
   );

@@ -16,6 +16,11 @@ export function stackElements(elements: ReactNode[]): ReactNode {
 export function createSlots(
   top: ReactNode[],
   bySection: ReactNode[][],
+  bottom: ReactNode[],
 ): SlotMap<ReactNode> {
-  return { ...bySection.map(stackElements), top: stackElements(top) };
+  return {
+    ...bySection.map(stackElements),
+    top: stackElements(top),
+    bottom: stackElements(bottom),
+  };
 }

@@ -23,10 +23,12 @@ type DisplayedChart = {
 };
 
 export function useDisplayedChart(
-  { chartText, originalKey }: Song,
+  song: Song,
   sectionOrder: string[] | null,
   { key, capo }: KeySetting,
 ): DisplayedChart {
+  const { originalKey } = song;
+  const chartText = song.chartType === 'text' ? song.chartText : null;
   const accidentalPref = useAccidentalPref();
   const chartMode = useAppSelector(state => selectSettings(state).chartMode);
   const orderedChart = useMemo(

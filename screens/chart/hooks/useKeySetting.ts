@@ -1,4 +1,5 @@
 import {
+  formatKeySetting,
   getOpeningKeySetting,
   matchKeyMode,
   type KeySetting,
@@ -14,6 +15,10 @@ import { useAccidentalPref } from './useAccidentalPref';
 export type KeyControl = {
   /** With the key spelled as the player prefers. */
   setting: KeySetting;
+  /** True for a PDF chart, which stays in its original key without a capo. */
+  isFixed: boolean;
+  /** Such as "Capo 3 · Sounds in Bb". */
+  summary: string;
   originalKey: string;
   serviceKey: string | undefined;
   resetLabel: string;
@@ -25,7 +30,7 @@ export type KeyControl = {
 
 /** The player's key and capo. They stay on the device and never change a shared record. */
 export function useKeySetting(
-  { id, originalKey }: Song,
+  { id, originalKey, chartType }: Song,
   row: SetlistRow | undefined,
 ): KeyControl {
   const dispatch = useAppDispatch();
@@ -35,24 +40,33 @@ export function useKeySetting(
   const resetKey = serviceKey ?? originalKey;
   // A new service key gives a new id, which discards the player's earlier choice.
   const settingId = `${row?.item.id}:${serviceKey}`;
-  const { key, capo } =
-    row?.keySettings[settingId] ??
-    getOpeningKeySetting(originalKey, prefs, serviceKey);
+  const isFixed = chartType === 'pdf';
+  const { key, capo } = isFixed
+    ? { key: originalKey, capo: 0 }
+    : (row?.keySettings[settingId] ??
+      getOpeningKeySetting(originalKey, prefs, serviceKey));
+  const setting = { key: spellKey(key, accidentalPref), capo };
+  const isOffKey = !isSameKey(key, resetKey);
 
   function change(changedFields: Partial<KeySetting>): void {
-    const setting = { key, capo, ...changedFields };
-    row?.onKeySettingsChange({ ...row.keySettings, [settingId]: setting });
+    const newSetting = { key, capo, ...changedFields };
+    row?.onKeySettingsChange({ ...row.keySettings, [settingId]: newSetting });
     dispatch(
-      updateChartPrefs(id, { lastKey: setting.key, capo: setting.capo }),
+      updateChartPrefs(id, { lastKey: newSetting.key, capo: newSetting.capo }),
     );
   }
 
   return {
-    setting: { key: spellKey(key, accidentalPref), capo },
+    setting,
+    isFixed,
+    summary:
+      isFixed && isOffKey
+        ? `Chart is in ${setting.key} · Service key is ${spellKey(resetKey, accidentalPref)}`
+        : formatKeySetting(setting),
     originalKey,
     serviceKey,
     resetLabel: serviceKey ? 'Reset to service key' : 'Reset to original key',
-    canReset: !isSameKey(key, resetKey),
+    canReset: isOffKey,
     change,
     step: semitones => change({ key: stepKey(key, semitones) }),
     reset: () => change({ key: resetKey }),

@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { placeNotes, toNoteLabel } from '../../../model/notes';
+import { groupNotesBySection, toNoteLabel } from '../../../model/notes';
 import type { PersonalNote } from '../../../model/types';
 import type { ChartSection } from '../../../music';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -43,7 +43,7 @@ export function useChartNotes(
   const [editedNote, setEditedNote] = useState<NoteEdit | null>(null);
   const { topNotes, sectionNotes } = useMemo(
     () =>
-      placeNotes(
+      groupNotesBySection(
         notes,
         sections.map(section => section.label),
       ),

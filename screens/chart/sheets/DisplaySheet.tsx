@@ -47,6 +47,30 @@ export function DisplaySheet({ song, chart, onClose }: Props): ReactElement {
     dispatch(updateSettings({ lastFontSize: fontSize, fitToScreen: false }));
   }
 
+  const speedSlider = (
+    <SliderField
+      label="Auto-scroll speed"
+      value={prefs.scrollSpeed}
+      valueText={String(prefs.scrollSpeed)}
+      minimum={MIN_SCROLL_SPEED}
+      maximum={MAX_SCROLL_SPEED}
+      onChange={scrollSpeed =>
+        dispatch(updateChartPrefs(song.id, { scrollSpeed }))
+      }
+    />
+  );
+
+  if (song.chartType === 'pdf') {
+    return (
+      <Sheet
+        title="Display"
+        subtitle="Pinch the page to zoom."
+        onClose={onClose}
+      >
+        {speedSlider}
+      </Sheet>
+    );
+  }
   return (
     <Sheet title="Display" onClose={onClose}>
       <SegmentedControl
@@ -64,16 +88,7 @@ export function DisplaySheet({ song, chart, onClose }: Props): ReactElement {
           maximum={MAX_FONT_SIZE}
           onChange={changeFontSize}
         />
-        <SliderField
-          label="Auto-scroll speed"
-          value={prefs.scrollSpeed}
-          valueText={String(prefs.scrollSpeed)}
-          minimum={MIN_SCROLL_SPEED}
-          maximum={MAX_SCROLL_SPEED}
-          onChange={scrollSpeed =>
-            dispatch(updateChartPrefs(song.id, { scrollSpeed }))
-          }
-        />
+        {speedSlider}
         <SwitchRow
           label="Fit song to screen"
           description={

@@ -3,14 +3,16 @@ import { Button } from '../../../components/Button';
 import { KeyGrid, type KeyCaption } from '../../../components/KeyGrid';
 import { Sheet } from '../../../components/sheet/Sheet';
 import type { KeySetting } from '../../../model/chartKey';
-import { Secondary } from '../../../theme';
+import type { Song } from '../../../model/types';
+import { Row, Secondary } from '../../../theme';
 import { useAccidentalPref } from '../hooks/useAccidentalPref';
 import type { KeyControl } from '../hooks/useKeySetting';
 import { CapoGrid } from './CapoGrid';
+import { ShareChartButton } from './ShareChartButton';
 
-type Props = { keyControl: KeyControl; onClose: () => void };
+type Props = { song: Song; keyControl: KeyControl; onClose: () => void };
 
-export function KeySheet({ keyControl, onClose }: Props): ReactElement {
+export function KeySheet({ song, keyControl, onClose }: Props): ReactElement {
   const accidentalPref = useAccidentalPref();
   const { setting, originalKey, serviceKey } = keyControl;
   const captions: KeyCaption[] = [
@@ -48,7 +50,10 @@ export function KeySheet({ keyControl, onClose }: Props): ReactElement {
         accidentalPref={accidentalPref}
         onChange={capo => changeAndClose({ capo })}
       />
-      <Secondary>Only you see this change.</Secondary>
+      <Row $spread $wrap>
+        <Secondary>Only you see this change.</Secondary>
+        <ShareChartButton song={song} keySetting={setting} onPress={onClose} />
+      </Row>
     </Sheet>
   );
 }

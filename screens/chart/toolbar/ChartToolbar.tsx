@@ -49,6 +49,7 @@ export function ChartToolbar({
       >
         <KeyControls
           keySetting={keyControl.setting}
+          disabled={keyControl.isFixed}
           onStepKey={keyControl.step}
           onOpenKeySheet={() => setOpenSheet('key')}
         />
@@ -74,7 +75,7 @@ export function ChartToolbar({
         </Row>
       </Bar>
       {openSheet === 'key' && (
-        <KeySheet keyControl={keyControl} onClose={closeSheet} />
+        <KeySheet song={song} keyControl={keyControl} onClose={closeSheet} />
       )}
       {openSheet === 'display' && (
         <DisplaySheet song={song} chart={chart} onClose={closeSheet} />

@@ -6,6 +6,10 @@ import { Touchable } from '../../../components/Touchable';
 import type { KeySetting } from '../../../model/chartKey';
 import { Caption, ListTitle, metrics, Row } from '../../../theme';
 
+const KeyFrame = styled(StepperFrame)<{ $isDisabled: boolean }>`
+  border-color: ${({ theme, $isDisabled }) => theme.colors[$isDisabled ? 'border' : 'accent']};
+`;
+
 const KeyButton = styled(Touchable)`
   min-width: ${metrics.touchTarget}px;
   min-height: ${metrics.touchTarget}px;
@@ -26,25 +30,32 @@ const CapoLabel = styled(Caption)`
 
 type Props = {
   keySetting: KeySetting;
+  disabled: boolean;
   onStepKey: (semitones: number) => void;
   onOpenKeySheet: () => void;
 };
 
 export function KeyControls({
   keySetting: { key, capo },
+  disabled,
   onStepKey,
   onOpenKeySheet,
 }: Props): ReactElement {
   const capoColor = capo > 0 ? 'accentText' : 'textSecondary';
   return (
     <Row $gap={3}>
-      <StepperFrame>
+      <KeyFrame $isDisabled={disabled}>
         <IconButton
           icon="minus"
           label="Lower key"
+          disabled={disabled}
           onPress={() => onStepKey(-1)}
         />
-        <KeyButton aria-label={`Key ${key}`} onPress={onOpenKeySheet}>
+        <KeyButton
+          disabled={disabled}
+          aria-label={`Key ${key}`}
+          onPress={onOpenKeySheet}
+        >
           <ListTitle
             allowFontScaling={false}
             $font="monoBold"
@@ -56,10 +67,12 @@ export function KeyControls({
         <IconButton
           icon="plus"
           label="Raise key"
+          disabled={disabled}
           onPress={() => onStepKey(1)}
         />
-      </StepperFrame>
+      </KeyFrame>
       <CapoButton
+        disabled={disabled}
         aria-label={`Capo ${capo}`}
         onPress={onOpenKeySheet}
         $isOn={capo > 0}
