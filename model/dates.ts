@@ -1,5 +1,6 @@
 import { TZDateMini, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import { resolveTimeZone } from './timeZones';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -8,7 +9,7 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 export type Instant = string | number;
 
 function getOffsetMs(time: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(time)) * MINUTE_MS;
+  return tzOffset(resolveTimeZone(timeZone), new Date(time)) * MINUTE_MS;
 }
 
 /** Returns the wall-clock time of `instant` as "yyyy-MM-ddTHH:mm". */
@@ -25,7 +26,10 @@ export function formatInTimeZone(
   timeZone: string,
   pattern: string,
 ): string {
-  return format(new TZDateMini(new Date(instant), timeZone), pattern);
+  return format(
+    new TZDateMini(new Date(instant), resolveTimeZone(timeZone)),
+    pattern,
+  );
 }
 
 /** Returns the calendar date of `instant` as "yyyy-MM-dd". */
@@ -46,7 +50,14 @@ export function toInstant(
 ): string {
   const [year, month, day] = localDate.split('-').map(Number);
   const [hours, minutes] = localTime.split(':').map(Number);
-  const date = new TZDateMini(year, month - 1, day, hours, minutes, timeZone);
+  const date = new TZDateMini(
+    year,
+    month - 1,
+    day,
+    hours,
+    minutes,
+    resolveTimeZone(timeZone),
+  );
   return new Date(date.getTime()).toISOString();
 }
 

@@ -41,3 +41,24 @@ it.each([
 
   expect(formatTimestamp(instant, CHICAGO, now)).toBe(expectedText);
 });
+
+it('uses the device’s zone for a zone that the device does not know', () => {
+  const instant = '2027-01-17T12:00:00Z';
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+  expect(formatTime(instant, 'Mars/Olympus')).toBe(
+    formatTime(instant, timeZone),
+  );
+});
+
+it('uses the other name of a renamed zone that the device rejects', () => {
+  const { DateTimeFormat } = Intl;
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === 'Asia/Kolkata') {
+      throw new RangeError('Incorrect timeZone information provided');
+    }
+    return new DateTimeFormat(locale, options);
+  });
+
+  expect(formatTime('2027-01-17T04:30:00Z', 'Asia/Kolkata')).toBe('10:00 AM');
+});

@@ -73,6 +73,14 @@ describe('a song conflict', () => {
     });
   });
 
+  it('is not erased by restoring a revision', async () => {
+    await expect(
+      store.dispatch(restoreSongRevision(team.db.songRevisions[0])),
+    ).rejects.toMatchObject({ code: 'unsent_edits' });
+
+    expect(store.select(selectSong, song.id)?.title).toBe('Mine');
+  });
+
   it('is resolved by keepMine', async () => {
     await store.dispatch(keepMine(song.id));
     await store.sync();

@@ -1,4 +1,5 @@
 import { dropRequest, limitFault } from '../../dev/fakeServer';
+import { SYNC_PAGE_SIZE } from '../../dev/fakeServer/syncRoutes';
 import { MAX_RETRY_DELAY_MS } from '../../services/sync/backoff';
 import {
   selectLibraryDownload,
@@ -7,9 +8,17 @@ import {
 import { updateSettings } from '../../store/preferences/thunks';
 import { selectIsChartOnDevice } from '../../store/songs/selectors';
 import { loadChart } from '../../store/songs/thunks';
-import { buildSetlistItem, getInstantInDays } from '../support/factories';
-import { startStore } from '../support/startStore';
-import { flushPromises } from '../support/TestDevice';
+import {
+  buildSetlistItem,
+  buildSong,
+  getInstantInDays,
+} from '../support/factories';
+import { startStore, startStoreOn } from '../support/startStore';
+import {
+  createTestDevice,
+  flushPromises,
+  seedSession,
+} from '../support/TestDevice';
 import { TestTeam } from '../support/TestTeam';
 
 let team: TestTeam;
@@ -109,4 +118,18 @@ it('downloads the whole library in batches when asked', async () => {
   const { requestLog } = store.connection;
   expect(store.select(selectLibraryDownload).storedCount).toBe(120);
   expect(requestLog.filter(line => line.endsWith('/charts'))).toHaveLength(3);
+});
+
+it('counts a song that a later page of the first sync has yet to deliver', async () => {
+  const song = buildSong();
+  const service = team.addService({ items: [buildSetlistItem(song)] });
+  Array.from({ length: SYNC_PAGE_SIZE }, () => team.addSong());
+  const testDevice = createTestDevice(team.server);
+  testDevice.connection.fault = (request, deliver) =>
+    request.query.since ? dropRequest(request, deliver) : deliver();
+  await seedSession(testDevice.device, team.server, team.member);
+
+  const store = await startStoreOn(testDevice);
+
+  expect(store.select(selectServiceDownload, service.id).totalCount).toBe(1);
 });

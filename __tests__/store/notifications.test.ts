@@ -58,6 +58,19 @@ it('shows a notification that was sent while the device was offline', async () =
   expect(store.device.notifications.shown).toHaveLength(1);
 });
 
+it('does not retry a notification that the system refused', async () => {
+  const store = await startStore(team, team.member);
+  const show = jest
+    .spyOn(store.device.notifications, 'show')
+    .mockRejectedValue(new Error('Not authorized'));
+  team.pushNotification(team.member, team.addService(), 'Setlist updated');
+  await flushPromises();
+
+  await store.sync();
+
+  expect(show).toHaveBeenCalledTimes(1);
+});
+
 it('removes shown notifications at sign-out', async () => {
   const store = await startStore(team, team.member);
   team.pushNotification(team.member, team.addService(), 'Setlist updated');

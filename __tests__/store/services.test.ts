@@ -1,4 +1,8 @@
-import { limitFault, respondWithError } from '../../dev/fakeServer';
+import {
+  dropResponse,
+  limitFault,
+  respondWithError,
+} from '../../dev/fakeServer';
 import { MINUTE_MS } from '../../model/dates';
 import {
   selectNextService,
@@ -139,6 +143,22 @@ describe('publishService', () => {
     expect(team.services).toMatchObject([{ status: 'draft' }]);
   });
 
+  it('does not conflict with a later edit when its response was lost', async () => {
+    const { id } = team.addService({ status: 'draft' });
+    const store = await startStore(team, team.leader);
+    store.connection.fault = dropResponse;
+    await expect(store.dispatch(publishService(id))).rejects.toThrow();
+    await store.setConnected(false);
+    store.connection.fault = null;
+    await store.dispatch(updateService(id, () => ({ title: 'Easter' })));
+
+    await store.setConnected(true);
+
+    expect(team.services).toMatchObject([
+      { title: 'Easter', status: 'published' },
+    ]);
+  });
+
   it('does not conflict with an edit made during the request', async () => {
     const { id } = team.addService({ status: 'draft' });
     const store = await startStore(team, team.leader);
@@ -195,4 +215,18 @@ it('sends a song’s deletion after the earlier edits of its service', async () 
     `PUT /services/${id}`,
     `DELETE /songs/${song.id}`,
   ]);
+});
+
+it('shows a cancellation while the user’s edit is in conflict', async () => {
+  const { id } = team.addService();
+  const store = await startStore(team, team.leader);
+  team.editService(id, { title: 'Theirs', status: 'cancelled' });
+
+  await store.dispatch(updateService(id, () => ({ title: 'Mine' })));
+  await store.sync();
+
+  expect(store.select(selectService, id)).toMatchObject({
+    title: 'Mine',
+    status: 'cancelled',
+  });
 });

@@ -2,7 +2,10 @@ import { selectSessionStatus } from '../../store/session/selectors';
 import { deleteAccount } from '../../store/session/thunks';
 import { selectSongs } from '../../store/songs/selectors';
 import { saveSong } from '../../store/songs/thunks';
-import { selectRevokedTeamName } from '../../store/sync/selectors';
+import {
+  selectRevokedTeamName,
+  selectRevokedUnsentCount,
+} from '../../store/sync/selectors';
 import { leaveTeam, setMemberRole } from '../../store/teams/rosterThunks';
 import {
   selectActiveTeam,
@@ -10,7 +13,11 @@ import {
   selectMembersById,
   selectTeams,
 } from '../../store/teams/selectors';
-import { createTeam, switchTeam } from '../../store/teams/thunks';
+import {
+  createTeam,
+  dismissRevocation,
+  switchTeam,
+} from '../../store/teams/thunks';
 import { buildSongFields } from '../support/factories';
 import { startStore } from '../support/startStore';
 import { flushPromises } from '../support/TestDevice';
@@ -96,6 +103,30 @@ describe('a revoked membership', () => {
     expect(store.select(selectActiveTeam)).toBeNull();
     expect(store.select(selectRevokedTeamName)).toBe('Sunday Band');
     expect([...store.device.storage.entries].join()).not.toContain(team.id);
+  });
+
+  it('says after a restart how many unsent edits it deleted', async () => {
+    const firstStore = await startStore(team, team.member);
+    team.db.removeMember(team.id, team.member.id);
+    await firstStore.dispatch(
+      saveSong({ version: 0, fields: buildSongFields() }),
+    );
+    await firstStore.sync();
+
+    const store = await firstStore.restart();
+
+    expect(store.select(selectRevokedUnsentCount)).toBe(1);
+  });
+
+  it('is not announced again once dismissed', async () => {
+    const firstStore = await startStore(team, team.member);
+    team.db.removeMember(team.id, team.member.id);
+    await firstStore.sync();
+    await firstStore.dispatch(dismissRevocation());
+
+    const store = await firstStore.restart();
+
+    expect(store.select(selectRevokedTeamName)).toBeNull();
   });
 
   it('leaves the user’s other team', async () => {

@@ -19,10 +19,17 @@ export interface DeviceRecord {
   themeName: ThemeName;
 }
 
+/** A removal from a team that the user has not acknowledged yet. */
+export interface Revocation {
+  teamName: string;
+  unsentCount: number;
+}
+
 export interface AccountRecord {
   user: User;
   activeTeamId: string | null;
   settings: Partial<Settings>;
+  revocation?: Revocation | null;
 }
 
 export type TablesByTeam = Readonly<Record<string, Tables | undefined>>;

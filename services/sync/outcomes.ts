@@ -9,6 +9,7 @@ import {
 } from './queue';
 import { extendVersionRange, rebaseEdit } from './rebase';
 import { deleteServerRecord, storeServerRecord } from './serverRecords';
+import { hasSameContent } from './serviceState';
 import { type Change, deleteRow, putRow, type Tables } from './tables';
 
 /** On a conflict in these, the user's edit becomes a record of its own. */
@@ -117,6 +118,23 @@ function updateQueue(
   return [putRow('mutations', mutation.id, { ...mutation, failure })];
 }
 
+/** Returns whether the server's service has only been published or cancelled. */
+function isStatusOnlyConflict(
+  tables: Tables,
+  { action, collection, record }: Mutation,
+  serverRecord: MutationFailure['serverRecord'],
+): serverRecord is Service {
+  if (action !== 'save' || collection !== 'services' || !serverRecord) {
+    return false;
+  }
+  const base = tables.services[record.id];
+  return (
+    base?.version === record.version &&
+    serverRecord.version > record.version &&
+    hasSameContent(base, serverRecord as Service)
+  );
+}
+
 /** Returns the changes after the server rejected `mutation` with `error`. */
 export function rejectMutation(
   tables: Tables,
@@ -125,6 +143,12 @@ export function rejectMutation(
   generateId: () => string,
 ): Change[] {
   const failure = toFailure(error);
+  const { serverRecord } = failure;
+  if (isStatusOnlyConflict(tables, mutation, serverRecord)) {
+    // This may be the user's own Publish, whose response was lost.
+    const { version } = mutation.record as Service;
+    return applyOwnWrite(tables, 'services', version, serverRecord);
+  }
   return [
     ...storeServerState(tables, mutation, failure),
     ...updateQueue(tables, mutation, failure, generateId),

@@ -76,15 +76,21 @@ export function applyLocalChange(change: Change): AppThunk {
   };
 }
 
-/** Persists the current user, active team and settings. */
+/** Persists the current user, active team, settings and revocation notice. */
 export function persistAccount(): AppThunk {
   return (dispatch, getState, { cacheStorage }) =>
     dispatch(
       writeInBackground(async () => {
         const { user, activeTeamId } = getState().session;
         const { settings } = getState().preferences;
+        const { revocation } = getState().sync;
         if (user) {
-          await cacheStorage.writeAccount({ user, activeTeamId, settings });
+          await cacheStorage.writeAccount({
+            user,
+            activeTeamId,
+            settings,
+            revocation,
+          });
         }
       }),
     );

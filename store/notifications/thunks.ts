@@ -62,7 +62,10 @@ export function showNotifications(teamId: string): AppThunk {
     );
     for (const notification of notifications) {
       const { id, title, body, serviceId } = notification;
-      await device.notifications.show({ id, title, body, teamId, serviceId });
+      // iOS can reject without permission, which a retry would not change.
+      await device.notifications
+        .show({ id, title, body, teamId, serviceId })
+        .catch(() => {});
       await dispatch(
         commitChanges(teamId, tables => [
           putRow('notifications', id, { ...notification, isShown: true }),

@@ -6,6 +6,7 @@ import { selectMutationsByRecord, selectTables } from '../cache/selectors';
 import { selectSettings } from '../preferences/selectors';
 import { selectService, selectUpcomingServices } from '../services/selectors';
 import { selectSongsById } from '../songs/selectors';
+import { selectFirstSyncStatus } from '../sync/selectors';
 import type { RootState } from '../types';
 
 export interface DownloadProgress {
@@ -48,10 +49,11 @@ export const selectIsSongReadyOffline = (
 ): boolean => selectReadySongIds(state).has(songId);
 
 export const selectServiceDownload = createSelector(
-  [selectService, selectSongsById, selectReadySongIds],
-  (service, songsById, readySongIds): DownloadProgress => {
+  [selectService, selectSongsById, selectReadySongIds, selectFirstSyncStatus],
+  (service, songsById, readySongIds, firstSyncStatus): DownloadProgress => {
+    // An unknown song is a deleted one only after the first sync's last page.
     const songIds = getSongIds(service ? [service] : []).filter(
-      songId => songsById[songId],
+      songId => songsById[songId] || firstSyncStatus !== 'done',
     );
     return {
       storedCount: songIds.filter(songId => readySongIds.has(songId)).length,

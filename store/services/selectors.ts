@@ -3,7 +3,7 @@ import { getValues } from '../../model/byId';
 import { getLocalDate, toInstant } from '../../model/dates';
 import { getSongIds, getStartTime, sortServices } from '../../model/services';
 import type { ById, Service } from '../../model/types';
-import { applyRsvps } from '../../services/sync/rsvps';
+import { applyServiceState } from '../../services/sync/serviceState';
 import {
   createRecordsSelector,
   selectMutationsByRecord,
@@ -32,7 +32,7 @@ export const selectServicesById = createSelector(
     selectMutationsByRecord,
     (state: RootState) => state.session.user?.id ?? '',
   ],
-  applyRsvps,
+  applyServiceState,
 );
 
 export const selectService = (

@@ -1,6 +1,7 @@
 import { createLocalError } from '../../model/errors';
 import type { Schemas, SongRevision } from '../../model/types';
 import { listSongRevisions } from '../../services/api/songs';
+import { selectSyncState } from '../sync/selectors';
 import type { AppThunk } from '../types';
 import { selectSong } from './selectors';
 import { saveSong } from './thunks';
@@ -27,6 +28,10 @@ export function restoreSongRevision(revision: SongRevision): AppThunk {
     const song = selectSong(getState(), songId);
     if (!song) {
       throw createLocalError('not_found');
+    }
+    // An unsent edit is not in the history yet, so a restore would erase it.
+    if (selectSyncState(getState(), songId) !== 'synced') {
+      throw createLocalError('unsent_edits');
     }
     await dispatch(saveSong({ id: songId, version: song.version, fields }));
   };

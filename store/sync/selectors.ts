@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getValues } from '../../model/byId';
 import type { SyncState } from '../../services/sync/mutations';
 import { getSyncState } from '../../services/sync/queue';
+import type { Tables } from '../../services/sync/tables';
 import { selectMutationsByRecord, selectTables } from '../cache/selectors';
 import type { RootState } from '../types';
 
@@ -14,7 +15,11 @@ export const selectHasStorageFailed = (state: RootState): boolean =>
   state.sync.hasStorageFailed;
 
 export const selectRevokedTeamName = (state: RootState): string | null =>
-  state.sync.revokedTeamName;
+  state.sync.revocation?.teamName ?? null;
+
+/** Counts the unsent edits that were deleted with the revoked team's cache. */
+export const selectRevokedUnsentCount = (state: RootState): number =>
+  state.sync.revocation?.unsentCount ?? 0;
 
 /** Returns whether the active team's records have been downloaded once. */
 export function selectFirstSyncStatus(
@@ -33,14 +38,25 @@ export const selectSyncState = (
   recordId: string,
 ): SyncState => getSyncState(selectMutationsByRecord(state)[recordId]);
 
+function countUnsentRecords({ mutations, pdfUploads }: Tables): number {
+  return new Set([
+    ...getValues(mutations).map(mutation => mutation.record.id),
+    ...getValues(pdfUploads).map(upload => upload.songId),
+  ]).size;
+}
+
+/** Counts the active team's records that have unsent edits. */
+export const selectTeamUnsentCount = createSelector(
+  [selectTables],
+  countUnsentRecords,
+);
+
 /** Counts the records, in all of the user's teams, that have unsent edits. */
 export const selectUnsentCount = createSelector(
   [(state: RootState) => state.cache],
-  (cache): number => {
-    const recordIds = getValues(cache).flatMap(({ mutations, pdfUploads }) => [
-      ...getValues(mutations).map(mutation => mutation.record.id),
-      ...getValues(pdfUploads).map(upload => upload.songId),
-    ]);
-    return new Set(recordIds).size;
-  },
+  (cache): number =>
+    getValues(cache).reduce(
+      (sum, tables) => sum + countUnsentRecords(tables),
+      0,
+    ),
 );

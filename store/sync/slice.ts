@@ -1,20 +1,20 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { sessionEnded } from '../session/slice';
+import type { Revocation } from '../../services/sync/CacheStorage';
+import { sessionEnded, sessionStarted } from '../session/slice';
 
 interface SyncStatus {
   isOffline: boolean;
   hasLastSyncFailed: boolean;
   /** Whether a write that no screen awaited has failed. */
   hasStorageFailed: boolean;
-  /** The name of a team that the user was removed from. */
-  revokedTeamName: string | null;
+  revocation: Revocation | null;
 }
 
 const initialState: SyncStatus = {
   isOffline: false,
   hasLastSyncFailed: false,
   hasStorageFailed: false,
-  revokedTeamName: null,
+  revocation: null,
 };
 
 export const syncSlice = createSlice({
@@ -36,14 +36,19 @@ export const syncSlice = createSlice({
     storageFailureDismissed(state) {
       state.hasStorageFailed = false;
     },
-    membershipRevoked(state, { payload }: PayloadAction<string>) {
-      state.revokedTeamName = payload;
+    membershipRevoked(state, { payload }: PayloadAction<Revocation>) {
+      state.revocation = payload;
     },
     revocationDismissed(state) {
-      state.revokedTeamName = null;
+      state.revocation = null;
     },
   },
-  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(sessionStarted, (state, { payload }) => {
+        state.revocation = payload.revocation ?? null;
+      })
+      .addCase(sessionEnded, () => initialState),
 });
 
 export const {

@@ -2,12 +2,15 @@ import type { Team } from '../../model/types';
 import * as teamsApi from '../../services/api/teams';
 import { getTeamDirectory } from '../../services/sync/pdfFiles';
 import { teamCacheRemoved } from '../cache/reducer';
+import { withActiveTeam } from '../cache/selectors';
 import { commitTeam, persistAccount, writeInBackground } from '../cache/thunks';
 import { reconcileReminders } from '../notifications/reminders';
 import { requireUserId } from '../session/selectors';
 import { teamActivated } from '../session/slice';
-import { membershipRevoked } from '../sync/slice';
+import { selectTeamUnsentCount } from '../sync/selectors';
+import { membershipRevoked, revocationDismissed } from '../sync/slice';
 import type { AppThunk } from '../types';
+import { selectActiveTeam } from './selectors';
 
 export function switchTeam(teamId: string | null): AppThunk {
   return (dispatch, _getState, { tasks }) => {
@@ -77,10 +80,19 @@ export function removeTeam(teamId: string): AppThunk {
 /** Removes a team that no longer has the user as a member, and says so. */
 export function revokeTeam(teamId: string): AppThunk {
   return async (dispatch, getState) => {
-    const team = getState().cache[teamId]?.teams[teamId];
-    await dispatch(removeTeam(teamId));
+    const state = withActiveTeam(getState(), teamId);
+    const team = selectActiveTeam(state);
     if (team) {
-      dispatch(membershipRevoked(team.name));
+      const unsentCount = selectTeamUnsentCount(state);
+      dispatch(membershipRevoked({ teamName: team.name, unsentCount }));
     }
+    await dispatch(removeTeam(teamId));
+  };
+}
+
+export function dismissRevocation(): AppThunk {
+  return dispatch => {
+    dispatch(revocationDismissed());
+    return dispatch(persistAccount());
   };
 }

@@ -44,7 +44,7 @@ export class EditLedger {
     this.savedEditIds.add(getEditIds(text).at(-1)!);
   }
 
-  /** The user was shown `text` in a conflict, or deleted it on purpose. */
+  /** The user was shown `text` in a conflict, or replaced it on purpose. */
   recordAccounted(text: string): void {
     getEditIds(text).forEach(editId => this.accountedEditIds.add(editId));
   }
@@ -70,14 +70,16 @@ export class EditLedger {
     this.recordAccounted(text);
 
     const editIds = getEditIds(text);
-    const previousEditId = previous && getEditIds(getText(previous)).at(-1);
-    const isOverwrittenUnseen =
-      previousEditId &&
-      !editIds.includes(previousEditId) &&
-      !this.overridableEditIds.get(text)?.includes(previousEditId) &&
-      getDeviceName(previousEditId) !== getDeviceName(editIds.at(-1)!);
-    if (isOverwrittenUnseen) {
-      this.violations.push(`${text} overwrote unseen ${previousEditId}`);
+    const knownEditIds = [
+      ...editIds,
+      ...(this.overridableEditIds.get(text) ?? []),
+    ];
+    const deviceName = getDeviceName(editIds.at(-1)!);
+    const unseenEditIds = getEditIds(previous ? getText(previous) : '').filter(
+      id => !knownEditIds.includes(id) && getDeviceName(id) !== deviceName,
+    );
+    if (unseenEditIds.length > 0) {
+      this.violations.push(`${text} overwrote unseen ${unseenEditIds}`);
     }
   }
 

@@ -102,11 +102,17 @@ export class SimulatedDevice {
   /** Opens an editor on a record, or saves the editor that is open. */
   edit(collection: TextCollection, choice: number): void {
     if (this.editor) {
+      this.acceptOwnOverwrite(this.editor);
       this.save(this.editor);
       this.editor = null;
     } else {
       this.editor = this.open(collection, choice);
     }
+  }
+
+  /** Edits a record in one step, even while its editor is open. */
+  quickEdit(collection: TextCollection, choice: number): void {
+    this.save(this.open(collection, choice));
   }
 
   create(collection: TextCollection): void {
@@ -159,6 +165,14 @@ export class SimulatedDevice {
       this.run(keepMine(recordId));
     } else {
       this.run(saveAsNew(recordId));
+    }
+  }
+
+  /** Nobody conflicts with themselves: the user's later save replaces their own. */
+  private acceptOwnOverwrite({ collection, id }: OpenedRecord): void {
+    const record = this.getRecords(collection).find(other => other.id === id);
+    if (record) {
+      this.world.ledger.recordAccounted(getText(record));
     }
   }
 

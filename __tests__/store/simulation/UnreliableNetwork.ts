@@ -42,6 +42,15 @@ export class UnreliableNetwork {
     }
   }
 
+  /** Answers one request with a 500, whether or not the server has applied it. */
+  fail(choice: number): void {
+    const exchange = this.pick(choice);
+    if (exchange) {
+      const body = { code: 'server_error', message: 'Try again.' };
+      exchange.response = { status: 500, body };
+    }
+  }
+
   /** Times out on the device, while the request can still reach the server. */
   timeOut(choice: number): void {
     this.pick(choice)?.reject(new Error('timeout of 10000ms exceeded'));

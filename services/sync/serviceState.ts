@@ -2,11 +2,21 @@ import { getValues } from '../../model/byId';
 import type { ById, Service } from '../../model/types';
 import type { Mutation } from './mutations';
 
+function getContentJson(service: Service): string {
+  const { status, rsvps, version, updatedAt, updatedBy, ...content } = service;
+  return JSON.stringify(content);
+}
+
+/** Returns whether two server versions differ in nothing that a save writes. */
+export function hasSameContent(left: Service, right: Service): boolean {
+  return getContentJson(left) === getContentJson(right);
+}
+
 /**
- * Returns `services` with current replies. A queued edit of a service holds the
- * replies of its own time, and the reply of `userId` may still be queued.
+ * Returns `services` with their current status and replies. A queued save holds
+ * those of its own time, and the reply of `userId` may still be queued.
  */
-export function applyRsvps(
+export function applyServiceState(
   services: ById<Service>,
   serverServices: ById<Service>,
   mutationsByRecord: ById<Mutation[]>,
@@ -17,9 +27,10 @@ export function applyRsvps(
 
   for (const [{ record }] of queues) {
     const service = services[record.id];
-    const rsvps = serverServices[record.id]?.rsvps;
-    if (service && rsvps && service.rsvps !== rsvps) {
-      changedServices[service.id] = { ...service, rsvps };
+    const serverService = serverServices[record.id];
+    if (service && serverService && service !== serverService) {
+      const { status, rsvps } = serverService;
+      changedServices[service.id] = { ...service, status, rsvps };
     }
   }
 
