@@ -1,6 +1,6 @@
 import { TZDateMini, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { resolveTimeZone } from './timeZones';
+import { resolveTimeZone } from './resolveTimeZone';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;

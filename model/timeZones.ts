@@ -1,41 +1,26 @@
-import { tzOffset } from '@date-fns/tz';
+import { normalizeText } from './text';
+// The zones of the tz database's zone.tab, because Hermes has no Intl.supportedValuesOf.
+import timeZoneNames from './timeZoneNames.json';
 
-/** Renamed zones. A phone's time zone database may know only one of each pair. */
-const ALIASES = [
-  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
-  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
-  ['America/Kentucky/Louisville', 'America/Louisville'],
-  ['America/Nuuk', 'America/Godthab'],
-  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
-  ['Asia/Kathmandu', 'Asia/Katmandu'],
-  ['Asia/Kolkata', 'Asia/Calcutta'],
-  ['Asia/Yangon', 'Asia/Rangoon'],
-  ['Atlantic/Faroe', 'Atlantic/Faeroe'],
-  ['Europe/Kyiv', 'Europe/Kiev'],
-  ['UTC', 'GMT'],
-];
-
-const resolvedNames = new Map<string, string>();
-
-function getEquivalentNames(timeZone: string): string[] {
-  return [timeZone, ...(ALIASES.find(pair => pair.includes(timeZone)) ?? [])];
+/** Splits "America/Indiana/Tell_City" into city "Tell City" and region "America, Indiana". */
+export function parseTimeZone(timeZone: string): {
+  city: string;
+  region: string;
+} {
+  const segments = timeZone.replace(/_/g, ' ').split('/');
+  return {
+    city: segments[segments.length - 1],
+    region: segments.slice(0, -1).join(', '),
+  };
 }
 
-function findSupportedName(timeZone: string): string | undefined {
-  return getEquivalentNames(timeZone).find(
-    name => !Number.isNaN(tzOffset(name, new Date())),
+/** Returns the zones whose name contains `query`, with `pinnedTimeZones` first. */
+export function searchTimeZones(
+  query: string,
+  pinnedTimeZones: readonly string[],
+): string[] {
+  const normalizedQuery = normalizeText(query.trim()).replace(/\s+/g, '_');
+  return [...new Set([...pinnedTimeZones, ...timeZoneNames])].filter(timeZone =>
+    timeZone.toLowerCase().includes(normalizedQuery),
   );
-}
-
-/** Returns a name for `timeZone` that this phone knows, or else its own zone. */
-export function resolveTimeZone(timeZone: string): string {
-  let name = resolvedNames.get(timeZone);
-  if (name === undefined) {
-    name =
-      findSupportedName(timeZone) ??
-      findSupportedName(Intl.DateTimeFormat().resolvedOptions().timeZone) ??
-      '+00:00';
-    resolvedNames.set(timeZone, name);
-  }
-  return name;
 }
