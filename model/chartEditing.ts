@@ -51,3 +51,39 @@ export function suggestSectionLabels(text: string): string[] {
 export function getLineIndex(text: string, offset: number): number {
   return text.slice(0, offset).split('\n').length - 1;
 }
+
+/** Typing and autocorrection insert less than this at once. */
+const MIN_PASTE_LENGTH = 12;
+
+/** Returns the whole lines of `nextText` that one paste changed, or null if the edit was no paste. */
+export function findPastedLines(
+  previousText: string,
+  nextText: string,
+): string | null {
+  const maxSharedLength = Math.min(previousText.length, nextText.length);
+  let prefixLength = 0;
+  while (
+    prefixLength < maxSharedLength &&
+    previousText[prefixLength] === nextText[prefixLength]
+  ) {
+    prefixLength += 1;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < maxSharedLength &&
+    previousText[previousText.length - 1 - suffixLength] ===
+      nextText[nextText.length - 1 - suffixLength]
+  ) {
+    suffixLength += 1;
+  }
+  const endOffset = nextText.length - suffixLength;
+  if (endOffset - prefixLength < MIN_PASTE_LENGTH) {
+    return null;
+  }
+  const lineStartOffset = nextText.slice(0, prefixLength).lastIndexOf('\n') + 1;
+  const lineEndOffset = nextText.indexOf('\n', endOffset - 1);
+  return nextText.slice(
+    lineStartOffset,
+    lineEndOffset === -1 ? undefined : lineEndOffset,
+  );
+}

@@ -46,7 +46,11 @@ export { convertPastedText } from './import/convertPastedText';
 export { decodeSongFile } from './import/fileChecks';
 export { ImportError, MAX_SONG_FILE_BYTES } from './import/ImportError';
 export type { ImportErrorCode } from './import/ImportError';
-export { importSongs, iterateSongs } from './import/importSongs';
+export {
+  getTitleFromFileName,
+  importSongs,
+  iterateSongs,
+} from './import/importSongs';
 export type { ImportedSong, SongFields } from './import/types';
 export { createClickTrack } from './metronome/clickTrack';
 export type { ClickTrack } from './metronome/clickTrack';

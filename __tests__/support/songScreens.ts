@@ -29,5 +29,6 @@ export async function renderNewSongEditor(
   const app = await renderApp(team, team.leader);
   await openTab('Library');
   await pressButton('+ Song');
+  await pressButton(/Type or paste/);
   return app;
 }

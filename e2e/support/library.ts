@@ -9,6 +9,7 @@ export function getTextbox(page: Page, name: string): Locator {
 export async function openNewSong(page: Page): Promise<void> {
   await openTab(page, 'Library');
   await getButton(page, '+ Song').click();
+  await getButton(page, /Type or paste/).click();
 }
 
 export async function openSongEditor(page: Page, title: string): Promise<void> {

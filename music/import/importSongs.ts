@@ -12,7 +12,7 @@ import { collapseSpaces, normalizeWhitespace } from './whitespace';
 const SONG_SEPARATOR = /^[ \t]*\{(?:new_song|ns)\}[ \t]*$/im;
 
 /** `amazing_grace.txt` is `Amazing Grace`. */
-function getTitleFromFileName(fileName: string): string {
+export function getTitleFromFileName(fileName: string): string {
   const baseName = fileName.split(/[/\\]/).at(-1) ?? '';
   const title = collapseSpaces(
     baseName.replace(/\.[a-z]{2,8}$/i, '').replace(/_/g, ' '),

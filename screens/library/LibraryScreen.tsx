@@ -1,25 +1,73 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { MenuSheet } from '../../components/sheet/MenuSheet';
 import type { SongSummary } from '../../model/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectSongs } from '../../store/songs/selectors';
+import { Row } from '../../theme';
 import { SongBrowser } from '../shared/songBrowser/SongBrowser';
 import { TabScreen } from '../shared/TabScreen';
+import { ExportLibrarySheet } from './export/ExportLibrarySheet';
+import { AddSongSheet } from './list/AddSongSheet';
 import { SongRow } from './list/SongRow';
+import { useStartPdfImport } from './pdfImport/useStartPdfImport';
+
+type SheetName = 'add' | 'menu' | 'export';
 
 function renderSong(song: SongSummary): ReactElement {
   return <SongRow song={song} />;
 }
 
 export function LibraryScreen(): ReactElement {
-  const navigation = useNavigation();
-  const addSong = (): void => navigation.navigate('SongEditor', {});
+  const startPdfImport = useStartPdfImport();
+  const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <TabScreen
       title="Library"
-      action={<Button label="+ Song" onPress={addSong} />}
+      action={
+        <Row $gap={4}>
+          {hasSongs && (
+            <IconButton
+              icon="dots-vertical"
+              label="Library options"
+              onPress={() => setOpenSheet('menu')}
+            />
+          )}
+          <Button label="+ Song" onPress={() => setOpenSheet('add')} />
+        </Row>
+      }
     >
-      <SongBrowser renderSong={renderSong} onAddSong={addSong} />
+      <SongBrowser
+        renderSong={renderSong}
+        onAddSong={() => setOpenSheet('add')}
+        importButton={
+          <Button
+            label="Import PDF"
+            variant="neutral"
+            onPress={() => startPdfImport()}
+          />
+        }
+      />
+      {openSheet === 'add' && <AddSongSheet onClose={closeSheet} />}
+      {openSheet === 'menu' && (
+        <MenuSheet
+          title="Library"
+          actions={[
+            {
+              label: 'Export library',
+              icon: 'file-export-outline',
+              description: 'Every song in one ChordPro file',
+              onPress: () => setOpenSheet('export'),
+            },
+          ]}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'export' && <ExportLibrarySheet onClose={closeSheet} />}
     </TabScreen>
   );
 }

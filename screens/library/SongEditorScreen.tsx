@@ -4,34 +4,37 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Header } from '../../components/Header';
-import { EMPTY_SONG_FIELDS } from '../../model/songs';
-import { createSongDraft } from '../../store/drafts/songDraft';
+import { createSongDraft, type SongDraft } from '../../store/drafts/songDraft';
 import { useChart } from '../../store/songs/useChart';
 import { AppScreen } from '../shared/AppScreen';
 import { ChartUnavailable } from '../shared/ChartUnavailable';
+import { createNewSongDraft, type NewSongSource } from './editor/newSongDraft';
 import { SongEditor } from './editor/SongEditor';
 
-const EMPTY_DRAFT = createSongDraft(
-  { ...EMPTY_SONG_FIELDS, originalKey: '' },
-  0,
-);
+type Params = NewSongSource & {
+  /** Undefined for a new song. */
+  songId?: string;
+  /** Returns to the previous screen after saving a new song, instead of opening the song. */
+  shouldReturn?: boolean;
+};
 
-export function SongEditorScreen({
-  route,
-}: StaticScreenProps<{ songId?: string }>): ReactElement {
-  const { songId } = route.params;
+function ExistingSongEditor({ songId }: { songId: string }): ReactElement {
   const navigation = useNavigation();
   const { song, status, retry } = useChart(songId);
   // Pinned, so that an update or a deletion during editing does not replace the form.
-  const [initialDraft, setInitialDraft] = useState(
-    songId ? undefined : EMPTY_DRAFT,
-  );
+  const [initialDraft, setInitialDraft] = useState<SongDraft>();
   if (!initialDraft && song) {
     setInitialDraft(createSongDraft(song, song.version));
   }
 
   if (initialDraft) {
-    return <SongEditor songId={songId} initialDraft={initialDraft} />;
+    return (
+      <SongEditor
+        songId={songId}
+        draftKey={`song:${songId}`}
+        initialDraft={initialDraft}
+      />
+    );
   }
   return (
     <AppScreen
@@ -39,5 +42,19 @@ export function SongEditorScreen({
     >
       <ChartUnavailable status={status} onRetry={retry} />
     </AppScreen>
+  );
+}
+
+export function SongEditorScreen({
+  route: { params },
+}: StaticScreenProps<Params>): ReactElement {
+  return params.songId ? (
+    <ExistingSongEditor songId={params.songId} />
+  ) : (
+    <SongEditor
+      {...createNewSongDraft(params)}
+      pickedPdfPath={params.pdf?.path}
+      shouldReturn={params.shouldReturn}
+    />
   );
 }

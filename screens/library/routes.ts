@@ -1,5 +1,7 @@
 import { conflictModals } from '../conflict/routes';
+import { SongImportScreen } from './import/SongImportScreen';
 import { LibraryScreen } from './LibraryScreen';
+import { pdfImportModals } from './pdfImport/routes';
 import { SongDetailScreen } from './SongDetailScreen';
 import { SongEditorScreen } from './SongEditorScreen';
 import { SongHistoryScreen } from './SongHistoryScreen';
@@ -14,5 +16,7 @@ export const libraryScreens = {
 
 export const libraryModals = {
   SongEditor: SongEditorScreen,
+  SongImport: SongImportScreen,
+  ...pdfImportModals,
   ...conflictModals,
 };

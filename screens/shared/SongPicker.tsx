@@ -70,7 +70,9 @@ export function SongPicker({ includedSongIds, onAdd }: Props): ReactElement {
     >
       <SongBrowser
         renderSong={renderSong}
-        onAddSong={() => navigation.navigate('SongEditor', {})}
+        onAddSong={() =>
+          navigation.navigate('SongEditor', { shouldReturn: true })
+        }
       />
     </AppScreen>
   );

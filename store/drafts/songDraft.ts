@@ -30,7 +30,9 @@ export type SongDraftAction =
   | { type: 'setText'; field: SongTextField; text: string }
   | { type: 'setTagInput'; text: string }
   | { type: 'addTag'; tag: string }
-  | { type: 'removeTag'; tag: string };
+  | { type: 'removeTag'; tag: string }
+  | { type: 'convertPaste'; pastedText: string; fields: SongFields }
+  | { type: 'replace'; draft: SongDraft };
 
 export function createSongDraft(
   fields: SongFields,
@@ -47,6 +49,25 @@ export function createSongDraft(
 function appendTag(tags: string[], text: string): string[] {
   const tag = text.trim();
   return tag === '' || hasTag(tags, tag) ? tags : [...tags, tag];
+}
+
+/** Replaces `pastedText` with the chart of `fields`, whose other values fill the draft's empty fields. */
+function convertPaste(
+  draft: SongDraft,
+  pastedText: string,
+  fields: SongFields,
+): SongDraft {
+  const pastedDraft = createSongDraft(fields, draft.version);
+  const texts = Object.fromEntries(
+    TEXT_FIELDS.map(field => [field, draft[field] || pastedDraft[field]]),
+  );
+  return {
+    ...draft,
+    ...texts,
+    tags: fields.tags.reduce(appendTag, draft.tags),
+    // A replacer function keeps "$" in the lyrics literal.
+    chartText: draft.chartText.replace(pastedText, () => pastedDraft.chartText),
+  };
 }
 
 export function songDraftReducer(
@@ -73,6 +94,10 @@ export function songDraftReducer(
       };
     case 'removeTag':
       return { ...draft, tags: draft.tags.filter(tag => tag !== action.tag) };
+    case 'convertPaste':
+      return convertPaste(draft, action.pastedText, action.fields);
+    case 'replace':
+      return action.draft;
   }
 }
 

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { listOriginalKeys, listTags } from '../../model/songFilters';
-import { createSongSearch } from '../../model/songSearch';
+import { createSongSearch, normalizeWords } from '../../model/songSearch';
 import { selectSongs } from '../songs/selectors';
+import type { RootState } from '../types';
 
 export const selectSongSearch = createSelector([selectSongs], songs =>
   createSongSearch(songs),
@@ -13,3 +14,14 @@ export const selectOriginalKeys = createSelector(
   [selectSongs],
   listOriginalKeys,
 );
+
+const selectNormalizedTitles = createSelector(
+  [selectSongs],
+  songs => new Set(songs.map(song => normalizeWords(song.title))),
+);
+
+export function selectHasSongTitle(state: RootState, title: string): boolean {
+  return (
+    title !== '' && selectNormalizedTitles(state).has(normalizeWords(title))
+  );
+}

@@ -6,16 +6,26 @@ import { canDeleteSongs } from '../../../model/permissions';
 import type { SongSummary } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActiveTeam } from '../../../store/teams/selectors';
+import { ShareSongSheet } from '../export/ShareSongSheet';
 import { DeleteSongSheet } from './DeleteSongSheet';
 
 /** The buttons in Song detail's header, and the sheets that they open. */
 export function SongActions({ song }: { song: SongSummary }): ReactElement {
   const navigation = useNavigation();
   const canDelete = canDeleteSongs(useAppSelector(selectActiveTeam));
-  const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
+  const [openSheet, setOpenSheet] = useState<
+    'share' | 'menu' | 'delete' | null
+  >(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
+      {song.chartType === 'text' && (
+        <IconButton
+          icon="export-variant"
+          label="Share"
+          onPress={() => setOpenSheet('share')}
+        />
+      )}
       <IconButton
         icon="history"
         label="History"
@@ -27,6 +37,9 @@ export function SongActions({ song }: { song: SongSummary }): ReactElement {
           label="More"
           onPress={() => setOpenSheet('menu')}
         />
+      )}
+      {openSheet === 'share' && (
+        <ShareSongSheet song={song} onClose={closeSheet} />
       )}
       {openSheet === 'menu' && (
         <MenuSheet

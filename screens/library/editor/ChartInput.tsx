@@ -13,6 +13,8 @@ import {
 } from '../../../model/chartEditing';
 import { Column } from '../../../theme';
 import { ChartInsertBar } from './ChartInsertBar';
+import { PasteOffer } from './PasteOffer';
+import { usePasteOffer } from './usePasteOffer';
 import type { SongForm } from './useSongForm';
 
 const PLACEHOLDER = '{Verse 1}\n[G]Amazing [C]grace, how [G]sweet';
@@ -35,6 +37,7 @@ type Props = {
 
 export function ChartInput({ form, onCursorLineChange }: Props): ReactElement {
   const { chartText } = form.draft;
+  const { paste, detectPaste, dismissPaste } = usePasteOffer(chartText);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const lastSelection = useRef<TextSelection>({
@@ -66,6 +69,7 @@ export function ChartInput({ form, onCursorLineChange }: Props): ReactElement {
           value={chartText}
           selection={forcedSelection}
           onChangeText={text => {
+            detectPaste(text);
             setForcedSelection(undefined);
             form.setText('chartText', text);
           }}
@@ -80,6 +84,9 @@ export function ChartInput({ form, onCursorLineChange }: Props): ReactElement {
         />
       </Frame>
       <ErrorText message={form.errors.chartText} />
+      {paste && (
+        <PasteOffer paste={paste} form={form} onDismiss={dismissPaste} />
+      )}
       <ChartInsertBar
         originalKey={form.originalKey}
         chartText={chartText}

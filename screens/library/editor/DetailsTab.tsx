@@ -5,7 +5,9 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { SelectField } from '../../../components/SelectField';
 import { TextField } from '../../../components/TextField';
 import type { SongTextField } from '../../../store/drafts/songDraft';
-import { Column, Row, Secondary } from '../../../theme';
+import { useAppSelector } from '../../../store/hooks';
+import { selectHasSongTitle } from '../../../store/library/selectors';
+import { Column, metrics, Row, Secondary } from '../../../theme';
 import { getKeyOptions, getTimeSignatureOptions } from './pickerOptions';
 import { TagField } from './TagField';
 import type { SongForm } from './useSongForm';
@@ -21,8 +23,19 @@ const MusicRow = styled(Row)`
   align-items: flex-end;
 `;
 
-export function DetailsTab({ form }: { form: SongForm }): ReactElement {
+const Notices = styled(Secondary)`
+  padding: 10px 12px;
+  border-radius: ${metrics.controlRadius}px;
+  background-color: ${({ theme }) => theme.colors.warningBackground};
+`;
+
+type Props = { form: SongForm; isNewSong: boolean; notices: string[] };
+
+export function DetailsTab({ form, isNewSong, notices }: Props): ReactElement {
   const { draft, errors, originalKey } = form;
+  const isDuplicate = useAppSelector(
+    state => isNewSong && selectHasSongTitle(state, draft.title),
+  );
 
   function getInputProps(
     field: SongTextField,
@@ -37,8 +50,16 @@ export function DetailsTab({ form }: { form: SongForm }): ReactElement {
 
   return (
     <ScrollContent gap={14}>
+      {notices.length > 0 && (
+        <Notices $color="warning">{notices.join('\n')}</Notices>
+      )}
       <TextField
         label="Title"
+        hint={
+          isDuplicate
+            ? 'A song with this title is already in the library.'
+            : undefined
+        }
         autoCapitalize="words"
         {...getInputProps('title')}
       />

@@ -12,20 +12,29 @@ import {
   type SongDraft,
 } from '../../../store/drafts/songDraft';
 import { useDraft } from '../../../store/drafts/useDraft';
-import { useAppDispatch, useAsyncAction } from '../../../store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAsyncAction,
+} from '../../../store/hooks';
+import { selectPdfPath } from '../../../store/pdf/selectors';
+import { savePdfSong } from '../../../store/pdf/thunks';
 import { saveSong } from '../../../store/songs/thunks';
-import { Content, Secondary } from '../../../theme';
+import { Content } from '../../../theme';
 import { AppScreen } from '../../shared/AppScreen';
 import { useCloseAfterSave } from '../../shared/useCloseAfterSave';
 import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
 import { ChartTab } from './ChartTab';
 import { DetailsTab } from './DetailsTab';
+import { PdfTab } from './PdfTab';
 import { useSongForm } from './useSongForm';
 
 const TABS = [
   { value: 'details', label: 'Details' },
   { value: 'chart', label: 'Chart' },
 ] as const;
+
+const RESTORED_NOTICE = "We kept the changes you hadn't saved.";
 
 const TabBar = styled(Content)`
   padding-bottom: 12px;
@@ -34,21 +43,38 @@ const TabBar = styled(Content)`
 type Props = {
   /** Undefined for a new song. */
   songId?: string;
+  draftKey: string;
   /** Read once, at mount. */
   initialDraft: SongDraft;
+  /** What to check in an imported song. */
+  notices?: string[];
+  /** The file that the save moves into the library and uploads. */
+  pickedPdfPath?: string;
+  shouldReturn?: boolean;
 };
 
-export function SongEditor({ songId, initialDraft }: Props): ReactElement {
+export function SongEditor({
+  songId,
+  draftKey,
+  initialDraft,
+  notices = [],
+  pickedPdfPath,
+  shouldReturn = false,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const closeAfterSave = useCloseAfterSave();
   const [tab, setTab] = useState<'details' | 'chart'>('details');
   const { draft, dispatchDraft, isDirty, isRestored, discardDraft } = useDraft(
-    `song:${songId ?? 'new'}`,
+    draftKey,
     songDraftReducer,
     initialDraft,
   );
   const form = useSongForm(draft, dispatchDraft);
+  const pdfPath = useAppSelector(
+    state => pickedPdfPath ?? selectPdfPath(state, draft.pdfFileKey ?? ''),
+  );
+  const hasChartTab = draft.chartType === 'text' || pdfPath !== null;
   const { discardSheet, allowExit } = useDiscardPrompt({
     isDirty,
     message: "Your changes to this song haven't been saved.",
@@ -67,13 +93,16 @@ export function SongEditor({ songId, initialDraft }: Props): ReactElement {
       setTab(invalidFields[0] === 'chartText' ? 'chart' : 'details');
       return;
     }
+    const edit = { id: songId, version: draft.version, fields };
     const savedId = await dispatch(
-      saveSong({ id: songId, version: draft.version, fields }),
+      pickedPdfPath ? savePdfSong(edit, pickedPdfPath) : saveSong(edit),
     );
     discardDraft();
     allowExit();
     if (songId) {
       await closeAfterSave(songId);
+    } else if (shouldReturn) {
+      navigation.goBack();
     } else {
       navigation.dispatch(
         StackActions.replace('SongDetail', { songId: savedId }),
@@ -98,24 +127,25 @@ export function SongEditor({ songId, initialDraft }: Props): ReactElement {
       }
     >
       <TabBar $gap={8}>
-        <SegmentedControl
-          label="Part of the song"
-          options={TABS}
-          value={tab}
-          onChange={setTab}
-        />
-        <ErrorText message={saving.error?.message} />
-        {isRestored && tab === 'details' && (
-          <Secondary $color="warning">
-            We kept the changes you hadn't saved.
-          </Secondary>
+        {hasChartTab && (
+          <SegmentedControl
+            label="Part of the song"
+            options={TABS}
+            value={tab}
+            onChange={setTab}
+          />
         )}
+        <ErrorText message={saving.error?.message} />
       </TabBar>
-      {tab === 'details' ? (
-        <DetailsTab form={form} />
-      ) : (
-        <ChartTab form={form} />
+      {tab === 'details' && (
+        <DetailsTab
+          form={form}
+          isNewSong={!songId}
+          notices={isRestored ? [RESTORED_NOTICE, ...notices] : notices}
+        />
       )}
+      {tab === 'chart' &&
+        (pdfPath ? <PdfTab path={pdfPath} /> : <ChartTab form={form} />)}
       {discardSheet}
     </AppScreen>
   );

@@ -1,13 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { KeyBadge } from '../../../components/KeyBadge';
 import { ListRow } from '../../../components/ListRow';
 import type { SongSummary } from '../../../model/types';
-import { useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsSongReadyOffline } from '../../../store/offline/selectors';
+import {
+  selectPdfUpload,
+  type PdfUploadState,
+} from '../../../store/pdf/selectors';
+import { retryPdfUpload } from '../../../store/pdf/thunks';
 import { Row } from '../../../theme';
 import { SyncMark } from '../../shared/SyncMark';
+import { useErrorToast } from '../../shared/useErrorToast';
+
+const RetryButton = styled(Button)`
+  margin-left: 12px;
+`;
+
+function describeUpload(upload: PdfUploadState): string {
+  switch (upload.status) {
+    case 'waiting':
+      return 'Waiting to upload';
+    case 'uploading':
+      return `Uploading ${Math.round(upload.progress * 100)}%`;
+    case 'failed':
+      return 'Upload failed';
+  }
+}
 
 export const SongRow = memo(function SongRowContent({
   song,
@@ -15,16 +39,27 @@ export const SongRow = memo(function SongRowContent({
   song: SongSummary;
 }): ReactElement {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
   const isReadyOffline = useAppSelector(state =>
     selectIsSongReadyOffline(state, song.id),
   );
+  const upload = useAppSelector(state => selectPdfUpload(state, song.id));
   return (
     <ListRow
       title={song.title}
       subtitle={song.author}
       trailing={
-        <>
-          {isReadyOffline && (
+        <Row>
+          {song.chartType === 'pdf' && (
+            <Icon
+              name="file-pdf-box"
+              size={20}
+              color="textSecondary"
+              label="PDF chart"
+            />
+          )}
+          {isReadyOffline && !upload && (
             <Icon
               name="check-circle-outline"
               size={18}
@@ -33,12 +68,26 @@ export const SongRow = memo(function SongRowContent({
             />
           )}
           <KeyBadge musicalKey={song.originalKey} />
-        </>
+        </Row>
+      }
+      actions={
+        upload?.status === 'failed' && (
+          <RetryButton
+            label="Retry"
+            aria-label={`Retry upload of ${song.title}`}
+            variant="text"
+            onPress={() => dispatch(retryPdfUpload(song.id)).catch(showError)}
+          />
+        )
       }
       onPress={() => navigation.navigate('SongDetail', { songId: song.id })}
     >
       <Row>
-        <SyncMark recordId={song.id} />
+        {upload ? (
+          <Badge label={describeUpload(upload)} tone="warning" />
+        ) : (
+          <SyncMark recordId={song.id} />
+        )}
       </Row>
     </ListRow>
   );

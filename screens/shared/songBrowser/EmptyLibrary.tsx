@@ -6,12 +6,10 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectFirstSyncStatus } from '../../../store/sync/selectors';
 import { useRefresh } from '../../../store/sync/useRefresh';
 
+type Props = { onAddSong: () => void; importButton?: ReactElement };
+
 /** What the Library shows with no song on the device: loading, a failed first sync, or an empty team. */
-export function EmptyLibrary({
-  onAddSong,
-}: {
-  onAddSong: () => void;
-}): ReactElement {
+export function EmptyLibrary({ onAddSong, importButton }: Props): ReactElement {
   const firstSyncStatus = useAppSelector(selectFirstSyncStatus);
   const { isRefreshing, refresh } = useRefresh();
 
@@ -33,9 +31,10 @@ export function EmptyLibrary({
         <EmptyState
           icon="music-box-multiple-outline"
           title="Your team's library is empty — add your first song"
-          message="Type the chords once, and everyone can play it in any key."
+          message="Type it, paste it or import it, and everyone can play it in any key."
         >
           <Button label="Add a song" variant="filled" onPress={onAddSong} />
+          {importButton}
         </EmptyState>
       );
   }

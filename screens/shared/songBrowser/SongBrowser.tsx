@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SearchField } from '../../../components/SearchField';
 import type { SongSummary } from '../../../model/types';
@@ -10,22 +11,31 @@ import { SongFilterBar } from './SongFilterBar';
 import { SongList } from './SongList';
 import { useSongQuery } from './useSongQuery';
 
+const MIN_WIDTH_FOR_IMPORT_BUTTON = 360;
+
 type Props = {
   /** Keep its identity stable: a new function renders every visible row again. */
   renderSong: (song: SongSummary) => ReactElement;
   /** The next step in an empty library. */
   onAddSong: () => void;
+  /** Shown beside the search box where it fits, and in an empty library. */
+  importButton?: ReactElement;
 };
 
 /** The team's songs with search and filters. */
-export function SongBrowser({ renderSong, onAddSong }: Props): ReactElement {
+export function SongBrowser({
+  renderSong,
+  onAddSong,
+  importButton,
+}: Props): ReactElement {
   const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
+  const { width, fontScale } = useWindowDimensions();
   const songQuery = useSongQuery();
 
   if (!hasSongs) {
     return (
       <ScrollContent>
-        <EmptyLibrary onAddSong={onAddSong} />
+        <EmptyLibrary onAddSong={onAddSong} importButton={importButton} />
       </ScrollContent>
     );
   }
@@ -41,6 +51,7 @@ export function SongBrowser({ renderSong, onAddSong }: Props): ReactElement {
             onChangeText={songQuery.setQuery}
             fill
           />
+          {width / fontScale >= MIN_WIDTH_FOR_IMPORT_BUTTON && importButton}
         </Row>
         <SongFilterBar
           filters={songQuery.filters}
