@@ -6,6 +6,7 @@ import {
   expectAtChartTop,
   getChart,
   getScrollOffset,
+  jumpToSection,
   playSet,
 } from './support/chart';
 import { buildItem, createService } from './support/services';
@@ -33,10 +34,6 @@ const test = base.extend<{ stage: Page }>({
     await provide(page);
   },
 });
-
-function jumpToSection(page: Page, label: string) {
-  return page.getByRole('radio', { name: label }).click();
-}
 
 test('auto-scroll covers 15 px a second at speed 3 and 20 pt', async ({
   stage,

@@ -55,6 +55,7 @@ export function useReadingPosition({
   function moveTo(position: ReadingPosition): void {
     positionRef.current = position;
     offsetRef.current = getScrollOffset(page, position, viewportHeight);
+    pendingOffsetRef.current = offsetRef.current;
     setRenderPosition(position);
     scrollToOffset(offsetRef.current);
   }

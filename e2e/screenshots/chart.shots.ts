@@ -15,7 +15,12 @@ import {
   getChart,
   openLibraryChart,
   playSet,
+  startFollowing,
+  startLeading,
 } from '../support/chart';
+import { createChartPdf } from '../support/pdfFiles';
+import { uploadPdf } from '../support/pdfUpload';
+import { buildItem, createService } from '../support/services';
 
 test('chart and its sheets', async ({ openApp, demo }) => {
   const page = await openApp(demo.maya);
@@ -121,4 +126,39 @@ test('auto-scroll and metronome', async ({ openApp, demo }) => {
   await page.getByRole('switch', { name: 'Auto-scroll' }).click();
   await page.getByRole('button', { name: 'Pause scrolling' }).click();
   await captureScreen(page, 'chart-stage-running');
+});
+
+test('PDF chart', async ({ openApp, page: blankPage, leader, team }) => {
+  const song = await createSong(leader, team, {
+    title: 'Blessed Assurance',
+    originalKey: 'D',
+    copyright: 'Public Domain',
+    ccliNumber: '22324',
+  });
+  await uploadPdf(leader, song, await createChartPdf(blankPage));
+  await createService(leader, team, {
+    items: [buildItem(song, { key: 'E', notes: 'Start with the chorus' })],
+  });
+  const page = await openApp(leader);
+  await page.getByRole('button', { name: 'Play set' }).click();
+  await expect(
+    page.frameLocator('iframe[title="PDF chart"]').locator('canvas').first(),
+  ).toBeVisible();
+  await captureScreen(page, 'chart-pdf');
+});
+
+test('follow the leader', async ({ openApp, demo }) => {
+  const leaderPage = await openApp(demo.daniel);
+  await playSet(leaderPage);
+  await startLeading(leaderPage);
+  await leaderPage.getByRole('button', { name: /^Next:/ }).click();
+  const page = await openApp(demo.maya);
+  await playSet(page);
+  await page.getByRole('button', { name: 'Lead or follow' }).click();
+  await captureScreen(page, 'chart-live-menu');
+  await dismissSheet(page);
+
+  await startFollowing(page);
+  await chooseCapo(page, 3);
+  await captureScreen(page, 'chart-live-following');
 });

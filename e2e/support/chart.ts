@@ -122,3 +122,16 @@ export async function expectAtChartTop(
     expect(textBox!.y - chartBox!.y).toBeLessThan(100);
   }).toPass({ timeout: 10_000 });
 }
+
+export async function startLeading(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Lead or follow' }).click();
+  await page.getByRole('button', { name: 'Lead the band' }).click();
+}
+
+export function startFollowing(page: Page): Promise<void> {
+  return page.getByRole('button', { name: 'is leading · Follow' }).click();
+}
+
+export function jumpToSection(page: Page, label: string): Promise<void> {
+  return page.getByRole('radio', { name: label }).click();
+}

@@ -50,7 +50,7 @@ export function ChartHeader({
         {keyText ? (
           <Secondary
             aria-live="polite"
-            numberOfLines={1}
+            numberOfLines={tempoText ? 1 : 2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             <Secondary $font="semiBold" $color="accentText">

@@ -12,6 +12,7 @@ import { useCompactLayout } from './hooks/useCompactLayout';
 import { useCurrentSection } from './hooks/useCurrentSection';
 import { useDisplayedChart } from './hooks/useDisplayedChart';
 import { useKeySetting } from './hooks/useKeySetting';
+import { useFollowPosition, useReportPosition } from './live/useLivePosition';
 import { useChartNotes } from './notes/useChartNotes';
 import { SectionBar } from './SectionBar';
 import { changeSong } from './setlist/changeSong';
@@ -53,6 +54,11 @@ export function ChartPlayer({
   const notes = useChartNotes(song.id, sections);
   const autoScroll = useAutoScroll(song.id);
   const bodyRef = useRef<ChartBodyHandle>(null);
+  useReportPosition(row, currentSection.index, keyControl.setting.key);
+  useFollowPosition(row, {
+    onKeyChange: keyControl.follow,
+    onSectionChange: currentSection.jumpTo,
+  });
   usePedal(direction => bodyRef.current?.scrollPage(direction));
 
   const notesSwitch = (
@@ -80,7 +86,7 @@ export function ChartPlayer({
       <ChartHeader
         title={song.title}
         keyText={keyControl.summary}
-        tempoText={formatTempo(song)}
+        tempoText={isNarrow ? undefined : formatTempo(song)}
         onBack={onBack}
       >
         {isShort && <InlineSectionBar>{sectionBar}</InlineSectionBar>}

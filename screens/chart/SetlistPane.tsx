@@ -13,6 +13,9 @@ import { Column } from '../../theme';
 import { ChartHeader } from './ChartHeader';
 import { ChartPane } from './ChartPane';
 import { FailedEditBanner } from './FailedEditBanner';
+import { LiveBanner } from './live/LiveBanner';
+import { LiveButton } from './live/LiveButton';
+import { useLiveSet } from './live/useLiveSet';
 import { SetlistBar } from './setlist/SetlistBar';
 import type { SetlistRow } from './setlist/types';
 import { useSetlistPosition } from './setlist/useSetlistPosition';
@@ -46,6 +49,7 @@ export function SetlistPane({
     {},
   );
 
+  const liveSet = useLiveSet({ serviceId, items, onItemChange });
   // Loaded ahead, so that a swipe shows the next chart in its first frame.
   useChart(position?.nextItem?.songId);
 
@@ -73,11 +77,13 @@ export function SetlistPane({
     roleText: formatOwnRoles(item.assignments, userId),
     keySettings,
     onKeySettingsChange: setKeySettings,
+    liveSet,
     onPrevious: previousItem && (() => onItemChange(previousItem.id)),
     onNext: nextItem && (() => onItemChange(nextItem.id)),
   };
   return (
     <Stage>
+      <LiveBanner liveSet={liveSet} />
       {onBack && <FailedEditBanner recordId={serviceId} />}
       {isRemoved && (
         <Banner
@@ -97,7 +103,12 @@ export function SetlistPane({
             onNext={row.onNext}
           />
         }
-        headerActions={headerActions}
+        headerActions={
+          <>
+            <LiveButton liveSet={liveSet} item={item} />
+            {headerActions}
+          </>
+        }
         onBack={onBack}
       />
     </Stage>

@@ -6,6 +6,7 @@ import { Column } from '../../theme';
 import { ChartUnavailable } from '../shared/ChartUnavailable';
 import { ChartFooter } from './ChartFooter';
 import { ChartHeader } from './ChartHeader';
+import { useReportPosition } from './live/useLivePosition';
 import { changeSong } from './setlist/changeSong';
 import { SwipeArea } from './setlist/SwipeArea';
 import { usePedal } from './stage/stageContext';
@@ -28,6 +29,7 @@ export function UnloadedChart({
   onBack,
 }: Props): ReactElement {
   const title = useAppSelector(state => selectSong(state, songId)?.title);
+  useReportPosition(row, 0, row?.item.key);
   usePedal(direction => changeSong(row, direction));
   return (
     <Column $fill>

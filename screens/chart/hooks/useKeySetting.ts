@@ -23,9 +23,13 @@ export type KeyControl = {
   serviceKey: string | undefined;
   resetLabel: string;
   canReset: boolean;
+  /** True while this player's key changes reach followers. */
+  isLeading: boolean;
   change: (change: Partial<KeySetting>) => void;
   step: (semitones: number) => void;
   reset: () => void;
+  /** Moves to the key of the member who is leading. */
+  follow: (liveKey: string) => void;
 };
 
 /** The player's key and capo. They stay on the device and never change a shared record. */
@@ -46,14 +50,30 @@ export function useKeySetting(
     : (row?.keySettings[settingId] ??
       getOpeningKeySetting(originalKey, prefs, serviceKey));
   const setting = { key: spellKey(key, accidentalPref), capo };
+  const isLeading = row?.liveSet.mode === 'leading';
+  const isLive = isLeading || row?.liveSet.mode === 'following';
   const isOffKey = !isSameKey(key, resetKey);
 
   function change(changedFields: Partial<KeySetting>): void {
     const newSetting = { key, capo, ...changedFields };
     row?.onKeySettingsChange({ ...row.keySettings, [settingId]: newSetting });
-    dispatch(
-      updateChartPrefs(id, { lastKey: newSetting.key, capo: newSetting.capo }),
-    );
+    // A live key is never saved.
+    if (!isLive || isSameKey(newSetting.key, resetKey)) {
+      dispatch(
+        updateChartPrefs(id, {
+          lastKey: newSetting.key,
+          capo: newSetting.capo,
+        }),
+      );
+    }
+  }
+
+  function follow(liveKey: string): void {
+    // stepKey drops the leader's sharp or flat preference from the spelling.
+    const newKey = stepKey(matchKeyMode(liveKey, originalKey), 0);
+    if (!isFixed && !isSameKey(newKey, key)) {
+      change({ key: isSameKey(newKey, resetKey) ? resetKey : newKey });
+    }
   }
 
   return {
@@ -67,8 +87,10 @@ export function useKeySetting(
     serviceKey,
     resetLabel: serviceKey ? 'Reset to service key' : 'Reset to original key',
     canReset: isOffKey,
+    isLeading,
     change,
     step: semitones => change({ key: stepKey(key, semitones) }),
     reset: () => change({ key: resetKey }),
+    follow,
   };
 }

@@ -1,5 +1,6 @@
 import type { KeySetting } from '../../../model/chartKey';
 import type { SetlistItem } from '../../../model/types';
+import type { LiveSet } from '../live/useLiveSet';
 
 /** What a chart knows about the setlist row that it was opened from. */
 export type SetlistRow = {
@@ -11,6 +12,7 @@ export type SetlistRow = {
   /** The keys and capos that the player has chosen in this set, kept while swiping. */
   keySettings: Record<string, KeySetting>;
   onKeySettingsChange: (keySettings: Record<string, KeySetting>) => void;
+  liveSet: LiveSet;
   onPrevious: (() => void) | undefined;
   onNext: (() => void) | undefined;
 };

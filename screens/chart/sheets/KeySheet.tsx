@@ -51,7 +51,11 @@ export function KeySheet({ song, keyControl, onClose }: Props): ReactElement {
         onChange={capo => changeAndClose({ capo })}
       />
       <Row $spread $wrap>
-        <Secondary>Only you see this change.</Secondary>
+        <Secondary>
+          {keyControl.isLeading
+            ? 'Followers get your key.'
+            : 'Only you see this change.'}
+        </Secondary>
         <ShareChartButton song={song} keySetting={setting} onPress={onClose} />
       </Row>
     </Sheet>
