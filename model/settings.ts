@@ -13,6 +13,7 @@ export interface Settings {
   chartMode: ChartMode;
   fitToScreen: boolean;
   showDiagrams: boolean;
+  areRemindersOn: boolean;
   lastTool: 'tuner' | 'metronome';
   /** The tuner's frequency for A4. */
   referenceHz: number;
@@ -25,6 +26,7 @@ export interface MetronomeSettings extends Meter {
 }
 
 export const DEFAULT_SETTINGS: Settings = {
+  areRemindersOn: true,
   lastTool: 'tuner',
   referenceHz: DEFAULT_REFERENCE_HZ,
   metronome: { bpm: 72, beatsPerBar: 4, isSoundOn: true, isFlashOn: true },

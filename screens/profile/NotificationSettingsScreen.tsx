@@ -5,11 +5,17 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Icon } from '../../components/Icon';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useDevice } from '../../contexts';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { reconcileReminders } from '../../store/notifications/reminders';
+import { selectSettings } from '../../store/preferences/selectors';
+import { updateSettings } from '../../store/preferences/thunks';
 import { Body, Card, Row, Secondary } from '../../theme';
 import { AppScreen } from '../shared/AppScreen';
 import { usePermission } from '../shared/usePermission';
+import { CalendarFeedCard } from './CalendarFeedCard';
 import { useProfileSetting } from './useProfileSetting';
 
 function PermissionCard(): ReactElement | null {
@@ -33,21 +39,42 @@ function PermissionCard(): ReactElement | null {
 
 export function NotificationSettingsScreen(): ReactElement {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { areRemindersOn } = useAppSelector(selectSettings);
   const [isEmailOn = true, setIsEmailOn] =
     useProfileSetting('emailNotifications');
+
+  function setRemindersOn(isOn: boolean): void {
+    dispatch(updateSettings({ areRemindersOn: isOn }));
+    dispatch(reconcileReminders());
+  }
+
   return (
     <AppScreen
-      header={<Header title="Notifications" onBack={navigation.goBack} />}
+      header={
+        <Header title="Notifications and calendar" onBack={navigation.goBack} />
+      }
     >
       <ScrollContent>
         <PermissionCard />
         <View>
+          <SectionHeader title="Notifications" />
+          <SwitchRow
+            label="Remind me the day before"
+            description="At 6 PM, on this device, when you're scheduled. It arrives while the app is closed."
+            value={areRemindersOn}
+            onChange={setRemindersOn}
+          />
           <SwitchRow
             label="Email me too"
             description="When you're scheduled, a setlist changes or a service is cancelled. Email reaches you while the app is closed."
             value={isEmailOn}
             onChange={setIsEmailOn}
           />
+        </View>
+        <View>
+          <SectionHeader title="Calendar" />
+          <CalendarFeedCard />
         </View>
       </ScrollContent>
     </AppScreen>

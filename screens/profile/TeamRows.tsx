@@ -4,9 +4,12 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { canManageTeam } from '../../model/permissions';
+import { selectOwnAwayPeriods } from '../../store/away/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/services/selectors';
 import { selectUnsentEdits } from '../../store/sync/unsentEdits';
 import { selectActiveTeam } from '../../store/teams/selectors';
+import { Body } from '../../theme';
 import { LeaveTeamSheet } from '../teams/LeaveTeamSheet';
 import { OfflineLibraryRow } from './OfflineLibraryRow';
 
@@ -15,6 +18,12 @@ export function TeamRows(): ReactElement | null {
   const navigation = useNavigation();
   const team = useAppSelector(selectActiveTeam);
   const unsentCount = useAppSelector(state => selectUnsentEdits(state).length);
+  const awayCount = useAppSelector(
+    state =>
+      selectOwnAwayPeriods(state).filter(
+        period => period.endDate >= selectToday(state),
+      ).length,
+  );
   const [isLeaving, setIsLeaving] = useState(false);
 
   if (!team) {
@@ -34,7 +43,16 @@ export function TeamRows(): ReactElement | null {
       )}
       <ListRow
         size="setting"
-        title="Notifications"
+        title="Dates I'm away"
+        trailing={
+          awayCount > 0 && <Body $color="textSecondary">{awayCount}</Body>
+        }
+        hasChevron
+        onPress={() => navigation.navigate('AwayDates')}
+      />
+      <ListRow
+        size="setting"
+        title="Notifications and calendar"
         hasChevron
         onPress={() => navigation.navigate('NotificationSettings')}
       />

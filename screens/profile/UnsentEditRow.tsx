@@ -15,6 +15,7 @@ const COLLECTIONS: Record<
   notes: { label: 'Personal note', icon: 'note-text-outline' },
   awayPeriods: { label: "Dates you're away", icon: 'calendar-remove-outline' },
   revisions: { label: 'Version for the history', icon: 'history' },
+  pdfUploads: { label: 'PDF upload', icon: 'file-pdf-box' },
   rsvps: { label: 'Your reply', icon: 'reply-outline' },
 };
 
@@ -34,6 +35,15 @@ export function UnsentEditRow({ edit }: { edit: UnsentEdit }): ReactElement {
   const { recordId, action, collection, subjectTitle, failure } = edit;
   const { label, icon } = COLLECTIONS[collection];
   const details = [subjectTitle && label, action === 'delete' && 'Deleted'];
+
+  function openFailure(): void {
+    if (collection === 'pdfUploads') {
+      navigation.navigate('SongDetail', { songId: recordId });
+    } else {
+      navigation.navigate('Conflict', { recordId });
+    }
+  }
+
   return (
     <ListRow
       size="medium"
@@ -41,11 +51,7 @@ export function UnsentEditRow({ edit }: { edit: UnsentEdit }): ReactElement {
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<Icon name={icon} color="textSecondary" />}
       hasChevron={failure !== null}
-      onPress={
-        failure
-          ? () => navigation.navigate('Conflict', { recordId })
-          : undefined
-      }
+      onPress={failure ? openFailure : undefined}
     >
       {failure && (
         <Secondary $color={failure.kind === 'refused' ? 'error' : 'warning'}>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../model/formatCount';
 import { isLastLeader } from '../../model/permissions';
 import type { Team } from '../../model/types';
-import { selectFailedEdits } from '../../store/conflicts/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
+import { selectTeamUnsentCount } from '../../store/sync/selectors';
 import { leaveTeam } from '../../store/teams/rosterThunks';
 import { selectMembers } from '../../store/teams/selectors';
 import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
@@ -16,8 +16,7 @@ export function LeaveTeamSheet({ team, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const members = useAppSelector(selectMembers);
-  // Leaving sends the pending edits first; only the failed ones are lost.
-  const lostCount = useAppSelector(state => selectFailedEdits(state).length);
+  const lostCount = useAppSelector(selectTeamUnsentCount);
   const loss =
     lostCount > 0 ? ` and lose ${formatCount(lostCount, 'unsent change')}` : '';
 

@@ -62,6 +62,12 @@ export function TeamDetails({ team }: { team: Team }): ReactElement {
           hasChevron
           onPress={() => navigation.navigate('TimeZone')}
         />
+        <ListRow
+          size="setting"
+          title="Export song usage"
+          hasChevron
+          onPress={() => navigation.navigate('SongUsage')}
+        />
       </View>
       {openSheet === 'rename' && (
         <PromptSheet

@@ -1,7 +1,9 @@
+import { SongUsageScreen } from './SongUsageScreen';
 import { TeamSettingsScreen } from './TeamSettingsScreen';
 import { TimeZoneScreen } from './TimeZoneScreen';
 
 export const teamScreens = {
   TeamSettings: TeamSettingsScreen,
   TimeZone: TimeZoneScreen,
+  SongUsage: SongUsageScreen,
 };
