@@ -1,4 +1,5 @@
 import type { Service } from '../../model/types';
+import { updateSettings } from '../../store/preferences/thunks';
 import { replyToService } from '../../store/services/thunks';
 import { buildSetlistItem } from '../support/factories';
 import { startStore, type TestStore } from '../support/startStore';
@@ -66,6 +67,14 @@ it('is removed when the user declines offline', async () => {
 
 it('is removed with the membership', async () => {
   team.db.removeMember(team.id, team.member.id);
+
+  await store.sync();
+
+  expect(getReminders()).toEqual([]);
+});
+
+it('is removed when the user turns reminders off', async () => {
+  await store.dispatch(updateSettings({ areRemindersOn: false }));
 
   await store.sync();
 

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getServiceReminder } from '../../model/reminders';
 import type { Reminder } from '../../services/device/types';
 import { selectTeamIds, withActiveTeam } from '../cache/selectors';
+import { selectSettings } from '../preferences/selectors';
 import { selectUpcomingServices } from '../services/selectors';
 import { selectTimeZone } from '../teams/selectors';
 import type { AppThunk, RootState } from '../types';
@@ -27,9 +28,12 @@ const selectTeamReminders = createSelector(
 export function reconcileReminders(): AppThunk {
   return async (dispatch, getState, { device }) => {
     const state = getState();
-    const reminders = selectTeamIds(state)
-      .sort()
-      .flatMap(teamId => selectTeamReminders(withActiveTeam(state, teamId)));
+    const teamIds = selectSettings(state).areRemindersOn
+      ? selectTeamIds(state).sort()
+      : [];
+    const reminders = teamIds.flatMap(teamId =>
+      selectTeamReminders(withActiveTeam(state, teamId)),
+    );
     const remindersJson = JSON.stringify(reminders);
     if (
       !state.session.user ||

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { getValues } from '../../model/byId';
 import { getLocalDate, toInstant } from '../../model/dates';
 import { getSongIds, getStartTime, sortServices } from '../../model/services';
@@ -18,6 +18,8 @@ const NO_SERVICES: Service[] = [];
 export const selectToday = createSelector(
   [(state: RootState) => state.clock, selectTimeZone],
   getLocalDate,
+  // The default memoization would keep a result for every minute.
+  { memoize: lruMemoize },
 );
 
 export const selectStartOfToday = createSelector(
