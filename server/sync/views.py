@@ -14,6 +14,9 @@ from teams.access import find_membership
 
 
 class SyncView(APIView):
+    # Shared by all requests, since building the nested fields costs more than a typical page.
+    page_serializer = SyncPageSerializer()
+
     @extend_schema(
         operation_id="syncTeam",
         parameters=[SyncQuerySerializer],
@@ -26,4 +29,4 @@ class SyncView(APIView):
         if membership is None:
             raise ApiError(ErrorCode.NOT_A_MEMBER)
         page = get_sync_page(membership=membership, since=Cursor.parse(since))
-        return Response(SyncPageSerializer(page).data)
+        return Response(self.page_serializer.to_representation(page))

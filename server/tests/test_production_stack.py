@@ -50,6 +50,21 @@ def test_a_publish_while_redis_is_down_succeeds_and_is_emailed_later(stack, lead
     assert wait_until(lambda: stack.emails)[0]["To"] == member.email
 
 
+def test_an_open_socket_receives_signals_again_after_redis_restarts(stack, team, leader):
+    token = create_token(leader)
+    with DeviceSocket(stack.api_urls[1]) as socket:
+        socket.authenticate(token)
+
+        stack.redis.stop()
+        stack.redis.start()
+
+        def rename_and_receive():
+            send_request(stack, "PATCH", f"/teams/{team.id}", {"name": "Renamed"}, token)
+            return socket.receive_pending()
+
+        assert wait_until(rename_and_receive)[0] == {"type": "sync", "teamId": str(team.id)}
+
+
 def test_logs_hold_no_code_token_or_note(stack, member, song):
     send_request(stack, "POST", "/auth/request", {"email": member.email})
     code = re.search(r"\d{6}", stack.emails[0].get_content())[0]
