@@ -1,4 +1,5 @@
 import {
+  findPastedLines,
   getLineIndex,
   insertChord,
   insertSection,
@@ -45,4 +46,20 @@ test('suggestSectionLabels starts with the next verse', () => {
 
 test('getLineIndex counts the line breaks before the offset', () => {
   expect(getLineIndex('One\nTwo\nThree', 4)).toBe(1);
+});
+
+test('findPastedLines ignores a typed character', () => {
+  expect(findPastedLines('Amazing grac', 'Amazing grace')).toBeNull();
+});
+
+test('findPastedLines leaves out the lines around the paste', () => {
+  expect(findPastedLines('One\nEnd', 'One\nG    C\nTwo words\nEnd')).toBe(
+    'G    C\nTwo words',
+  );
+});
+
+test('findPastedLines includes a start shared with the replaced text', () => {
+  expect(findPastedLines('G is old', 'G    C\nTwo words')).toBe(
+    'G    C\nTwo words',
+  );
 });

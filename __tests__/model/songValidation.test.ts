@@ -44,6 +44,8 @@ test.each([
   ['youtubeUrl', 'https://example.org/youtube.com'],
   ['youtubeUrl', 'https://youtube.com/two words'],
   ['spotifyUrl', 'https://spotify.com/track/1'],
+  ['copyright', 'x'.repeat(301)],
+  ['ccliNumber', '12a'],
   ['chartText', 'x'.repeat(20_001)],
 ])('rejects %s (case %#)', (field, value) => {
   expect(getErrors({ [field]: value })).toEqual({

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/sheet/MenuSheet';
+import { canManageServices } from '../../model/permissions';
 import type { SongSummary } from '../../model/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectSongs } from '../../store/songs/selectors';
+import { selectActiveTeam } from '../../store/teams/selectors';
 import { Row } from '../../theme';
 import { SongBrowser } from '../shared/songBrowser/SongBrowser';
 import { TabScreen } from '../shared/TabScreen';
@@ -20,6 +23,8 @@ function renderSong(song: SongSummary): ReactElement {
 }
 
 export function LibraryScreen(): ReactElement {
+  const navigation = useNavigation();
+  const isLeader = canManageServices(useAppSelector(selectActiveTeam));
   const startPdfImport = useStartPdfImport();
   const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
@@ -62,6 +67,12 @@ export function LibraryScreen(): ReactElement {
               icon: 'file-export-outline',
               description: 'Every song in one ChordPro file',
               onPress: () => setOpenSheet('export'),
+            },
+            isLeader && {
+              label: 'Song usage',
+              icon: 'chart-bar',
+              description: 'How often each song was sung, for licence reports',
+              onPress: () => navigation.navigate('SongUsage'),
             },
           ]}
           onClose={closeSheet}

@@ -158,3 +158,55 @@ test('a failed storage write is shown and keeps the form', async () => {
   expect(screen.getByRole('alert')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Daybreak')).toBeOnTheScreen();
 });
+
+test('pasted chords above lyrics are converted on request', async () => {
+  await renderNewSongEditor(new TestTeam());
+  await enterChart('G       C\nAmazing grace');
+
+  await pressButton('Convert');
+
+  expect(screen.getByDisplayValue('[G]Amazing [C]grace')).toBeOnTheScreen();
+});
+
+test('a conversion can be undone', async () => {
+  await renderNewSongEditor(new TestTeam());
+  await enterChart('G       C\nAmazing grace');
+  await pressButton('Convert');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText('Chart text').props.value).toBe(
+    'G       C\nAmazing grace',
+  );
+});
+
+test('a pasted bracket chart gets no offer to convert', async () => {
+  await renderNewSongEditor(new TestTeam());
+
+  await enterChart('{Verse 1}\n[G]Amazing [C]grace');
+
+  expect(screen.queryByRole('button', { name: 'Convert' })).toBeNull();
+});
+
+test('a title that the library has is pointed out', async () => {
+  const team = new TestTeam();
+  team.addSong({ title: 'Dawn' });
+  await renderNewSongEditor(team);
+
+  await enterText('Title', 'dawn');
+
+  expect(screen.getByText(/already in the library/)).toBeOnTheScreen();
+});
+
+test('editing the details of a PDF song keeps its file', async () => {
+  const team = new TestTeam();
+  const { pdfFileKey } = team.addPdfSong({ title: 'Dawn' });
+  await renderSongEditor(team, 'Dawn');
+  await enterText('CCLI song number', '22025');
+
+  await pressButton('Save');
+
+  expect(team.songs).toMatchObject([
+    { chartType: 'pdf', pdfFileKey, ccliNumber: '22025' },
+  ]);
+});

@@ -59,3 +59,25 @@ test('a tag that differs only by case is not added', () => {
 
   expect(draft.tags).toEqual(['Hymn']);
 });
+
+test('converting a paste fills only the empty fields', () => {
+  const draft = buildDraft({ title: 'Mine', chartText: 'One\npasted' });
+  const fields = {
+    ...EMPTY_SONG_FIELDS,
+    title: 'Theirs',
+    bpm: 72,
+    chartText: '[G]$& two',
+  };
+
+  expect(
+    songDraftReducer(draft, {
+      type: 'convertPaste',
+      pastedText: 'pasted',
+      fields,
+    }),
+  ).toMatchObject({
+    title: 'Mine',
+    bpm: '72',
+    chartText: 'One\n[G]$& two',
+  });
+});

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { countUses } from '../../../model/songUsage';
 import type { SongSummary } from '../../../model/types';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSongUsage } from '../../../store/library/usageSelectors';
+import { selectToday } from '../../../store/services/selectors';
 import { Card, ListTitle, Row, Secondary } from '../../../theme';
 
 const FactCell = styled.View`
@@ -32,12 +36,16 @@ function Fact({ label, value }: FactProps): ReactElement {
 }
 
 export function SongFacts({ song }: { song: SongSummary }): ReactElement {
+  const usage = useAppSelector(state => selectSongUsage(state, song.id));
+  const today = useAppSelector(selectToday);
+  const yearUseCount = countUses(usage, `${today.slice(0, 4)}-01-01`, today);
   return (
     <Card>
       <Row $wrap>
         <Fact label="Key" value={song.originalKey} />
         <Fact label="Tempo" value={song.bpm} />
         <Fact label="Time" value={song.timeSig} />
+        <Fact label="This year" value={`${yearUseCount}×`} />
       </Row>
     </Card>
   );

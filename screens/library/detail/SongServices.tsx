@@ -3,11 +3,14 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { getStartTime } from '../../../model/services';
+import { describeSongUsage } from '../../../model/songUsage';
 import type { Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
+import { selectSongUsage } from '../../../store/library/usageSelectors';
 import {
   selectSongServices,
   selectStartOfToday,
+  selectToday,
 } from '../../../store/services/selectors';
 import { Secondary } from '../../../theme';
 import { SongServiceRow } from './SongServiceRow';
@@ -19,6 +22,8 @@ const ROW_COUNT_STEP = 20;
 export function SongServices({ songId }: { songId: string }): ReactElement {
   const services = useAppSelector(state => selectSongServices(state, songId));
   const startOfToday = useAppSelector(selectStartOfToday);
+  const usage = useAppSelector(state => selectSongUsage(state, songId));
+  const pastUse = describeSongUsage(usage, useAppSelector(selectToday));
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const isUpcoming = (service: Service): boolean =>
     getStartTime(service) >= startOfToday;
@@ -31,6 +36,7 @@ export function SongServices({ songId }: { songId: string }): ReactElement {
     <View>
       <SectionHeader title="Services" />
       {services.length === 0 && <Secondary>Not in any setlist yet.</Secondary>}
+      {pastUse && <Secondary>{pastUse}</Secondary>}
       {orderedServices.slice(0, rowCount).map(service => (
         <SongServiceRow
           key={service.id}

@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import { useShowToast } from '../../../components/toast/ToastProvider';
 import { useDevice } from '../../../contexts';
-import { useErrorToast } from '../../shared/useErrorToast';
 
 /** Returns a function that picks song files and opens their import. */
 export function useStartFileImport(): () => void {
   const navigation = useNavigation();
   const { documentPicker } = useDevice();
-  const showError = useErrorToast();
+  const showToast = useShowToast();
   return () => {
-    documentPicker.pickFiles().then(files => {
-      if (files.length > 0) {
-        navigation.navigate('SongImport', { source: { files } });
-      }
-    }, showError);
+    documentPicker.pickFiles().then(
+      files => {
+        if (files.length > 0) {
+          navigation.navigate('SongImport', { source: { files } });
+        }
+      },
+      () => showToast({ message: "Couldn't open your files.", isError: true }),
+    );
   };
 }

@@ -6,15 +6,20 @@ import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { KeyBadge } from '../../../components/KeyBadge';
 import { ListRow } from '../../../components/ListRow';
+import { formatShortDate } from '../../../model/dates';
+import { describeSongUsage } from '../../../model/songUsage';
 import type { SongSummary } from '../../../model/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectSongUsage } from '../../../store/library/usageSelectors';
 import { selectIsSongReadyOffline } from '../../../store/offline/selectors';
 import {
   selectPdfUpload,
   type PdfUploadState,
 } from '../../../store/pdf/selectors';
 import { retryPdfUpload } from '../../../store/pdf/thunks';
-import { Row } from '../../../theme';
+import { selectToday } from '../../../store/services/selectors';
+import { selectTimeZone } from '../../../store/teams/selectors';
+import { Caption, Row } from '../../../theme';
 import { SyncMark } from '../../shared/SyncMark';
 import { useErrorToast } from '../../shared/useErrorToast';
 
@@ -45,10 +50,16 @@ export const SongRow = memo(function SongRowContent({
     selectIsSongReadyOffline(state, song.id),
   );
   const upload = useAppSelector(state => selectPdfUpload(state, song.id));
+  const usage = useAppSelector(state => selectSongUsage(state, song.id));
+  const timeZone = useAppSelector(selectTimeZone);
+  const pastUse = describeSongUsage(usage, useAppSelector(selectToday));
+  const nextUse = usage.nextStartsAt
+    ? `next on ${formatShortDate(usage.nextStartsAt, timeZone)}`
+    : !pastUse && 'not sung yet';
   return (
     <ListRow
       title={song.title}
-      subtitle={song.author}
+      subtitle={[song.author, nextUse].filter(Boolean).join(' · ')}
       trailing={
         <Row>
           {song.chartType === 'pdf' && (
@@ -82,7 +93,9 @@ export const SongRow = memo(function SongRowContent({
       }
       onPress={() => navigation.navigate('SongDetail', { songId: song.id })}
     >
+      {pastUse && <Caption $font="regular">{pastUse}</Caption>}
       <Row>
+        {' '}
         {upload ? (
           <Badge label={describeUpload(upload)} tone="warning" />
         ) : (
