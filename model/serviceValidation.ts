@@ -30,7 +30,7 @@ export type ServiceErrors = Record<
   string | undefined
 >;
 
-function getDateError(localDate: string): string | undefined {
+export function getDateError(localDate: string): string | undefined {
   const { minYear, maxYear } = SERVICE_LIMITS;
   const year = Number(localDate.slice(0, 4));
   return year >= minYear && year <= maxYear
@@ -48,5 +48,29 @@ export function validateService({
     title: titleSchema.safeParse(title).error?.issues[0].message,
     date: getDateError(date),
     notes: notesSchema.safeParse(notes).error?.issues[0].message,
+  };
+}
+
+type AwayDates = Record<'startDate' | 'endDate', string>;
+
+function getEndDateError(
+  { startDate, endDate }: AwayDates,
+  today: string,
+): string | undefined {
+  if (endDate < startDate) {
+    return 'Choose a day on or after the first day.';
+  }
+  return endDate < today
+    ? 'Choose today or a later day.'
+    : getDateError(endDate);
+}
+
+export function validateAwayPeriod(
+  period: AwayDates,
+  today: string,
+): Partial<AwayDates> {
+  return {
+    startDate: getDateError(period.startDate),
+    endDate: getEndDateError(period, today),
   };
 }

@@ -1,3 +1,4 @@
+import { applyAssignmentChange } from './assignments';
 import { matchKeyMode } from './chartKey';
 import { getStartTime } from './services';
 import type { Assignment, Service, SetlistItem, SongSummary } from './types';
@@ -83,4 +84,19 @@ export function restoreAssignments(
       previousItems.find(({ id }) => id === item.id) ?? item;
     return { ...item, assignments };
   });
+}
+
+/** Applies the difference between `before` and `after` to the band and to every row. */
+export function changeBand(
+  { bandAssignments, items }: Service,
+  before: readonly Assignment[],
+  after: readonly Assignment[],
+): Pick<Service, 'bandAssignments' | 'items'> {
+  return {
+    bandAssignments: applyAssignmentChange(bandAssignments, before, after),
+    items: items.map(item => ({
+      ...item,
+      assignments: applyAssignmentChange(item.assignments, before, after),
+    })),
+  };
 }

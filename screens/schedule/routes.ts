@@ -1,4 +1,7 @@
 import { AddSongsScreen } from './AddSongsScreen';
+import { AwayDatesScreen } from './AwayDatesScreen';
+import { AwayEditorScreen } from './AwayEditorScreen';
+import { DuplicateServiceScreen } from './DuplicateServiceScreen';
 import { HomeScreen } from './HomeScreen';
 import { SectionOrderScreen } from './sectionOrder/SectionOrderScreen';
 import { ServiceDetailScreen } from './ServiceDetailScreen';
@@ -8,10 +11,13 @@ import { ServiceEditorScreen } from './ServiceEditorScreen';
 export const scheduleScreens = {
   Home: HomeScreen,
   ServiceDetail: ServiceDetailScreen,
+  AwayDates: AwayDatesScreen,
 };
 
 export const scheduleModals = {
   ServiceEditor: ServiceEditorScreen,
   AddSongs: AddSongsScreen,
+  DuplicateService: DuplicateServiceScreen,
+  AwayEditor: AwayEditorScreen,
   SectionOrder: SectionOrderScreen,
 };

@@ -1,9 +1,23 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getServiceAssignments, getUserRoles } from '../../model/assignments';
+import {
+  findAwayPeriod,
+  getLastServedByUserId,
+} from '../../model/availability';
+import { DAY_MS, getLocalDate } from '../../model/dates';
 import { canManageServices } from '../../model/permissions';
+import { getReply, type ReplyStatus } from '../../model/replies';
 import { getStartTime } from '../../model/services';
 import { formatServiceStart } from '../../model/serviceText';
 import { getLastUsedKey } from '../../model/setlist';
-import type { Service, SongSummary } from '../../model/types';
-import { selectSongServices, selectToday } from '../services/selectors';
+import type { AwayPeriod, Service, SongSummary } from '../../model/types';
+import { selectAwayPeriodsByUserId } from '../away/selectors';
+import {
+  selectServices,
+  selectSongServices,
+  selectStartOfToday,
+  selectToday,
+} from '../services/selectors';
 import { selectUser } from '../session/selectors';
 import { selectActiveTeam, selectTimeZone } from '../teams/selectors';
 import type { RootState } from '../types';
@@ -34,4 +48,50 @@ export function selectLastUsedKey(
     ({ id }) => id !== service.id,
   );
   return getLastUsedKey(song, otherServices, getStartTime(service));
+}
+
+/** Replies are open from publication until the service's day ends. */
+export const selectAreRepliesOpen = (
+  state: RootState,
+  service: Service,
+): boolean =>
+  service.status === 'published' &&
+  getStartTime(service) >= selectStartOfToday(state);
+
+/** Returns the period in which `userId` is away on the day of `service`. */
+export function selectAwayPeriod(
+  state: RootState,
+  service: Service,
+  userId: string,
+): AwayPeriod | undefined {
+  const periods = selectAwayPeriodsByUserId(state)[userId];
+  return (
+    periods &&
+    findAwayPeriod(
+      periods,
+      getLocalDate(service.startsAt, selectTimeZone(state)),
+    )
+  );
+}
+
+/** Returns when each user last served before `service`, up to today. */
+export const selectLastServedByUserId = createSelector(
+  [
+    selectServices,
+    (state: RootState, service: Service) =>
+      Math.min(getStartTime(service), selectStartOfToday(state) + DAY_MS),
+  ],
+  getLastServedByUserId,
+);
+
+/** Returns the user's reply to `service`, or null when they are not asked for one. */
+export function selectOwnReply(
+  state: RootState,
+  service: Service,
+): ReplyStatus | null {
+  const userId = selectOwnUserId(state);
+  const isAsked =
+    selectAreRepliesOpen(state, service) &&
+    getUserRoles(getServiceAssignments(service), userId).length > 0;
+  return isAsked ? getReply(service, userId) : null;
 }

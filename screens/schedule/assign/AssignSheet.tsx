@@ -11,7 +11,7 @@ import {
 } from '../../../model/assignments';
 import { ROLE_LABELS, ROLES } from '../../../model/roles';
 import { normalizeText } from '../../../model/text';
-import type { Assignment, Role } from '../../../model/types';
+import type { Assignment, Role, Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
 import {
   selectMembers,
@@ -26,6 +26,7 @@ const PAGE_SIZE = 15;
 export type AssignmentChange = { before: Assignment[]; after: Assignment[] };
 
 type Props = {
+  service: Service;
   title: string;
   subtitle: string;
   /** Read once, at mount. */
@@ -38,6 +39,7 @@ type Props = {
 
 /** Picks members for each of the eight roles. */
 export function AssignSheet({
+  service,
   title,
   subtitle,
   initialAssignments,
@@ -106,6 +108,7 @@ export function AssignSheet({
           return (
             <CandidateRow
               key={member.userId}
+              service={service}
               member={member}
               isChecked={hasAssignment(assignments, assignment)}
               onToggle={() =>

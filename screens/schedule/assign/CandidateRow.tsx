@@ -1,23 +1,50 @@
 import type { ReactElement } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { CheckRow } from '../../../components/CheckRow';
+import { formatShortDate } from '../../../model/dates';
+import { getReply } from '../../../model/replies';
 import { formatRoles } from '../../../model/roles';
-import type { Member } from '../../../model/types';
+import type { Member, Service } from '../../../model/types';
+import { useAppSelector } from '../../../store/hooks';
+import { selectLastServedByUserId } from '../../../store/schedule/selectors';
+import { selectTimeZone } from '../../../store/teams/selectors';
+import { Secondary } from '../../../theme';
+import { AwayText } from '../away/AwayText';
 
-type Props = { member: Member; isChecked: boolean; onToggle: () => void };
+type Props = {
+  service: Service;
+  member: Member;
+  isChecked: boolean;
+  onToggle: () => void;
+};
 
 export function CandidateRow({
+  service,
   member,
   isChecked,
   onToggle,
 }: Props): ReactElement {
+  const { userId, displayName, instruments } = member;
+  const timeZone = useAppSelector(selectTimeZone);
+  const lastServedAt = useAppSelector(
+    state => selectLastServedByUserId(state, service)[userId],
+  );
+  const lastServedText =
+    lastServedAt && `Last served ${formatShortDate(lastServedAt, timeZone)}`;
   return (
     <CheckRow
-      title={member.displayName}
-      subtitle={formatRoles(member.instruments)}
-      leading={<Avatar name={member.displayName} />}
+      title={displayName}
+      subtitle={[formatRoles(instruments), lastServedText]
+        .filter(Boolean)
+        .join(' · ')}
+      leading={<Avatar name={displayName} />}
       isChecked={isChecked}
       onPress={onToggle}
-    />
+    >
+      <AwayText service={service} userId={userId} />
+      {getReply(service, userId) === 'declined' && (
+        <Secondary $color="error">Can't make it</Secondary>
+      )}
+    </CheckRow>
   );
 }

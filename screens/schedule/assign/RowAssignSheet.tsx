@@ -33,11 +33,16 @@ export function RowAssignSheet({
     onClose();
     if (isForEverySong) {
       editService(
-        ({ items }) => ({ items: assignEveryItem(items, item.id, after) }),
+        ({ items, bandAssignments }) => ({
+          items: assignEveryItem(items, item.id, after),
+          // A member who was replaced on every row must leave the band too.
+          bandAssignments: bandAssignments.length > 0 ? after : [],
+        }),
         {
           message: 'Assigned to every song',
           getFields: ({ items }) => ({
             items: restoreAssignments(items, service.items),
+            bandAssignments: service.bandAssignments,
           }),
         },
       );
@@ -52,6 +57,7 @@ export function RowAssignSheet({
 
   return (
     <AssignSheet
+      service={service}
       title={title}
       subtitle="Who plays and who leads"
       initialAssignments={item.assignments}

@@ -49,6 +49,13 @@ export function LeaderActions({ service, onPublish }: Props): ReactElement {
         <MenuSheet
           title={title}
           actions={[
+            {
+              label: 'Duplicate',
+              icon: 'content-copy',
+              description: 'To another date, or weekly',
+              onPress: () =>
+                navigation.navigate('DuplicateService', { serviceId }),
+            },
             status === 'published' && {
               label: 'Cancel service',
               icon: 'calendar-remove-outline',

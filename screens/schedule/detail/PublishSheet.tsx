@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
+import { ErrorText } from '../../../components/ErrorText';
+import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useShowToast } from '../../../components/toast/ToastProvider';
 import {
@@ -7,11 +12,17 @@ import {
   getServiceAssignments,
 } from '../../../model/assignments';
 import type { Service } from '../../../model/types';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAsyncAction,
+} from '../../../store/hooks';
+import { selectAwayPeriod } from '../../../store/schedule/selectors';
 import { publishService } from '../../../store/services/thunks';
 import { selectSongsById } from '../../../store/songs/selectors';
 import { selectMembersById } from '../../../store/teams/selectors';
-import { ConfirmActionSheet } from '../../shared/ConfirmActionSheet';
+import { Body } from '../../../theme';
+import { AwayText } from '../away/AwayText';
 
 function describeRecipients(recipientCount: number): string {
   if (recipientCount === 0) {
@@ -30,20 +41,27 @@ export function PublishSheet({ service, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const membersById = useAppSelector(selectMembersById);
+  const songsById = useAppSelector(selectSongsById);
   const recipients = getAssignedMembers(
     getServiceAssignments(service),
     membersById,
   );
-
-  const songsById = useAppSelector(selectSongsById);
+  const awayMembers = useAppSelector(
+    state =>
+      recipients.filter(({ userId }) =>
+        selectAwayPeriod(state, service, userId),
+      ),
+    shallowEqual,
+  );
   const deletedIndex = service.items.findIndex(
     ({ songId }) => !songsById[songId],
   );
 
-  async function publish(): Promise<void> {
+  const publishing = useAsyncAction(async () => {
     await dispatch(publishService(service.id));
     showToast({ message: 'Published to the team' });
-  }
+    onClose();
+  });
 
   if (deletedIndex !== -1) {
     return (
@@ -57,13 +75,35 @@ export function PublishSheet({ service, onClose }: Props): ReactElement {
     );
   }
   return (
-    <ConfirmActionSheet
-      title="Publish this service?"
-      message={describeRecipients(recipients.length)}
-      confirmLabel="Publish now"
-      cancelLabel="Not yet"
-      onConfirm={publish}
-      onClose={onClose}
-    />
+    <Sheet title="Publish this service?" onClose={onClose}>
+      <Body $color="textSecondary">
+        {describeRecipients(recipients.length)}
+      </Body>
+      {awayMembers.length > 0 && (
+        <View>
+          <Body $font="semiBold" $color="warning">
+            Assigned but away that day
+          </Body>
+          {awayMembers.map(({ userId, displayName }) => (
+            <ListRow
+              key={userId}
+              size="medium"
+              title={displayName}
+              leading={<Avatar name={displayName} />}
+            >
+              <AwayText service={service} userId={userId} />
+            </ListRow>
+          ))}
+        </View>
+      )}
+      <ErrorText message={publishing.error?.message} />
+      <Button
+        label={awayMembers.length > 0 ? 'Publish anyway' : 'Publish now'}
+        variant="filled"
+        isBusy={publishing.isPending}
+        onPress={() => publishing.run()}
+      />
+      <Button label="Not yet" variant="neutral" onPress={onClose} />
+    </Sheet>
   );
 }

@@ -1,18 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
-import { Avatar } from '../../../components/Avatar';
-import { ListRow } from '../../../components/ListRow';
+import { Button } from '../../../components/Button';
 import { SectionHeader } from '../../../components/SectionHeader';
 import {
   getServiceAssignments,
   getUserRoles,
 } from '../../../model/assignments';
-import { formatRoles } from '../../../model/roles';
 import type { Member, Role, Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembers } from '../../../store/teams/selectors';
 import { Content } from '../../../theme';
+import { RosterRow } from './RosterRow';
 
 const Container = styled(Content)`
   padding-top: 8px;
@@ -33,8 +32,14 @@ function getRosterEntries(service: Service, members: Member[]): RosterEntry[] {
   ];
 }
 
+type Props = {
+  service: Service;
+  /** Undefined for a member. */
+  onAssignBand?: () => void;
+};
+
 /** The whole team. It is virtualized by the list that contains it. */
-export function Roster({ service }: { service: Service }): ReactElement {
+export function Roster({ service, onAssignBand }: Props): ReactElement {
   const members = useAppSelector(selectMembers);
   const entries = useMemo(
     () => getRosterEntries(service, members),
@@ -42,19 +47,23 @@ export function Roster({ service }: { service: Service }): ReactElement {
   );
   return (
     <Container>
-      <SectionHeader title="Team" />
+      <SectionHeader
+        title="Team"
+        action={
+          onAssignBand && (
+            <Button
+              label="Assign band"
+              icon="account-multiple-plus-outline"
+              variant="text"
+              onPress={onAssignBand}
+            />
+          )
+        }
+      />
       <FlatList
         data={entries}
         keyExtractor={({ member }) => member.userId}
-        renderItem={({ item: { member, roles } }) => (
-          <ListRow
-            size="medium"
-            title={member.displayName}
-            titleColor={roles.length > 0 ? 'text' : 'textSecondary'}
-            subtitle={formatRoles(roles) || 'Not assigned'}
-            leading={<Avatar name={member.displayName} />}
-          />
-        )}
+        renderItem={({ item }) => <RosterRow service={service} {...item} />}
       />
     </Container>
   );

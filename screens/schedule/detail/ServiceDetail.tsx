@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectCanManageServices } from '../../../store/schedule/selectors';
 import { AppScreen } from '../../shared/AppScreen';
 import { SyncBanner } from '../../shared/SyncBanner';
+import { BandSheet } from '../assign/BandSheet';
 import { EmbeddedChart } from './EmbeddedChart';
 import { LeaderActions } from './LeaderActions';
 import { PublishSheet } from './PublishSheet';
@@ -34,8 +35,9 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
   const navigation = useNavigation();
   const canManage = useAppSelector(selectCanManageServices);
   const pane = useChartPane(service);
-  const [isPublishSheetOpen, setIsPublishSheetOpen] = useState(false);
-  const openPublishSheet = (): void => setIsPublishSheetOpen(true);
+  const [openSheet, setOpenSheet] = useState<'publish' | 'band' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const openPublishSheet = (): void => setOpenSheet('publish');
   const isSplit = pane.layout === 'split';
 
   const footer = (
@@ -68,7 +70,14 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
               header={
                 <ServiceSummary service={service} isEditable={canManage} />
               }
-              footer={<Roster service={service} />}
+              footer={
+                <Roster
+                  service={service}
+                  onAssignBand={
+                    canManage ? () => setOpenSheet('band') : undefined
+                  }
+                />
+              }
               onOpenItem={pane.openItem}
             />
             {isSplit && footer}
@@ -78,11 +87,11 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
           <EmbeddedChart serviceId={service.id} pane={pane} />
         )}
       </Panes>
-      {isPublishSheetOpen && (
-        <PublishSheet
-          service={service}
-          onClose={() => setIsPublishSheetOpen(false)}
-        />
+      {openSheet === 'band' && (
+        <BandSheet service={service} onClose={closeSheet} />
+      )}
+      {openSheet === 'publish' && (
+        <PublishSheet service={service} onClose={closeSheet} />
       )}
     </AppScreen>
   );

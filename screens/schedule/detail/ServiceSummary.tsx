@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectServiceStartText } from '../../../store/schedule/selectors';
 import { Body, Column, Content, Row, Secondary, Title } from '../../../theme';
 import { StatusBadge } from '../StatusBadge';
+import { ReplyCard } from './ReplyCard';
 
 type Props = { service: Service; isEditable: boolean };
 
@@ -26,6 +27,7 @@ export function ServiceSummary({ service, isEditable }: Props): ReactElement {
         </Row>
       </Column>
       {service.notes ? <Secondary selectable>{service.notes}</Secondary> : null}
+      <ReplyCard service={service} />
       <SectionHeader
         title="Setlist"
         action={
