@@ -76,10 +76,6 @@ export function formatDay(instant: Instant, timeZone: string): string {
   return formatInTimeZone(instant, timeZone, 'EEE, MMM d');
 }
 
-export function formatLongDay(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'EEEE, MMMM d');
-}
-
 export function formatShortDate(instant: Instant, timeZone: string): string {
   return formatInTimeZone(instant, timeZone, 'MMM d');
 }

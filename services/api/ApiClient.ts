@@ -6,7 +6,7 @@ import axios, {
 import { createLocalError } from '../../model/errors';
 import { ApiError, type ErrorBody, isErrorBody } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ApiClientOptions {
   apiUrl: string;

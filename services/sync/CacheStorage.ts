@@ -3,16 +3,14 @@ import type { Settings } from '../../model/settings';
 import type { Song, ThemeName, User } from '../../model/types';
 import type { KeyValueStorage } from '../device/types';
 import {
-  applyChanges,
   type Change,
-  deleteRow,
   EMPTY_TABLES,
   type TableName,
   type Tables,
 } from './tables';
 
 /** Increment only with a migration: unsent edits exist nowhere else. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export interface DeviceRecord {
   userId: string | null;
@@ -35,7 +33,7 @@ export interface AccountRecord {
 export type TablesByTeam = Readonly<Record<string, Tables | undefined>>;
 
 /** SQLite on Android 11 and earlier binds at most 999 keys per statement. */
-export const MAX_KEYS_PER_CALL = 500;
+const MAX_KEYS_PER_CALL = 500;
 
 const DEVICE_KEY = `v${FORMAT_VERSION}/device`;
 const getUserPrefix = (userId: string): string =>
@@ -66,6 +64,39 @@ function parseJson(json: string | null): unknown {
   } catch {
     return undefined;
   }
+}
+
+type MutableTables = Record<TableName, Record<string, unknown>>;
+
+function createTables(): MutableTables {
+  const entries = Object.keys(EMPTY_TABLES).map(table => [table, {}]);
+  return Object.fromEntries(entries);
+}
+
+/** Builds each team's tables from stored rows whose keys start with `prefix`. */
+function parseTables(
+  prefix: string,
+  batches: Record<string, string | null>[],
+): TablesByTeam {
+  const tablesByTeam: Record<string, MutableTables> = {};
+  const corruptTeamIds = new Set<string>();
+  for (const batch of batches) {
+    for (const key of Object.keys(batch)) {
+      const [teamId, table, id] = key.slice(prefix.length).split('/');
+      const value = parseJson(batch[key]);
+      const tables = (tablesByTeam[teamId] ??= createTables());
+      if (value === undefined) {
+        corruptTeamIds.add(teamId);
+      } else if (value !== null) {
+        (tables[table as TableName] ??= {})[decodeURIComponent(id)] = value;
+      }
+    }
+  }
+  for (const teamId of corruptTeamIds) {
+    // Without its cursor, the next sync downloads the team again.
+    tablesByTeam[teamId].syncStates = {};
+  }
+  return tablesByTeam as TablesByTeam;
 }
 
 /**
@@ -106,33 +137,7 @@ export class CacheStorage {
       toBatches(keys).map(batch => this.storage.getMany(batch)),
     );
 
-    const changesByTeam = new Map<string, Change[]>();
-    const corruptTeamIds = new Set<string>();
-    for (const [key, json] of batches.flatMap(batch => Object.entries(batch))) {
-      const [teamId, table, id] = key.slice(prefix.length).split('/');
-      const value = parseJson(json);
-      const changes = changesByTeam.get(teamId) ?? [];
-      changesByTeam.set(teamId, changes);
-      if (value === undefined) {
-        corruptTeamIds.add(teamId);
-      } else {
-        changes.push({
-          table: table as TableName,
-          id: decodeURIComponent(id),
-          value,
-        });
-      }
-    }
-
-    const tablesByTeam: Record<string, Tables> = {};
-    for (const [teamId, changes] of changesByTeam) {
-      if (corruptTeamIds.has(teamId)) {
-        // Without its cursor, the next sync downloads the team again.
-        changes.push(deleteRow('syncStates', teamId));
-      }
-      tablesByTeam[teamId] = applyChanges(EMPTY_TABLES, changes);
-    }
-    return tablesByTeam;
+    return parseTables(prefix, batches);
   }
 
   /**

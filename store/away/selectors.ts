@@ -10,7 +10,7 @@ const NO_PERIODS: AwayPeriod[] = [];
 export const selectAwayPeriodsById = createRecordsSelector('awayPeriods');
 
 /** Returns the away periods of the whole team, by start date. */
-export const selectAwayPeriods = createSelector(
+const selectAwayPeriods = createSelector(
   [selectAwayPeriodsById],
   (periodsById): AwayPeriod[] =>
     getValues(periodsById).sort((left, right) =>

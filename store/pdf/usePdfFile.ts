@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
-import { toAppError } from '../../model/errors';
+import { useMemo } from 'react';
 import type { SongSummary } from '../../model/types';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { useAppSelector } from '../hooks';
 import { selectIsOffline } from '../sync/selectors';
+import { useLoader } from '../useLoader';
 import { loadPdf } from './downloads';
 import { selectPdfPath } from './selectors';
 
@@ -36,28 +36,15 @@ export function usePdfFile({
   teamId,
   pdfFileKey: fileKey,
 }: Pick<SongSummary, 'id' | 'teamId' | 'pdfFileKey'>): PdfFileResult {
-  const dispatch = useAppDispatch();
-  const [errorCode, setErrorCode] = useState<string | null>(null);
-  const [retryCount, setRetryCount] = useState(0);
   const path = useAppSelector(state => selectPdfPath(state, fileKey ?? ''));
   const isOffline = useAppSelector(selectIsOffline);
-
-  useEffect(() => {
-    let isCurrent = true;
-    setErrorCode(fileKey ? null : 'pdf_pending');
-    if (fileKey) {
-      dispatch(loadPdf(teamId, { songId, fileKey })).catch(error => {
-        if (isCurrent) {
-          setErrorCode(toAppError(error).code);
-        }
-      });
-    }
-    return () => {
-      isCurrent = false;
-    };
-  }, [dispatch, teamId, songId, fileKey, isOffline, retryCount]);
-
-  const retry = useCallback(() => setRetryCount(count => count + 1), []);
-  const status = path ? 'ready' : getMissingFileStatus(isOffline, errorCode);
+  const load = useMemo(
+    () => (fileKey ? loadPdf(teamId, { songId, fileKey }) : null),
+    [teamId, songId, fileKey],
+  );
+  const { errorCode, retry } = useLoader(load);
+  const status = path
+    ? 'ready'
+    : getMissingFileStatus(isOffline, fileKey ? errorCode : 'pdf_pending');
   return { path, status, retry };
 }

@@ -23,10 +23,7 @@ export const selectSong = (
 ): SongSummary | undefined => selectSongsById(state)[songId];
 
 /** Returns the song as the user's last unsent save left it. */
-export function selectQueuedSong(
-  state: RootState,
-  songId: string,
-): Song | undefined {
+function selectQueuedSong(state: RootState, songId: string): Song | undefined {
   const mutation = selectMutationsByRecord(state)[songId]?.at(-1);
   return mutation?.collection === 'songs' && mutation.action === 'save'
     ? mutation.record

@@ -73,7 +73,7 @@ export function deleteSong(songId: string): AppThunk {
 }
 
 /** Brings a stored chart into memory. Does nothing if none is stored. */
-export function readStoredChart(teamId: string, songId: string): AppThunk {
+function readStoredChart(teamId: string, songId: string): AppThunk {
   return (dispatch, getState, { cacheMutex, cacheStorage }) =>
     cacheMutex.runExclusive(async () => {
       const { charts, chartVersions } = selectTeamTables(getState(), teamId);

@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
-import { toAppError } from '../../model/errors';
+import { useMemo } from 'react';
 import type { Song } from '../../model/types';
 import { selectTables } from '../cache/selectors';
-import { useAppDispatch, useAppSelector } from '../hooks';
+import { useAppSelector } from '../hooks';
 import { selectIsOffline } from '../sync/selectors';
 import type { RootState } from '../types';
+import { useLoader } from '../useLoader';
 import { selectChart, selectIsChartOnDevice, selectSong } from './selectors';
 import { loadChart } from './thunks';
 
@@ -25,10 +25,8 @@ function selectChartStatus(
   if (selectChart(state, songId)) {
     return 'ready';
   }
-  if (!songId || errorCode === 'not_found') {
-    return 'missing';
-  }
-  if (selectTables(state).tombstones[songId]) {
+  const isDeleted = selectTables(state).tombstones[songId];
+  if (!songId || isDeleted || errorCode === 'not_found') {
     return 'missing';
   }
   if (selectIsChartOnDevice(state, songId)) {
@@ -42,33 +40,13 @@ function selectChartStatus(
 
 /** Loads a chart, and again on reconnect or when sync finds a newer version. */
 export function useChart(songId: string = ''): ChartResult {
-  const dispatch = useAppDispatch();
-  const [errorCode, setErrorCode] = useState<string | null>(null);
-  const [retryCount, setRetryCount] = useState(0);
   const song = useAppSelector(state => selectChart(state, songId));
+  const version = useAppSelector(state => selectSong(state, songId)?.version);
+  const load = useMemo(() => (songId ? loadChart(songId) : null), [songId]);
+  // Discarding a queued edit takes its chart out of memory at the same version.
+  const { errorCode, retry } = useLoader(load, `${version}:${Boolean(song)}`);
   const status = useAppSelector(state =>
     selectChartStatus(state, songId, errorCode),
   );
-  const version = useAppSelector(state => selectSong(state, songId)?.version);
-  const isOffline = useAppSelector(selectIsOffline);
-  const isInMemory = song !== undefined;
-
-  useEffect(() => {
-    if (!songId) {
-      return undefined;
-    }
-    let isCurrent = true;
-    setErrorCode(null);
-    dispatch(loadChart(songId)).catch(error => {
-      if (isCurrent) {
-        setErrorCode(toAppError(error).code);
-      }
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [dispatch, songId, version, isOffline, isInMemory, retryCount]);
-
-  const retry = useCallback(() => setRetryCount(count => count + 1), []);
   return { song, status, retry };
 }
