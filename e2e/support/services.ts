@@ -140,3 +140,17 @@ export async function pickDateTime(
   await picker.getByLabel(label).fill(value);
   await getButton(picker, 'Done').click();
 }
+
+export function createAwayPeriod(
+  user: TestUser,
+  team: Team,
+  startDate: string,
+  endDate: string,
+): Promise<unknown> {
+  return callApi(user, 'PUT', `/away-periods/${randomUUID()}`, {
+    teamId: team.id,
+    startDate,
+    endDate,
+    version: 0,
+  });
+}

@@ -127,3 +127,14 @@ it('shows a new service after pull-to-refresh', async () => {
 
   expect(screen.getByText('Sunday Morning')).toBeVisible();
 });
+
+it('shows Sunday 09:00 in Auckland on a device in another time zone', async () => {
+  team = new TestTeam({ timeZone: 'Pacific/Auckland' });
+  team.addService({ startsAt: '2090-01-14T20:00:00Z' });
+
+  await renderApp(team, team.member, {
+    device: { getTimeZone: () => 'America/Los_Angeles' },
+  });
+
+  expect(screen.getByText(/^Sun, Jan 15, 2090 · 9:00 AM/)).toBeVisible();
+});
