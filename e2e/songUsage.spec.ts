@@ -31,7 +31,7 @@ test('a leader sees how often a song was sung and exports the count', async ({
   await expect(
     getVisibleText(page, 'Sung 2 times, last 2 weeks ago'),
   ).toBeVisible();
-  await chooseLibraryOption(page, 'Song usage');
+  await chooseLibraryOption(page, 'Export song usage');
 
   expect(await saveFileWith(page, 'Export CSV')).toContain(
     "'=Dawn,Ruth Torres,22025,2",

@@ -52,10 +52,6 @@ test('export and usage', async ({ openApp, demo }) => {
   await captureScreen(page, 'files-export');
   await page.reload();
 
-  await chooseLibraryOption(page, 'Song usage');
-  await captureScreen(page, 'files-usage');
-
-  await getButton(page, 'Back').click();
   await openSongDetail(page, 'Amazing Grace');
   await getButton(page, 'Share').click();
   await captureScreen(page, 'files-share');

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/sheet/MenuSheet';
-import { canManageServices } from '../../model/permissions';
+import { canManageTeam } from '../../model/permissions';
 import type { SongSummary } from '../../model/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectSongs } from '../../store/songs/selectors';
@@ -24,7 +24,7 @@ function renderSong(song: SongSummary): ReactElement {
 
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
-  const isLeader = canManageServices(useAppSelector(selectActiveTeam));
+  const isLeader = canManageTeam(useAppSelector(selectActiveTeam));
   const startPdfImport = useStartPdfImport();
   const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
@@ -69,7 +69,7 @@ export function LibraryScreen(): ReactElement {
               onPress: () => setOpenSheet('export'),
             },
             isLeader && {
-              label: 'Song usage',
+              label: 'Export song usage',
               icon: 'chart-bar',
               description: 'How often each song was sung, for licence reports',
               onPress: () => navigation.navigate('SongUsage'),

@@ -6,14 +6,12 @@ import { SongDetailScreen } from './SongDetailScreen';
 import { SongEditorScreen } from './SongEditorScreen';
 import { SongHistoryScreen } from './SongHistoryScreen';
 import { SongRevisionScreen } from './SongRevisionScreen';
-import { SongUsageScreen } from './usage/SongUsageScreen';
 
 export const libraryScreens = {
   Library: LibraryScreen,
   SongDetail: SongDetailScreen,
   SongHistory: SongHistoryScreen,
   SongRevision: SongRevisionScreen,
-  SongUsage: SongUsageScreen,
 };
 
 export const libraryModals = {

@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { listOriginalKeys, listTags } from '../../model/songFilters';
 import { createSongSearch, normalizeWords } from '../../model/songSearch';
+import { getSongUsage } from '../../model/songUsage';
+import { selectSongServices } from '../services/selectors';
 import { selectSongs } from '../songs/selectors';
+import { selectTimeZone } from '../teams/selectors';
 import type { RootState } from '../types';
 
 export const selectSongSearch = createSelector([selectSongs], songs =>
@@ -25,3 +28,8 @@ export function selectHasSongTitle(state: RootState, title: string): boolean {
     title !== '' && selectNormalizedTitles(state).has(normalizeWords(title))
   );
 }
+
+export const selectSongUsage = createSelector(
+  [selectSongServices, (state: RootState) => state.clock, selectTimeZone],
+  getSongUsage,
+);

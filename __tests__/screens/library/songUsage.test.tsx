@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, openTab, pressButton } from '../../support/controls';
+import { openTab, pressButton } from '../../support/controls';
 import { buildSetlistItem, getInstantInDays } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 import { TestTeam } from '../../support/TestTeam';
@@ -19,12 +19,6 @@ async function openLibrary(role: 'leader' | 'member' = 'leader') {
   await openTab('Library');
 }
 
-async function openReport() {
-  await openLibrary();
-  await pressButton('Library options');
-  await pressButton(/Song usage/);
-}
-
 test('a song that is twice in a set counts once for that service', async () => {
   await openLibrary();
 
@@ -42,23 +36,5 @@ test('a member is not offered the report', async () => {
 
   await pressButton('Library options');
 
-  expect(screen.queryByText('Song usage')).toBeNull();
-});
-
-test('the report counts only the chosen dates', async () => {
-  await openReport();
-
-  await pressButton(/^From/);
-  await enterText('From picker', getInstantInDays(-25).slice(0, 10));
-
-  expect(screen.getByRole('button', { name: /Dawn/ })).toHaveTextContent(/1×$/);
-});
-
-test('a range that ends before it starts cannot be exported', async () => {
-  await openReport();
-
-  await pressButton(/^To/);
-  await enterText('To picker', '2000-01-01');
-
-  expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
+  expect(screen.queryByText('Export song usage')).toBeNull();
 });

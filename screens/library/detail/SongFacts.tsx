@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { countUses } from '../../../model/songUsage';
 import type { SongSummary } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
-import { selectSongUsage } from '../../../store/library/usageSelectors';
+import { selectSongUsage } from '../../../store/library/selectors';
 import { selectToday } from '../../../store/services/selectors';
 import { Card, ListTitle, Row, Secondary } from '../../../theme';
 

@@ -6,7 +6,7 @@ import { getStartTime } from '../../../model/services';
 import { describeSongUsage } from '../../../model/songUsage';
 import type { Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
-import { selectSongUsage } from '../../../store/library/usageSelectors';
+import { selectSongUsage } from '../../../store/library/selectors';
 import {
   selectSongServices,
   selectStartOfToday,

@@ -119,7 +119,7 @@ export function DetailsTab({ form, isNewSong, notices }: Props): ReactElement {
       />
       <TextField
         label="Copyright"
-        placeholder="Public domain"
+
         {...getInputProps('copyright')}
       />
       <TextField

@@ -7,10 +7,10 @@ import { Icon } from '../../../components/Icon';
 import { KeyBadge } from '../../../components/KeyBadge';
 import { ListRow } from '../../../components/ListRow';
 import { formatShortDate } from '../../../model/dates';
-import { describeSongUsage } from '../../../model/songUsage';
+import { describeSongUsage, type SongUsage } from '../../../model/songUsage';
 import type { SongSummary } from '../../../model/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectSongUsage } from '../../../store/library/usageSelectors';
+import { selectSongUsage } from '../../../store/library/selectors';
 import { selectIsSongReadyOffline } from '../../../store/offline/selectors';
 import {
   selectPdfUpload,
@@ -38,6 +38,21 @@ function describeUpload(upload: PdfUploadState): string {
   }
 }
 
+function getSubtitle(
+  { author }: SongSummary,
+  { nextStartsAt, sungDates }: SongUsage,
+  timeZone: string,
+): string | null {
+  if (nextStartsAt) {
+    const date = formatShortDate(nextStartsAt, timeZone);
+    return author ? `${author} · next on ${date}` : `Next on ${date}`;
+  }
+  if (sungDates.length === 0) {
+    return author ? `${author} · not sung yet` : 'Not sung yet';
+  }
+  return author;
+}
+
 export const SongRow = memo(function SongRowContent({
   song,
 }: {
@@ -53,13 +68,11 @@ export const SongRow = memo(function SongRowContent({
   const usage = useAppSelector(state => selectSongUsage(state, song.id));
   const timeZone = useAppSelector(selectTimeZone);
   const pastUse = describeSongUsage(usage, useAppSelector(selectToday));
-  const nextUse = usage.nextStartsAt
-    ? `next on ${formatShortDate(usage.nextStartsAt, timeZone)}`
-    : !pastUse && 'not sung yet';
+  const subtitle = getSubtitle(song, usage, timeZone);
   return (
     <ListRow
       title={song.title}
-      subtitle={[song.author, nextUse].filter(Boolean).join(' · ')}
+      subtitle={subtitle}
       trailing={
         <Row>
           {song.chartType === 'pdf' && (
