@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   allowErrorStatus,
   createSong,
@@ -9,7 +10,12 @@ import {
   type Page,
 } from './support';
 import { getButton, getVisibleText, openTab } from './support/controls';
-import { createService } from './support/services';
+import {
+  buildItem,
+  createService,
+  getStartInDays,
+  publishService,
+} from './support/services';
 
 async function openTeamSettings(page: Page) {
   await openTab(page, 'Profile');
@@ -136,4 +142,32 @@ test('a user without a team deletes their account', async ({ openApp }) => {
 
   await expect(getButton(page, 'Email me a code')).toBeVisible();
   expect((await sendRequest(user, 'GET', '/me')).status).toBe(401);
+});
+
+test('the usage export counts past services, and keeps a formula as text', async ({
+  openApp,
+  leader,
+  team,
+}) => {
+  const song = await createSong(leader, team, {
+    title: '=Doxology',
+    author: 'Thomas Ken',
+    ccliNumber: '56204',
+  });
+  for (const dayCount of [-14, -7]) {
+    const service = await createService(leader, team, {
+      startsAt: getStartInDays(dayCount),
+      items: [buildItem(song)],
+    });
+    await publishService(leader, service);
+  }
+  const page = await openApp(leader);
+  await openTeamSettings(page);
+  await getButton(page, 'Export song usage').click();
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Export CSV').click();
+
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv.replaceAll('"', '')).toContain("'=Doxology,Thomas Ken,56204,2");
 });

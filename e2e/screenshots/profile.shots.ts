@@ -1,4 +1,4 @@
-import { captureScreen, test } from '../support';
+import { captureScreen, goOffline, test } from '../support';
 import { getButton, openTab } from '../support/controls';
 
 test('profile', async ({ openApp, demo }) => {
@@ -14,7 +14,21 @@ test('notifications', async ({ openApp, member }) => {
   const page = await openApp(member);
   await openTab(page, 'Profile');
   await getButton(page, /^Notifications/).click();
+  await getButton(page, 'Make my link').waitFor();
   await captureScreen(page, 'profile-notifications');
+
+  await getButton(page, 'Make my link').click();
+  await getButton(page, 'Share link').waitFor();
+  await captureScreen(page, 'profile-calendar');
+});
+
+test('notifications offline', async ({ openApp, member }) => {
+  const page = await openApp(member);
+  await openTab(page, 'Profile');
+  await goOffline(page);
+  await getButton(page, /^Notifications/).click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'profile-notifications-offline');
 });
 
 test('delete account', async ({ openApp, leader }) => {

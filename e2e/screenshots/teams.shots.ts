@@ -56,4 +56,8 @@ test('team settings', async ({ openApp, demo }) => {
   await getButton(page, 'Cancel').click();
   await getButton(page, /^Time zone/).click();
   await captureScreen(page, 'teams-time-zone');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Export song usage').click();
+  await captureScreen(page, 'teams-song-usage');
 });

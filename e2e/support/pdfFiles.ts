@@ -43,10 +43,17 @@ export function createChartPdf(page: Page): Promise<Buffer> {
   ]);
 }
 
-/** One page that holds only a picture. */
+/** One page that holds only a picture of a letter page at 100 dpi. */
 export async function createScannedPdf(page: Page): Promise<Buffer> {
-  const image = (await page.screenshot()).toString('base64');
-  return printPdf(page, [`<img src="data:image/png;base64,${image}">`]);
+  const imageUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: 850,
+      height: 1100,
+    });
+    canvas.getContext('2d')!.fillText('Blessed Assurance', 100, 100);
+    return canvas.toDataURL();
+  });
+  return printPdf(page, [`<img width="680" src="${imageUrl}">`]);
 }
 
 /** Adds an encryption dictionary to `pdf` that the empty password does not match. */

@@ -103,6 +103,15 @@ test('a failed background write is reported until acknowledged', async () => {
   expect(screen.queryByText(/Couldn't save on this device/)).toBeNull();
 });
 
+test('a removed member is told of the unsent edit that was lost', async () => {
+  const { team, app } = await renameSongOffline();
+
+  team.db.removeMember(team.id, team.leader.id);
+  await app.setConnected(true);
+
+  expect(screen.getByText(/along with 1 unsent change/)).toBeOnTheScreen();
+});
+
 test('a removed member is told why the team is gone', async () => {
   const team = new TestTeam();
   const app = await renderApp(team, team.member);

@@ -71,7 +71,7 @@ test('chosen instruments are saved and shown', async () => {
 test('email notifications can be turned off', async () => {
   const { getSavedUser } = await renderProfile();
 
-  await pressButton('Notifications');
+  await pressButton('Notifications and calendar');
   await pressControl('switch', /Email me too/);
 
   expect(getSavedUser()?.emailNotifications).toBe(false);
@@ -81,7 +81,7 @@ test('denied notifications offer the system settings', async () => {
   const { app } = await renderProfile();
   app.device.notifications.isPermitted = false;
 
-  await pressButton('Notifications');
+  await pressButton('Notifications and calendar');
   await pressButton('Open Settings');
 
   expect(app.device.links.hasOpenedSettings).toBe(true);
