@@ -1,15 +1,7 @@
-import { z } from 'zod';
 import { normalizeText } from './text';
 import type { PersonalNote } from './types';
 
-export const MAX_NOTE_LENGTH = 500;
 const MAX_SECTION_LABEL_LENGTH = 200;
-
-export const noteTextSchema = z
-  .string()
-  .trim()
-  .min(1, 'Write a note first.')
-  .max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
 
 /** The `sectionLabel` of a note on the section `label`; empty for the whole chart. */
 export function toNoteLabel(label: string | null): string {

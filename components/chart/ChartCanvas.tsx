@@ -1,4 +1,9 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { ChartHeading } from './ChartHeading';
@@ -35,12 +40,14 @@ export function ChartCanvas({
     () => createRowStyles(metrics, columnWidth, theme),
     [metrics, columnWidth, theme],
   );
+  // The first render has only what is visible, so that a chart opens sooner.
+  const overscan = useDeferredValue(OVERSCAN, 0);
   // Slots stay mounted, so that their heights are known before they scroll into view.
   const mountedBlocks = page.blocks.filter(
     ({ content, top, height }) =>
       content.kind === 'slot' ||
-      (top + height > scrollOffset - OVERSCAN &&
-        top < scrollOffset + viewportHeight + OVERSCAN),
+      (top + height > scrollOffset - overscan &&
+        top < scrollOffset + viewportHeight + overscan),
   );
 
   function renderBlock({

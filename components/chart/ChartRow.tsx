@@ -18,7 +18,7 @@ export function createRowStyles(
 ): RowStyles {
   const text: TextStyle = {
     fontSize: metrics.fontSize,
-    fontVariant: ['no-contextual'],
+
     includeFontPadding: false,
   };
   return {

@@ -9,6 +9,7 @@ import {
 } from '../support';
 import {
   addNote,
+  buildVerses,
   chooseCapo,
   chooseKey,
   dismissSheet,
@@ -20,7 +21,7 @@ import {
 } from '../support/chart';
 import { createChartPdf } from '../support/pdfFiles';
 import { uploadPdf } from '../support/pdfUpload';
-import { buildItem, createService } from '../support/services';
+import { buildItem, createService, saveService } from '../support/services';
 
 test('chart and its sheets', async ({ openApp, demo }) => {
   const page = await openApp(demo.maya);
@@ -161,4 +162,39 @@ test('follow the leader', async ({ openApp, demo }) => {
   await startFollowing(page);
   await chooseCapo(page, 3);
   await captureScreen(page, 'chart-live-following');
+});
+
+test('chart in a section order, changed while it is open', async ({
+  openApp,
+  leader,
+  member,
+  team,
+}) => {
+  const song = await createSong(leader, team, {
+    chartText: `${buildVerses(2)}\n{Chorus}\n[C]Sing the [G]chorus`,
+    author: 'Ada Example',
+    copyright: '2001 Example Music',
+    ccliNumber: '22025',
+  });
+  const item = buildItem(song, {
+    sectionOrder: ['Verse 1', 'Chorus', 'Chorus'],
+  });
+  const service = await createService(leader, team, { items: [item] });
+  const page = await openApp(member);
+  await playSet(page);
+  await saveService(leader, { ...service, items: [{ ...item, key: 'A' }] });
+  await expect(page.getByText('Chart updated')).toBeVisible();
+  await captureScreen(page, 'chart-updated');
+});
+
+test('chart at the largest text size', async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await openLibraryChart(page, 'Amazing Grace');
+  await page.getByRole('button', { name: 'Display' }).click();
+  const slider = page.getByRole('slider', { name: 'Text size' });
+  await slider.click({
+    position: { x: (await slider.boundingBox())!.width - 2, y: 22 },
+  });
+  await dismissSheet(page);
+  await captureScreen(page, 'chart-large-text');
 });

@@ -30,8 +30,10 @@ const InlineSectionBar = styled.View`
 
 type Props = ChartFrameProps & { song: Song };
 
-function formatTempo({ bpm, timeSig }: Song): string {
-  return [bpm && `${bpm} BPM`, timeSig].filter(Boolean).join(' · ');
+function listDetails({ bpm, timeSig }: Song): string[] {
+  return [bpm === null ? null : `${bpm} BPM`, timeSig].filter(
+    detail => detail !== null,
+  );
 }
 
 /** A loaded chart with its header and controls. */
@@ -86,7 +88,7 @@ export function ChartPlayer({
       <ChartHeader
         title={song.title}
         keyText={keyControl.summary}
-        tempoText={isNarrow ? undefined : formatTempo(song)}
+        details={listDetails(song)}
         onBack={onBack}
       >
         {isShort && <InlineSectionBar>{sectionBar}</InlineSectionBar>}

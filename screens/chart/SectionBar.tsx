@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -31,7 +31,7 @@ type Props = {
 };
 
 /** The row under the header: the chart's sections and the player's role. */
-export function SectionBar({
+export const SectionBar = memo(function SectionBarView({
   sections,
   currentIndex,
   roleText,
@@ -69,4 +69,4 @@ export function SectionBar({
       {children}
     </Container>
   );
-}
+});

@@ -5,6 +5,9 @@ import { Chip } from '../../components/Chip';
 import type { ChartSection } from '../../music';
 import { metrics } from '../../theme';
 
+/** Enough to fill the bar on a phone. */
+const INITIAL_CHIP_COUNT = 6;
+
 const styles = StyleSheet.create({
   // The vertical padding keeps each chip's hitSlop inside the list.
   content: {
@@ -39,8 +42,13 @@ export const SectionChips = memo(function SectionChipsView({
     entry => entry.sectionIndex === currentIndex,
   );
 
+  const centeredIndexRef = useRef(0);
   useEffect(() => {
-    if (currentEntryIndex !== -1) {
+    if (
+      currentEntryIndex !== -1 &&
+      currentEntryIndex !== centeredIndexRef.current
+    ) {
+      centeredIndexRef.current = currentEntryIndex;
       listRef.current?.scrollToIndex({
         index: currentEntryIndex,
         viewPosition: 0.5,
@@ -56,6 +64,7 @@ export const SectionChips = memo(function SectionChipsView({
       aria-label="Sections"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
+      initialNumToRender={INITIAL_CHIP_COUNT}
       windowSize={5}
       data={entries}
       extraData={currentIndex}

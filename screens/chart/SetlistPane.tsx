@@ -1,9 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
 import { formatOwnRoles } from '../../model/assignments';
-import type { KeySetting } from '../../model/chartKey';
 import type { SetlistItem } from '../../model/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectService } from '../../store/services/selectors';
@@ -45,9 +44,6 @@ export function SetlistPane({
   const userId = useAppSelector(state => selectUser(state)?.id);
   const items = service?.items ?? NO_ITEMS;
   const position = useSetlistPosition(items, itemId);
-  const [keySettings, setKeySettings] = useState<Record<string, KeySetting>>(
-    {},
-  );
 
   const liveSet = useLiveSet({ serviceId, items, onItemChange });
   // Loaded ahead, so that a swipe shows the next chart in its first frame.
@@ -75,8 +71,6 @@ export function SetlistPane({
     item,
     isOwnEdit: service?.updatedBy === userId,
     roleText: formatOwnRoles(item.assignments, userId),
-    keySettings,
-    onKeySettingsChange: setKeySettings,
     liveSet,
     onPrevious: previousItem && (() => onItemChange(previousItem.id)),
     onNext: nextItem && (() => onItemChange(nextItem.id)),

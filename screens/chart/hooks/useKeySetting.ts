@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectChartPrefs } from '../../../store/preferences/selectors';
 import { updateChartPrefs } from '../../../store/preferences/thunks';
 import type { SetlistRow } from '../setlist/types';
+import { useStage } from '../stage/stageContext';
 import { useAccidentalPref } from './useAccidentalPref';
 
 export type KeyControl = {
@@ -38,16 +39,17 @@ export function useKeySetting(
   row: SetlistRow | undefined,
 ): KeyControl {
   const dispatch = useAppDispatch();
+  const { keySettings, setKeySettings } = useStage();
   const accidentalPref = useAccidentalPref();
   const prefs = useAppSelector(state => selectChartPrefs(state, id));
   const serviceKey = row && matchKeyMode(row.item.key, originalKey);
   const resetKey = serviceKey ?? originalKey;
   // A new service key gives a new id, which discards the player's earlier choice.
-  const settingId = `${row?.item.id}:${serviceKey}`;
+  const settingId = `${row?.item.id ?? id}:${resetKey}`;
   const isFixed = chartType === 'pdf';
   const { key, capo } = isFixed
     ? { key: originalKey, capo: 0 }
-    : (row?.keySettings[settingId] ??
+    : (keySettings[settingId] ??
       getOpeningKeySetting(originalKey, prefs, serviceKey));
   const setting = { key: spellKey(key, accidentalPref), capo };
   const isLeading = row?.liveSet.mode === 'leading';
@@ -56,7 +58,7 @@ export function useKeySetting(
 
   function change(changedFields: Partial<KeySetting>): void {
     const newSetting = { key, capo, ...changedFields };
-    row?.onKeySettingsChange({ ...row.keySettings, [settingId]: newSetting });
+    setKeySettings({ ...keySettings, [settingId]: newSetting });
     // A live key is never saved.
     if (!isLive || isSameKey(newSetting.key, resetKey)) {
       dispatch(

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/sheet/ConfirmSheet';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { TextField } from '../../../components/TextField';
-import { MAX_NOTE_LENGTH, noteTextSchema } from '../../../model/notes';
+import { MAX_NOTE_LENGTH, noteTextSchema } from '../../../model/noteValidation';
 import { useAppDispatch } from '../../../store/hooks';
 import {
   deleteNote,

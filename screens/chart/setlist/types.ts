@@ -1,4 +1,3 @@
-import type { KeySetting } from '../../../model/chartKey';
 import type { SetlistItem } from '../../../model/types';
 import type { LiveSet } from '../live/useLiveSet';
 
@@ -9,9 +8,6 @@ export type SetlistRow = {
   isOwnEdit: boolean;
   /** Such as "You: Keys"; null when the user is not assigned. */
   roleText: string | null;
-  /** The keys and capos that the player has chosen in this set, kept while swiping. */
-  keySettings: Record<string, KeySetting>;
-  onKeySettingsChange: (keySettings: Record<string, KeySetting>) => void;
   liveSet: LiveSet;
   onPrevious: (() => void) | undefined;
   onNext: (() => void) | undefined;

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { useShowToast } from '../../../components/toast/ToastProvider';
-import { useDevice } from '../../../contexts';
 import type { KeySetting } from '../../../model/chartKey';
 import type { Song } from '../../../model/types';
 import { formatChartAsText } from '../../../music';
+import { useShareText } from '../../shared/useShareText';
 import { useAccidentalPref } from '../hooks/useAccidentalPref';
 
 type Props = { song: Song; keySetting: KeySetting; onPress: () => void };
@@ -15,8 +14,7 @@ export function ShareChartButton({
   keySetting,
   onPress,
 }: Props): ReactElement {
-  const { shareSheet } = useDevice();
-  const showToast = useShowToast();
+  const shareText = useShareText();
   const accidentalPref = useAccidentalPref();
 
   function shareChart(): void {
@@ -25,12 +23,7 @@ export function ShareChartButton({
       { ...song, chartText: song.chartText ?? '' },
       { ...keySetting, accidentalPref },
     );
-    shareSheet.shareText(text, song.title).catch(() =>
-      showToast({
-        message: "Couldn't open sharing. Try again.",
-        isError: true,
-      }),
-    );
+    shareText(text, song.title);
   }
 
   return (

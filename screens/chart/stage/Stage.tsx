@@ -28,14 +28,21 @@ function PedalListener({
   return isFocused && !isSheetOpen ? <PedalInput onPress={onPress} /> : null;
 }
 
-/** What lasts from one song to the next: the wake lock, the pedal and the metronome switch. */
+/** What lasts from one song to the next: the wake lock, the pedal, the metronome switch and the chosen keys. */
 export function Stage({ children }: { children: ReactNode }): ReactElement {
   const { keepAwake } = useDevice();
   const pedalHandlerRef = useRef<PedalHandler>(null);
   const [metronomeMode, setMetronomeMode] = useState<MetronomeMode>('off');
+  const [keySettings, setKeySettings] = useState({});
   const context = useMemo(
-    () => ({ pedalHandlerRef, metronomeMode, setMetronomeMode }),
-    [metronomeMode],
+    () => ({
+      pedalHandlerRef,
+      metronomeMode,
+      setMetronomeMode,
+      keySettings,
+      setKeySettings,
+    }),
+    [metronomeMode, keySettings],
   );
   useFocusEffect(useCallback(() => keepAwake.acquire(), [keepAwake]));
 

@@ -4,6 +4,7 @@ import {
   useImperativeHandle,
   type RefObject,
 } from 'react';
+import type { KeySetting } from '../../../model/chartKey';
 import type { PedalDirection } from '../../../services/device/types';
 
 export type PedalHandler = (direction: PedalDirection) => void;
@@ -13,6 +14,9 @@ type StageState = {
   pedalHandlerRef: RefObject<PedalHandler | null>;
   metronomeMode: MetronomeMode;
   setMetronomeMode: (mode: MetronomeMode) => void;
+  /** The keys and capos that the player has chosen, by setlist row or song. */
+  keySettings: Record<string, KeySetting>;
+  setKeySettings: (keySettings: Record<string, KeySetting>) => void;
 };
 
 export const StageContext = createContext<StageState | null>(null);
