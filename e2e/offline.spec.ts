@@ -54,6 +54,12 @@ async function restartWith(page: Page, fault: (page: Page) => Promise<void>) {
   await page.reload();
 }
 
+async function saveSongOffline(page: Page) {
+  await page.getByText('No services scheduled').waitFor();
+  await goOffline(page);
+  await saveNewSong(page, 'Doxology');
+}
+
 const DISCONNECTIONS: Record<string, (page: Page) => Promise<void>> = {
   'in airplane mode': page => returnHome(page).then(() => goOffline(page)),
   'after a restart with the API unreachable': page =>
@@ -136,9 +142,7 @@ test('an unsent song is listed after a restart, and sent on reconnect', async ({
   leader,
 }) => {
   const page = await openApp(leader);
-  await page.getByText('No services scheduled').waitFor();
-  await goOffline(page);
-  await saveNewSong(page, 'Doxology');
+  await saveSongOffline(page);
   await page.reload();
   await openTab(page, 'Profile');
   await getButton(page, /^Unsent changes/).click();
@@ -154,9 +158,7 @@ test('signing out with an unsent song asks first', async ({
   leader,
 }) => {
   const page = await openApp(leader);
-  await page.getByText('No services scheduled').waitFor();
-  await goOffline(page);
-  await saveNewSong(page, 'Doxology');
+  await saveSongOffline(page);
 
   await openTab(page, 'Profile');
   await getButton(page, 'Sign out').click();

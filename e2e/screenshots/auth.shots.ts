@@ -1,6 +1,7 @@
 import {
   allowErrorStatus,
   blockApi,
+  callApi,
   captureScreen,
   generateEmail,
   signIn,
@@ -34,4 +35,13 @@ test('display name', async ({ page }) => {
   await signIn(page, generateEmail());
   await page.getByLabel('Your name').waitFor();
   await captureScreen(page, 'auth-name');
+});
+
+test('expired session', async ({ openApp, leader }) => {
+  const page = await openApp(leader);
+  allowErrorStatus(page, 401);
+  await page.getByText('No services scheduled').waitFor();
+  await callApi(leader, 'POST', '/auth/sign-out');
+  await page.getByText("You've been signed out").waitFor();
+  await captureScreen(page, 'auth-expired');
 });

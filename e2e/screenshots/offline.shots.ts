@@ -3,6 +3,7 @@ import {
   callApi,
   captureScreen,
   goOffline,
+  goOnline,
   holdRequests,
   test,
 } from '../support';
@@ -45,6 +46,31 @@ test('unsent changes', async ({ openApp, leader }) => {
   await getButton(page, 'Stay signed in').click();
   await getButton(page, /Tap to review/).click();
   await captureScreen(page, 'offline-unsent');
+});
+
+test('everything sent', async ({ openApp, leader }) => {
+  const page = await openApp(leader);
+  await page.getByText('No services scheduled').waitFor();
+  await goOffline(page);
+  await saveNewSong(page, 'Doxology');
+  await openTab(page, 'Profile');
+  await getButton(page, /^Unsent changes/).click();
+  await goOnline(page);
+  await page.getByText('Everything is sent').waitFor();
+  await captureScreen(page, 'offline-unsent-empty');
+});
+
+test('storage failure', async ({ openApp, leader }) => {
+  const page = await openApp(leader);
+  await openTab(page, 'Profile');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+  });
+  await page.getByRole('switch', { name: 'Keep whole library' }).click();
+  await getButton(page, /Couldn't save on this device/).click();
+  await captureScreen(page, 'offline-storage-failure');
 });
 
 test('revocation', async ({ openApp, leader, member, team }) => {

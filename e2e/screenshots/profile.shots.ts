@@ -1,4 +1,4 @@
-import { captureScreen, goOffline, test } from '../support';
+import { captureScreen, createUser, goOffline, test } from '../support';
 import { getButton, openTab } from '../support/controls';
 
 test('profile', async ({ openApp, demo }) => {
@@ -37,4 +37,18 @@ test('delete account', async ({ openApp, leader }) => {
   await getButton(page, 'Delete account').click();
   await page.getByText('only member').waitFor();
   await captureScreen(page, 'profile-delete');
+});
+
+test('leave team', async ({ openApp, member }) => {
+  const page = await openApp(member);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Leave team').click();
+  await captureScreen(page, 'profile-leave-team');
+});
+
+test('without a team', async ({ openApp }) => {
+  const name = 'Alexandrina Montgomery-Oyelaran van der Westhuizen';
+  const page = await openApp(await createUser(name));
+  await getButton(page, 'Profile').click();
+  await captureScreen(page, 'profile-no-team');
 });

@@ -3,6 +3,9 @@ import {
   captureScreen,
   createTeam,
   createUser,
+  failRequests,
+  holdRequests,
+  signIn,
   test,
 } from '../support';
 import { getButton, openTab } from '../support/controls';
@@ -57,7 +60,23 @@ test('team settings', async ({ openApp, demo }) => {
   await getButton(page, /^Time zone/).click();
   await captureScreen(page, 'teams-time-zone');
 
+  await page.getByLabel('Search time zones').fill('Springfield');
+  await captureScreen(page, 'teams-time-zone-empty');
+
   await getButton(page, 'Back').click();
   await getButton(page, 'Export song usage').click();
   await captureScreen(page, 'teams-song-usage');
+});
+
+test('roster before the first sync', async ({ page, leader }) => {
+  await failRequests(page, '/teams/*/sync*');
+  const releaseRequests = await holdRequests(page, '/teams/*/sync*');
+  await signIn(page, leader.email);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Team settings').click();
+  await captureScreen(page, 'teams-settings-loading');
+
+  releaseRequests();
+  await page.getByText("Couldn't load the roster").waitFor();
+  await captureScreen(page, 'teams-settings-error');
 });

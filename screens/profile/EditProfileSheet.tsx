@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
-import { Sheet } from '../../components/sheet/Sheet';
 import { displayNameSchema } from '../../model/accountValidation';
-import { ROLE_LABELS, ROLES } from '../../model/roles';
+import { formatRoles, ROLE_LABELS, ROLES } from '../../model/roles';
 import type { Role, User } from '../../model/types';
 import { useAppDispatch } from '../../store/hooks';
 import { updateProfile } from '../../store/session/thunks';
 import { Row } from '../../theme';
+import { FormSheet } from '../shared/FormSheet';
 import { useTextForm } from '../shared/useTextForm';
 import { DisplayNameField } from './DisplayNameField';
 
@@ -25,6 +25,9 @@ export function EditProfileSheet({ user, onClose }: Props): ReactElement {
       onClose();
     },
   });
+  const isDirty =
+    form.fieldProps.value !== user.displayName ||
+    formatRoles(instruments) !== formatRoles(user.instruments);
 
   function toggleInstrument(role: Role): void {
     setInstruments(
@@ -35,7 +38,12 @@ export function EditProfileSheet({ user, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet title="Edit profile" subtitle={user.email} onClose={onClose}>
+    <FormSheet
+      isDirty={isDirty}
+      title="Edit profile"
+      subtitle={user.email}
+      onClose={onClose}
+    >
       <DisplayNameField {...form.fieldProps} />
       <Field
         label="What you play"
@@ -58,6 +66,6 @@ export function EditProfileSheet({ user, onClose }: Props): ReactElement {
         isBusy={form.isPending}
         onPress={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useShowToast } from '../../components/toast/ToastProvider';
-import { toAppError } from '../../model/errors';
 import type { User } from '../../model/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
 import { updateProfile } from '../../store/session/thunks';
+import { useErrorToast } from '../shared/useErrorToast';
 
 type SettingName = 'accidentalPref' | 'emailNotifications';
 
@@ -13,19 +12,14 @@ export function useProfileSetting<Name extends SettingName>(
   name: Name,
 ): [User[Name] | undefined, (value: User[Name]) => Promise<void>] {
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const showError = useErrorToast();
   const savedValue = useAppSelector(state => selectUser(state)?.[name]);
   const [pendingValue, setPendingValue] = useState<User[Name]>();
 
   async function saveValue(value: User[Name]): Promise<void> {
     setPendingValue(value);
-    try {
-      await dispatch(updateProfile({ [name]: value }));
-    } catch (error) {
-      showToast({ message: toAppError(error).message, isError: true });
-    } finally {
-      setPendingValue(current => (current === value ? undefined : current));
-    }
+    await dispatch(updateProfile({ [name]: value })).catch(showError);
+    setPendingValue(current => (current === value ? undefined : current));
   }
 
   return [pendingValue ?? savedValue, saveValue];

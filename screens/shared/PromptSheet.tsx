@@ -1,6 +1,5 @@
 import {
   useRef,
-  useState,
   type ComponentProps,
   type ReactElement,
   type ReactNode,
@@ -8,9 +7,8 @@ import {
 import type { TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
-import { Sheet } from '../../components/sheet/Sheet';
 import { TextField } from '../../components/TextField';
+import { FormSheet } from './FormSheet';
 import { useTextForm } from './useTextForm';
 
 type Props = {
@@ -28,7 +26,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A sheet that asks for text, and asks again before discarding it. */
+/** A sheet that asks for one text value. */
 export function PromptSheet({
   title,
   subtitle,
@@ -42,7 +40,6 @@ export function PromptSheet({
   children,
 }: Props): ReactElement {
   const inputRef = useRef<TextInput>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useTextForm({
     initialValue,
     schema,
@@ -55,25 +52,13 @@ export function PromptSheet({
   const hasUnsavedText =
     !isDestructive && form.fieldProps.value.trim() !== initialValue;
 
-  if (isConfirmingDiscard) {
-    return (
-      <ConfirmSheet
-        title="Discard what you typed?"
-        message="It hasn't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
   return (
-    <Sheet
+    <FormSheet
       title={title}
       subtitle={subtitle}
       onOpened={() => inputRef.current?.focus()}
-      onClose={hasUnsavedText ? () => setIsConfirmingDiscard(true) : onClose}
+      isDirty={hasUnsavedText}
+      onClose={onClose}
     >
       {children}
       <TextField
@@ -88,6 +73,6 @@ export function PromptSheet({
         isBusy={form.isPending}
         onPress={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -65,6 +66,7 @@ function RosterPlaceholder(): ReactElement {
 /** Becomes a read-only roster when the user is demoted while it is open. */
 export function TeamSettingsScreen(): ReactElement | null {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const team = useAppSelector(selectActiveTeam);
   const members = useAppSelector(selectMembers);
   const { isRefreshing, refresh } = useRefresh();
@@ -92,7 +94,11 @@ export function TeamSettingsScreen(): ReactElement | null {
         }
         ListEmptyComponent={RosterPlaceholder}
         refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.accent}
+          />
         }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentContainerStyle}
