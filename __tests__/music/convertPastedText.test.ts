@@ -30,3 +30,12 @@ describe('convertPastedText', () => {
     },
   );
 });
+
+it('turns the title of a second pasted song into a heading', () => {
+  const pastedText =
+    '{title: Dawn}\n[G]Light\n{new_song}\n{title: Dusk}\n[C]Rest';
+
+  expect(convertPastedText(pastedText)?.chartText).toBe(
+    '[G]Light\n\n{Dusk}\n[C]Rest',
+  );
+});

@@ -147,3 +147,13 @@ describe('the original key', () => {
     expect(importSong('{key: G}', '[Em]a [C]b [Em]c').originalKey).toBe('G');
   });
 });
+
+it.each([
+  ['{transpose: 2}', 'Left out “transpose: 2”.'],
+  ['{key: A}', 'Left out “key: A”.'],
+  ['{flow: V1 C}', 'Left out “order: V1 C”.'],
+])('warns that %s is left out', (directive, warning) => {
+  expect(importSong('{key: G}', '[G]Light', directive).warnings).toEqual([
+    warning,
+  ]);
+});

@@ -64,3 +64,9 @@ describe('OpenSong', () => {
     );
   });
 });
+
+it('keeps a comment with the numbered verse above it', () => {
+  expect(importSong(['[V]', '1one', '2two', ';softly']).chartText).toBe(
+    '{Verse 1}\none\n\n{Verse 2}\ntwo\n[softly]',
+  );
+});

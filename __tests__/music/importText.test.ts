@@ -184,3 +184,27 @@ describe('metadata in text', () => {
     );
   });
 });
+
+describe('a chord line with words', () => {
+  it.each([
+    ['Em  C  x 2', '[Em] [C] [x 2]'],
+    ['G   C   D  repeat', '[G] [C] [D] [repeat]'],
+  ])('reads %j as chords', (line, expected) => {
+    expect(importChart(line)).toBe(expected);
+  });
+
+  it.each(['Am I A soldier', 'A A men'])('reads %j as lyrics', line => {
+    expect(importChart(line)).toBe(line);
+  });
+});
+
+it('reads the authors in a SongSelect footer', () => {
+  const song = importSong(
+    'Title: Dawn\n\nG\nLight\n\nCCLI Song # 22025\nAnn Lee | Bo Chen\n© Public Domain',
+  );
+
+  expect(song).toMatchObject({
+    author: 'Ann Lee | Bo Chen',
+    chartText: '[G]Light',
+  });
+});

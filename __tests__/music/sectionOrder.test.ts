@@ -77,6 +77,14 @@ describe('applySectionOrder', () => {
     ).toEqual(['sing', 'shout x2']);
   });
 
+  it('repeats a section instead of moving on to a later one with its label', () => {
+    const chartText = `${SONG}\n{Chorus}\nshout`;
+
+    expect(
+      arrange(chartText, ['Verse 1', 'Chorus', 'Chorus', 'Verse 2', 'Chorus']),
+    ).toEqual(['one', 'sing x2', 'two', 'shout']);
+  });
+
   it('shows an unused section with the same label only when it differs', () => {
     const chartText = '{Chorus}\nsing\n{Chorus}\nsing\n{Chorus}\nshout';
 

@@ -37,6 +37,18 @@ function groupByLabel(sections: ChartSection[]): Map<string, ChartSection[]> {
   return groups;
 }
 
+/** True when the next section with `label` directly follows its occurrence at `useIndex`. */
+function isFollowedBySameLabel(
+  chart: Chart,
+  label: string,
+  useIndex: number,
+): boolean {
+  const sectionIndexes = chart.sections.flatMap((section, index) =>
+    normalizeLabel(section.label ?? '') === label ? index : [],
+  );
+  return sectionIndexes[useIndex + 1] === sectionIndexes[useIndex] + 1;
+}
+
 /** The distinct section labels of `chart`: the choices for a section order. */
 export function listSectionLabels(chart: Chart): string[] {
   return [...groupByLabel(chart.sections).values()].flatMap(
@@ -48,7 +60,8 @@ export function listSectionLabels(chart: Chart): string[] {
  * Arranges `chart` by a list of labels; null or an empty list keeps it as written.
  *
  * - The nth use of a label is the nth section with that label, or else the last.
- * - Consecutive repeats become one section with a `repeatCount`.
+ * - A label twice in a row repeats its section, with a `repeatCount`, unless the
+ *   chart also has that label twice in a row.
  * - A label that the chart no longer has is skipped.
  * - No section is hidden: those that the order does not reach follow it, marked
  *   `isOutsideOrder`, because they may have been added or renamed since.
@@ -58,7 +71,8 @@ export function applySectionOrder(
   sectionOrder: readonly string[] | null,
 ): Chart {
   const groups = groupByLabel(chart.sections);
-  const useCounts = new Map<string, number>();
+  const useIndexes = new Map<string, number>();
+  let previousLabel: string | undefined;
   const ordered: ChartSection[] = [];
 
   for (const label of (sectionOrder ?? []).map(normalizeLabel)) {
@@ -66,9 +80,14 @@ export function applySectionOrder(
     if (group === undefined) {
       continue;
     }
-    const useCount = useCounts.get(label) ?? 0;
-    useCounts.set(label, useCount + 1);
-    const section = group[Math.min(useCount, group.length - 1)];
+    const lastUseIndex = useIndexes.get(label) ?? -1;
+    const isRepeat =
+      label === previousLabel &&
+      !isFollowedBySameLabel(chart, label, lastUseIndex);
+    const useIndex = isRepeat ? lastUseIndex : lastUseIndex + 1;
+    useIndexes.set(label, useIndex);
+    previousLabel = label;
+    const section = group[Math.min(useIndex, group.length - 1)];
     const previous = ordered.at(-1);
     if (previous && getContentKey(previous) === getContentKey(section)) {
       previous.repeatCount++;

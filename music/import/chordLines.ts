@@ -6,22 +6,29 @@ import {
 } from '../theory/symbols';
 import { collapseSpaces } from './whitespace';
 
-/** A bracket, a remark of several words in parentheses, or a run of non-spaces. */
-const TOKEN = /\[[^[\]]*\]|\([^() ]* [^()]*\)(?= |$)|[^ [\]]+/g;
+/** A bracket, a remark of several words in parentheses, `x 2`, or a run of non-spaces. */
+const TOKEN = /\[[^[\]]*\]|\([^() ]* [^()]*\)(?= |$)|[x×] \d+(?= |$)|[^ [\]]+/g;
 /** `E|--0--3--|` and `Tuning: E A D G B E` name strings, not chords. */
 const STRING_LINE = /^ *(?:[A-G][#b]? ?[|:]*\d*-\d*-[^A-G]*$|[Tt]uning\b)/;
 const NO_CHORD = /^\(?N\.?C\.?\)?$/;
 
-/** True when `line` has only chords and their notation, without brackets. */
+/**
+ * True when `line` has no brackets and only chords and their notation, or
+ * several chords that outnumber its words, as in `G C D repeat`.
+ */
 export function isChordLine(line: string): boolean {
   if (/[[\]]/.test(line) || STRING_LINE.test(line)) {
     return false;
   }
   const tokens = line.match(TOKEN) ?? [];
-  return (
-    tokens.every(token => isChordToken(token) || isAuxiliaryToken(token)) &&
-    tokens.some(token => isChordSymbol(token) || NO_CHORD.test(token))
+  const words = tokens.filter(
+    token => !isChordToken(token) && !isAuxiliaryToken(token),
   );
+  if (words.length === 0) {
+    return tokens.some(token => isChordSymbol(token) || NO_CHORD.test(token));
+  }
+  const chords = tokens.filter(isChordToken);
+  return chords.length > words.length && new Set(chords).size > 1;
 }
 
 /** True when `line` has only bracket chords, spread out over the lyrics below. */

@@ -4,8 +4,9 @@ import { isChordLine } from './chordLines';
 import { classifyLines } from './classifyLines';
 import { parseSectionLabel } from './headings';
 import { readExportedSong } from './readExportedSong';
-import { buildParsedSong } from './readTextSongs';
-import type { ImportedSong } from './types';
+import { buildParsedSong, splitSongs } from './readTextSongs';
+import type { ImportedSong, SourceLine } from './types';
+import { formatOmission } from './warnings';
 import { normalizeWhitespace } from './whitespace';
 
 const CHORDPRO_DIRECTIVE =
@@ -17,6 +18,19 @@ function needsConversion(line: string): boolean {
     CHORDPRO_DIRECTIVE.test(line) ||
     parseSectionLabel(line) !== null
   );
+}
+
+/** A paste goes into one chart, so the title of each further song becomes a heading. */
+function joinSongs([firstSong, ...furtherSongs]: SourceLine[][]): SourceLine[] {
+  const furtherLines = furtherSongs.flat().map((line): SourceLine => {
+    if (line.kind !== 'metadata') {
+      return line;
+    }
+    return line.name === 'title'
+      ? { kind: 'heading', label: line.value }
+      : { kind: 'warning', message: formatOmission(line.value) };
+  });
+  return firstSong.concat(furtherLines);
 }
 
 /**
@@ -35,6 +49,6 @@ export function convertPastedText(pastedText: string): ImportedSong | null {
   }
   return (
     readExportedSong(text) ??
-    buildSong(buildParsedSong([...classifyLines(text)]))
+    buildSong(buildParsedSong(joinSongs([...splitSongs(classifyLines(text))])))
   );
 }

@@ -28,7 +28,7 @@ const COMMENT_NAME =
 
 /** Directives for printing and for other apps. They hold nothing that is sung. */
 const SETTING_NAME =
-  /^(?:[!+].*|x_.*|\w*(?:font|size|colou?r|_style)|define|chord|diagrams|grid|no_grid|n?g|col|colb|columns?|column_break|new_(?:physical_)?page|npp?|pagetype|titles|image|transpose|[se]oh)$/;
+  /^(?:[!+].*|x_.*|\w*(?:font|size|colou?r|_style)|define|chord|diagrams|grid|no_grid|n?g|col|colb|columns?|column_break|new_(?:physical_)?page|npp?|pagetype|titles|image|new_song|ns|[se]oh)$/;
 
 /** Environments that format their lines and are not a part of the song's form. */
 const FORMATTING_ENVIRONMENT = /_of_(?:tab|grid|textblock|highlight)$/;

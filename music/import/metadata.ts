@@ -14,8 +14,10 @@ const ALIASES: Record<MetadataName, string> = {
   ccli: 'ccli cclinumber cclisong cclisongnumber cclisongno',
   youtube: 'youtube',
   spotify: 'spotify',
+  order: 'flow order presentation',
+  transpose: 'transpose',
   unused:
-    'originalkey album year duration arranger sorttitle flow order book number cclilicense cclilicence',
+    'originalkey album year duration arranger sorttitle book number cclilicense cclilicence',
 };
 
 const NAMES_BY_ALIAS = new Map(

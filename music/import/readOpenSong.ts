@@ -59,6 +59,8 @@ function convertSection(lines: string[]): Verses {
   const verses: Verses = new Map();
   let chordLine = '';
   let isChordLineUsed = true;
+  // A comment joins the verse above it, or else the first verse.
+  let commentVerseNumber = lines.find(line => /^\d/.test(line))?.[0] ?? '';
 
   function addLines(verseNumber: string, chartLines: string[]): void {
     const verseLines = verses.get(verseNumber) ?? [];
@@ -83,10 +85,14 @@ function convertSection(lines: string[]): Verses {
       chordLine = escapeBrackets(text);
       isChordLineUsed = false;
     } else if (line.startsWith(';')) {
-      addLines('', text === '' ? [] : [`[${escapeBrackets(text.trim())}]`]);
+      addLines(
+        commentVerseNumber,
+        text === '' ? [] : [`[${escapeBrackets(text.trim())}]`],
+      );
     } else {
       const verseNumber = /^\d/.exec(line)?.[0] ?? '';
       addLines(verseNumber, cleanLyrics(mergeChordLine(chordLine, text)));
+      commentVerseNumber = verseNumber;
       isChordLineUsed = true;
       chordLine = verseNumber === '' ? '' : chordLine;
     }

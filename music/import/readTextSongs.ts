@@ -1,13 +1,17 @@
 import { buildChartLines } from './buildChartLines';
 import { classifyLines } from './classifyLines';
-import type { ParsedSong, SourceLine } from './types';
+import type { MetadataName, ParsedSong, SourceLine } from './types';
+
+function isMetadata(line: SourceLine | undefined, name: MetadataName): boolean {
+  return line?.kind === 'metadata' && line.name === name;
+}
 
 function isTitle(line: SourceLine): boolean {
-  return line.kind === 'metadata' && line.name === 'title';
+  return isMetadata(line, 'title');
 }
 
 /** Splits at a second title that follows a chart, as in concatenated files. */
-function* splitSongs(
+export function* splitSongs(
   sourceLines: Iterable<SourceLine>,
 ): Generator<SourceLine[]> {
   let songLines: SourceLine[] = [];
@@ -64,7 +68,19 @@ function markTitleLines(lines: SourceLine[]): SourceLine[] {
   });
 }
 
-export function buildParsedSong(lines: SourceLine[]): ParsedSong {
+/** SongSelect's footer has the authors between the CCLI number and the copyright. */
+function markFooterAuthor(lines: SourceLine[]): SourceLine[] {
+  return lines.map((line, index) =>
+    line.kind === 'lyrics' &&
+    isMetadata(lines[index - 1], 'ccli') &&
+    isMetadata(lines[index + 1], 'copyright')
+      ? { kind: 'metadata', name: 'author', value: line.text.trim() }
+      : line,
+  );
+}
+
+export function buildParsedSong(sourceLines: SourceLine[]): ParsedSong {
+  const lines = markFooterAuthor(sourceLines);
   return {
     metadata: lines.filter(line => line.kind === 'metadata'),
     chartLines: buildChartLines(lines),

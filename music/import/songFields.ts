@@ -61,7 +61,7 @@ export function readKey(metadata: MetadataEntry[]): string | null {
   return parseKey(findValue(metadata, 'key') ?? '');
 }
 
-/** A warning for each stated value that does not have the form of its field. */
+/** A warning for each stated value that affects playing and that the song does not keep. */
 export function listUnreadValues(
   metadata: MetadataEntry[],
   fields: MetadataFields,
@@ -70,11 +70,13 @@ export function listUnreadValues(
     ['key', readKey(metadata)],
     ['tempo', fields.bpm],
     ['time', fields.timeSig],
+    ['order', null],
+    ['transpose', null],
   ];
-  return results.flatMap(([name, result]) => {
-    const value = findValue(metadata, name);
-    return value !== null && result === null
-      ? formatOmission(`${name}: ${value}`)
-      : [];
-  });
+  return results.flatMap(([name, result]) =>
+    getValues(metadata, name)
+      .slice(result === null ? 0 : 1)
+      .filter(value => value !== '0')
+      .map(value => formatOmission(`${name}: ${value}`)),
+  );
 }

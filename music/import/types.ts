@@ -35,6 +35,8 @@ export type MetadataName =
   | 'ccli'
   | 'youtube'
   | 'spotify'
+  | 'order'
+  | 'transpose'
   | 'unused';
 
 export type MetadataEntry = { name: MetadataName; value: string };
