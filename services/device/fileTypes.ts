@@ -47,11 +47,17 @@ export type PickedFile = {
 
 export type TextFile = { name: string; mimeType: string; text: string };
 
+/** Called before each picked file is copied into the FileStore. */
+export type CopyProgressListener = (
+  copiedCount: number,
+  totalCount: number,
+) => void;
+
 export interface DocumentPicker {
   /** Resolves with null if the user cancels. */
   pickPdf(): Promise<PickedFile | null>;
   /** Accepts any type, since song files have no registered one. Empty if the user cancels. */
-  pickFiles(): Promise<PickedFile[]>;
+  pickFiles(onProgress?: CopyProgressListener): Promise<PickedFile[]>;
   /** Asks where to save `file` as UTF-8. Resolves with false if the user cancels. */
   saveFile(file: TextFile): Promise<boolean>;
 }

@@ -16,6 +16,7 @@ import {
 
 import {
   PICKED_DIRECTORY,
+  type CopyProgressListener,
   type DocumentPicker,
   type PickedFile,
 } from '../fileTypes';
@@ -64,20 +65,26 @@ async function copyIntoStore({
   if (file.size > MAX_COPY_SIZE) {
     return file;
   }
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') {
+  try {
+    const [copy] = await keepLocalCopy({
+      files: [{ uri, fileName }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      return file;
+    }
+    await moveIntoStore(decodeURI(copy.localUri), file.path);
+    // Some Android providers report no size.
+    return { ...file, size: (await stat(getAbsolutePath(file.path))).size };
+  } catch {
+    // The caller reports the file when it fails to read `file.path`.
     return file;
   }
-  await moveIntoStore(decodeURI(copy.localUri), file.path);
-  // Some Android providers report no size.
-  return { ...file, size: (await stat(getAbsolutePath(file.path))).size };
 }
 
 async function pickIntoStore(
   options: DocumentPickerOptions,
+  onProgress?: CopyProgressListener,
 ): Promise<PickedFile[]> {
   const documents = await catchCancellation(pick(options));
   if (!documents) {
@@ -86,6 +93,7 @@ async function pickIntoStore(
   await files.remove(PICKED_DIRECTORY);
   const pickedFiles: PickedFile[] = [];
   for (const pickedDocument of documents) {
+    onProgress?.(pickedFiles.length, documents.length);
     pickedFiles.push(await copyIntoStore(pickedDocument));
   }
   return pickedFiles;
@@ -100,8 +108,11 @@ function sanitizeFileName(name: string): string {
 
 export const documentPicker: DocumentPicker = {
   pickPdf: async () => (await pickIntoStore({ type: types.pdf }))[0] ?? null,
-  pickFiles: () =>
-    pickIntoStore({ type: types.allFiles, allowMultiSelection: true }),
+  pickFiles: onProgress =>
+    pickIntoStore(
+      { type: types.allFiles, allowMultiSelection: true },
+      onProgress,
+    ),
   async saveFile({ name, mimeType, text }) {
     // iOS takes the name from the source file, and Android from fileName.
     const fileName = sanitizeFileName(name);

@@ -89,6 +89,27 @@ test('pickFiles continues after an unreadable document', async () => {
   ).toEqual([false, true]);
 });
 
+test('pickFiles continues after a copy that rejects', async () => {
+  pick.mockResolvedValue([DOCUMENT, DOCUMENT]);
+  keepLocalCopy.mockRejectedValueOnce(new Error('disk full'));
+
+  const [, secondFile] = await documentPicker.pickFiles();
+
+  expect(await files.exists(secondFile.path)).toBe(true);
+});
+
+test('pickFiles reports its progress', async () => {
+  pick.mockResolvedValue([DOCUMENT, DOCUMENT]);
+  const onProgress = jest.fn();
+
+  await documentPicker.pickFiles(onProgress);
+
+  expect(onProgress.mock.calls).toEqual([
+    [0, 2],
+    [1, 2],
+  ]);
+});
+
 test('pickFiles reports the size of a 2 GB document without copying it', async () => {
   pick.mockResolvedValue([{ ...DOCUMENT, size: 2e9 }]);
 
