@@ -32,12 +32,16 @@ def get_sync_page(*, membership: Membership, since: Cursor) -> SyncPage:
     if since.revision == 0 or since.revision > team.revision:
         since = Cursor(first_sync_revision=team.revision)
 
-    changes = list(
-        team.changes.filter(revision__gt=since.revision, revision__lte=team.revision)
-        .filter(Q(owner=None) | Q(owner_id=membership.user_id))
-        .exclude(collection=Collection.NOTIFICATIONS, revision__lte=since.first_sync_revision)
-        .order_by("revision")[: PAGE_SIZE + 1]
+    queryset = Change.objects.filter(
+        Q(owner=None) | Q(owner_id=membership.user_id),
+        team=team,
+        revision__range=(since.revision + 1, team.revision),
     )
+    if since.revision < since.first_sync_revision:
+        queryset = queryset.exclude(
+            collection=Collection.NOTIFICATIONS, revision__lte=since.first_sync_revision
+        )
+    changes = list(queryset.order_by("revision")[: PAGE_SIZE + 1])
     has_more = len(changes) > PAGE_SIZE
     changes = changes[:PAGE_SIZE]
     return SyncPage(
