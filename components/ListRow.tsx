@@ -51,19 +51,24 @@ export function ListRow({
   hasChevron = false,
   ...pressableProps
 }: Props): ReactElement {
+  const isSetting = size === 'setting';
   const TitleText = size === 'large' ? ListTitle : Body;
   const cells = (
     <Cells>
       {leading}
       <Column $fill $gap={1}>
         <TitleText
-          $font={size === 'setting' ? 'regular' : 'semiBold'}
+          $font={isSetting ? 'regular' : 'semiBold'}
           $color={titleColor}
-          numberOfLines={2}
+          numberOfLines={isSetting ? undefined : 2}
         >
           {title}
         </TitleText>
-        {subtitle ? <Secondary numberOfLines={3}>{subtitle}</Secondary> : null}
+        {subtitle ? (
+          <Secondary numberOfLines={isSetting ? undefined : 3}>
+            {subtitle}
+          </Secondary>
+        ) : null}
         {children}
       </Column>
       {trailing}

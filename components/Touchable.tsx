@@ -25,7 +25,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        props.disabled && !props['aria-busy'] && styles.disabled,
       ]}
     />
   );
