@@ -3,6 +3,7 @@ import {
   captureScreen,
   createTeam,
   createUser,
+  expect,
   failRequests,
   holdRequests,
   signIn,
@@ -17,6 +18,7 @@ test('no team', async ({ openApp }) => {
   await captureScreen(page, 'teams-empty');
 
   await getButton(page, 'Join with code').click();
+  await expect(page.getByLabel('Invite code')).toBeFocused();
   await page.getByLabel('Invite code').fill('K7QM 4XPD');
   await getButton(page, 'Join').click();
   await page.getByRole('alert').waitFor();

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
@@ -18,6 +19,9 @@ import {
 import { useTextForm } from '../shared/useTextForm';
 import { AuthLayout } from './AuthLayout';
 
+/** Below this window height, the keyboard would cover the button. */
+const MIN_FULL_LAYOUT_HEIGHT = 800;
+
 const Logo = styled.Image`
   width: 84px;
   height: 84px;
@@ -33,6 +37,8 @@ export function SignInScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const expiredEmail = useAppSelector(selectExpiredEmail);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { height } = useWindowDimensions();
+  const isCompact = isKeyboardVisible && height < MIN_FULL_LAYOUT_HEIGHT;
   const form = useTextForm({
     initialValue: expiredEmail ?? '',
     schema: emailSchema,
@@ -42,17 +48,18 @@ export function SignInScreen(): ReactElement {
     },
   });
 
-  // The logo gives its height to the keyboard, so the button stays visible on a small phone.
   return (
     <AuthLayout>
-      {!isKeyboardVisible && (
+      {!isCompact && (
         <Logo aria-hidden source={require('../../assets/logo.png')} />
       )}
       <Column $gap={8}>
         <Wordmark maxFontSizeMultiplier={COMPACT_FONT_SCALE}>Psalmkey</Wordmark>
-        <ListTitle $font="regular" $color="textSecondary">
-          Your team's charts, setlists and schedule, in the right key.
-        </ListTitle>
+        {!isCompact && (
+          <ListTitle $font="regular" $color="textSecondary">
+            Your team's charts, setlists and schedule, in the right key.
+          </ListTitle>
+        )}
       </Column>
       <Column $gap={12}>
         <TextField

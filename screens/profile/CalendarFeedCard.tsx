@@ -8,12 +8,14 @@ import { useDevice } from '../../contexts';
 import { useAsyncAction } from '../../store/hooks';
 import { Body, Caption, Card, Row, Secondary } from '../../theme';
 import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
+import { useShareText } from '../shared/useShareText';
 import { useCalendarFeed } from './useCalendarFeed';
 
 type FeedAddressProps = { url: string; onRevoke: () => Promise<void> };
 
 function FeedAddress({ url, onRevoke }: FeedAddressProps): ReactElement {
-  const { links, shareSheet } = useDevice();
+  const { links } = useDevice();
+  const shareText = useShareText();
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -45,7 +47,7 @@ function FeedAddress({ url, onRevoke }: FeedAddressProps): ReactElement {
           label="Share link"
           variant="neutral"
           fill
-          onPress={() => shareSheet.shareText(url)}
+          onPress={() => shareText(url)}
         />
         <Button
           label="Turn off"

@@ -61,13 +61,13 @@ export function NotificationSettingsScreen(): ReactElement {
           <SectionHeader title="Notifications" />
           <SwitchRow
             label="Remind me the day before"
-            description="At 6 PM, on this device, when you're scheduled. It arrives while the app is closed."
+            description="At 6 PM on this device, when you're scheduled."
             value={areRemindersOn}
             onChange={setRemindersOn}
           />
           <SwitchRow
             label="Email me too"
-            description="When you're scheduled, a setlist changes or a service is cancelled. Email reaches you while the app is closed."
+            description="So you hear about changes while the app is closed."
             value={isEmailOn}
             onChange={setIsEmailOn}
           />

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
-import { useDevice } from '../../contexts';
 import { formatInvitation, formatInviteCode } from '../../model/invites';
 import {
   Card,
@@ -11,6 +10,7 @@ import {
   Row,
   Secondary,
 } from '../../theme';
+import { useShareText } from '../shared/useShareText';
 
 const Code = styled(ListTitle)`
   font-size: 34px;
@@ -30,7 +30,7 @@ export function InviteCodeCard({
   inviteCode,
   children,
 }: Props): ReactElement {
-  const { shareSheet } = useDevice();
+  const shareText = useShareText();
   return (
     <Card $gap={10}>
       <Label>Invite code</Label>
@@ -49,9 +49,7 @@ export function InviteCodeCard({
           icon="share-variant"
           variant="filled"
           fill
-          onPress={() =>
-            shareSheet.shareText(formatInvitation(teamName, inviteCode))
-          }
+          onPress={() => shareText(formatInvitation(teamName, inviteCode))}
         />
         {children}
       </Row>

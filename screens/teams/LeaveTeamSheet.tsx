@@ -20,11 +20,16 @@ export function LeaveTeamSheet({ team, onClose }: Props): ReactElement {
   const loss =
     lostCount > 0 ? ` and lose ${formatCount(lostCount, 'unsent change')}` : '';
 
+  const nextStep =
+    members.length > 1
+      ? 'Make someone else a leader'
+      : 'Invite someone and make them a leader';
+
   if (user && isLastLeader(members, user.id)) {
     return (
       <NoticeSheet
         title="Choose another leader first"
-        message={`You're the only leader of ${team.name}. Make someone else a leader in Team settings, then you can leave.`}
+        message={`You're the only leader of ${team.name}. ${nextStep} in Team settings, then you can leave.`}
         onClose={onClose}
       />
     );

@@ -74,7 +74,7 @@ export function TimeZoneScreen(): ReactElement {
       {chosenTimeZone && (
         <ConfirmActionSheet
           title={`Use ${parseTimeZone(chosenTimeZone).city} time?`}
-          message="Everyone sees service times in this zone. Services that are already planned keep their moment, so check their start times afterwards."
+          message="Everyone sees service times in this zone. Services that are already planned will show a different start time, so check them afterwards."
           confirmLabel="Change time zone"
           onConfirm={() =>
             dispatch(updateTeam({ timeZone: chosenTimeZone })).then(
