@@ -37,28 +37,36 @@ export function listImportNotices(song: ImportedSong): string[] {
     : song.warnings;
 }
 
-/** Two songs are the same if their titles match and their authors do not differ. */
-class SongIdentitySet {
-  private readonly authorsByTitle = new Map<string, string[]>();
-
-  add({ title, author }: SongIdentity): void {
+/** The library's charts may not be on the device, so a song matches by title, unless the authors differ. */
+function createLibraryMatcher(
+  librarySongs: SongIdentity[],
+): (song: SongIdentity) => boolean {
+  const authorsByTitle = new Map<string, string[]>();
+  for (const { title, author } of librarySongs) {
     const titleKey = normalizeWords(title);
-    const authors = this.authorsByTitle.get(titleKey) ?? [];
+    const authors = authorsByTitle.get(titleKey) ?? [];
     authors.push(normalizeWords(author ?? ''));
-    this.authorsByTitle.set(titleKey, authors);
+    authorsByTitle.set(titleKey, authors);
   }
-
-  has({ title, author }: SongIdentity): boolean {
+  return ({ title, author }) => {
     const authorKey = normalizeWords(author ?? '');
-    const authors = this.authorsByTitle.get(normalizeWords(title)) ?? [];
+    const authors = authorsByTitle.get(normalizeWords(title)) ?? [];
     return authors.some(other => !other || !authorKey || other === authorKey);
-  }
+  };
+}
+
+function getContentKey({
+  title,
+  originalKey,
+  chartText,
+}: ImportedSong): string {
+  return [normalizeWords(title), originalKey, chartText].join('\n');
 }
 
 export type ImportGroups = {
   found: ValidEntry[];
   inLibrary: ValidEntry[];
-  /** Same as an earlier song of this import. */
+  /** Same title, key and chart as an earlier song of this import. */
   repeated: ValidEntry[];
   failed: FailedEntry[];
 };
@@ -73,18 +81,18 @@ export function groupImportEntries(
     repeated: [],
     failed: [],
   };
-  const library = new SongIdentitySet();
-  const imported = new SongIdentitySet();
-  librarySongs.forEach(song => library.add(song));
+  const isInLibrary = createLibraryMatcher(librarySongs);
+  const importedContents = new Set<string>();
+
   for (const entry of entries) {
     if (entry.status !== 'valid') {
       groups.failed.push(entry);
-    } else if (library.has(entry.song)) {
+    } else if (isInLibrary(entry.song)) {
       groups.inLibrary.push(entry);
-    } else if (imported.has(entry.song)) {
+    } else if (importedContents.has(getContentKey(entry.song))) {
       groups.repeated.push(entry);
     } else {
-      imported.add(entry.song);
+      importedContents.add(getContentKey(entry.song));
       groups.found.push(entry);
     }
   }

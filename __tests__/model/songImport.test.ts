@@ -35,3 +35,13 @@ test('the second copy in one import is a repeat', () => {
     repeated: [entries[1]],
   });
 });
+
+test('another arrangement of a title in one import is a new song', () => {
+  const entry = buildEntry('Dawn');
+  const arrangement = {
+    ...entry,
+    song: { ...entry.song, chartText: '[D]Other' },
+  };
+
+  expect(groupImportEntries([entry, arrangement], []).found).toHaveLength(2);
+});

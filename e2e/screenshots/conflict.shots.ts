@@ -4,11 +4,22 @@ import {
   captureScreen,
   createSong,
   expect,
+  failRequests,
   goOffline,
+  goOnline,
+  holdRequests,
   test,
 } from '../support';
+import { openSongDetail } from '../support/chart';
 import { getButton, getVisibleText, openTab } from '../support/controls';
 import { getTextbox, openSongEditor } from '../support/library';
+import {
+  buildItem,
+  chooseRowAction,
+  createService,
+  openService,
+  saveService,
+} from '../support/services';
 
 function buildChart(firstChord: string, secondChord: string) {
   return [
@@ -91,4 +102,84 @@ test('offline edit', async ({ openApp, demo }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await captureScreen(page, 'conflict-pending-list');
+});
+
+test('service conflict', async ({ openApp, leader, member, team }) => {
+  const songs = await Promise.all(
+    ['Amazing Grace', 'It Is Well'].map(title =>
+      createSong(leader, team, { title }),
+    ),
+  );
+  const items = songs.map(song => buildItem(song));
+  const service = await createService(leader, team, { items });
+  const page = await openApp(leader);
+  allowErrorStatus(page, 409);
+  await openService(page);
+  await goOffline(page);
+  await chooseRowAction(page, 'It Is Well', 'Move up');
+  const assignments = [{ userId: member.id, role: 'lead' as const }];
+  await saveService(leader, {
+    ...service,
+    notes: 'Sound check at 8:45.',
+    items: [{ ...items[0], key: 'Bb', assignments }, items[1]],
+  });
+  await goOnline(page);
+  await getButton(page, /Tap to choose/).click();
+  await captureScreen(page, 'conflict-service');
+});
+
+test('deletion of an edited song', async ({
+  openApp,
+  leader,
+  member,
+  team,
+}) => {
+  const song = await createSong(leader, team, SONG_FIELDS);
+  const page = await openApp(leader);
+  allowErrorStatus(page, 409);
+  await openSongDetail(page, song.title);
+  await goOffline(page);
+  await getButton(page, 'More').click();
+  await getButton(page, 'Delete song').click();
+  await expect(getVisibleText(page, 'Delete this song?')).toBeVisible();
+  await captureScreen(page, 'song-detail-delete');
+
+  await getButton(page, 'Delete song').click();
+  await callApi(member, 'PUT', `/songs/${song.id}`, { ...song, bpm: 68 });
+  await goOnline(page);
+  await getButton(page, /Tap to review/).click();
+  await getButton(page, /Amazing Grace/).click();
+  await captureScreen(page, 'conflict-deletion');
+});
+
+test('refused edit', async ({ openApp, leader, team }) => {
+  const song = await createSong(leader, team, SONG_FIELDS);
+  const page = await openApp(leader);
+  allowErrorStatus(page, 400);
+  await openSongEditor(page, song.title);
+  await page.route(`**/songs/${song.id}`, route =>
+    route.fulfill({
+      status: 400,
+      json: { code: 'invalid', message: 'Use a tempo from 30 to 250.' },
+    }),
+  );
+  await getTextbox(page, 'Tempo (BPM)').fill('80');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Edit song')).toBeVisible();
+  await captureScreen(page, 'conflict-refused');
+});
+
+test('history that does not load', async ({ openApp, leader, team }) => {
+  await createSong(leader, team);
+  const page = await openApp(leader);
+  await openSongDetail(page, 'Test Song');
+  await failRequests(page, '/songs/*/revisions*');
+  await getButton(page, 'History').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'history-error');
+
+  await holdRequests(page, '/songs/*/revisions*');
+  await getButton(page, 'Try again').click();
+  await expect(page.getByLabel('Loading history')).toBeVisible();
+  await captureScreen(page, 'history-loading');
 });

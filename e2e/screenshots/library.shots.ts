@@ -1,4 +1,12 @@
-import { captureScreen, createSong, expect, test } from '../support';
+import {
+  captureScreen,
+  createSong,
+  expect,
+  goOffline,
+  holdRequests,
+  signIn,
+  test,
+} from '../support';
 import { openSongDetail } from '../support/chart';
 import { getButton, getVisibleText, openTab } from '../support/controls';
 import { getTextbox, openNewSong } from '../support/library';
@@ -63,4 +71,45 @@ test('song with a long title', async ({ openApp, leader, team }) => {
 
   await getButton(page, 'More').click();
   await captureScreen(page, 'song-detail-menu');
+});
+
+test('library before the first sync', async ({ page, demo }) => {
+  const releaseRequests = await holdRequests(page, '/teams/*/sync*');
+  await signIn(page, demo.maya.email);
+  await openTab(page, 'Library');
+  await expect(page.getByLabel('Loading songs')).toBeVisible();
+  await captureScreen(page, 'library-loading');
+
+  await goOffline(page);
+  releaseRequests();
+  await expect(getVisibleText(page, "Couldn't load your songs")).toBeVisible();
+  await captureScreen(page, 'library-error');
+});
+
+test('editor of a chart that is not on the device', async ({
+  openApp,
+  leader,
+  team,
+}) => {
+  await createSong(leader, team);
+  const page = await openApp(leader);
+  await openSongDetail(page, 'Test Song');
+  const releaseRequests = await holdRequests(page, '/songs/*');
+  await getButton(page, 'Edit').click();
+  await expect(page.getByLabel('Loading chart')).toBeVisible();
+  await captureScreen(page, 'song-editor-loading');
+
+  await goOffline(page);
+  releaseRequests();
+  await expect(getVisibleText(page, 'Not available offline')).toBeVisible();
+  await captureScreen(page, 'song-editor-offline');
+});
+
+test('song in upcoming services', async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await openSongDetail(page, 'Amazing Grace');
+  await getButton(page, 'More').click();
+  await getButton(page, 'Delete song').click();
+  await expect(getVisibleText(page, /^Used in/)).toBeVisible();
+  await captureScreen(page, 'song-detail-in-use');
 });

@@ -27,3 +27,13 @@ test('section order', async ({ openApp, leader, team }) => {
   await getButton(page, 'Clear').click();
   await captureScreen(page, 'section-order-cleared');
 });
+
+test('chart without sections', async ({ openApp, leader, team }) => {
+  const song = await createSong(leader, team, { chartText: '[G]Hello' });
+  await createService(leader, team, { items: [buildItem(song)] });
+  const page = await openApp(leader);
+  await openService(page);
+  await chooseRowAction(page, song.title, 'Section order');
+  await expect(getButton(page, 'Edit song')).toBeVisible();
+  await captureScreen(page, 'section-order-no-sections');
+});

@@ -12,6 +12,7 @@ import { Row } from '../../theme';
 import { SongBrowser } from '../shared/songBrowser/SongBrowser';
 import { TabScreen } from '../shared/TabScreen';
 import { ExportLibrarySheet } from './export/ExportLibrarySheet';
+import { useFileImport } from './import/useFileImport';
 import { AddSongSheet } from './list/AddSongSheet';
 import { SongRow } from './list/SongRow';
 import { useStartPdfImport } from './pdfImport/useStartPdfImport';
@@ -26,6 +27,7 @@ export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const isLeader = canManageTeam(useAppSelector(selectActiveTeam));
   const startPdfImport = useStartPdfImport();
+  const { startFileImport, progressSheet } = useFileImport();
   const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -57,7 +59,13 @@ export function LibraryScreen(): ReactElement {
           />
         }
       />
-      {openSheet === 'add' && <AddSongSheet onClose={closeSheet} />}
+      {openSheet === 'add' && (
+        <AddSongSheet
+          onImportPdf={startPdfImport}
+          onImportFiles={startFileImport}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'menu' && (
         <MenuSheet
           title="Library"
@@ -79,6 +87,7 @@ export function LibraryScreen(): ReactElement {
         />
       )}
       {openSheet === 'export' && <ExportLibrarySheet onClose={closeSheet} />}
+      {progressSheet}
     </TabScreen>
   );
 }

@@ -31,7 +31,7 @@ type ReadOptions = {
 };
 
 /** Parsing yields to the event loop after this long, so that the screen keeps responding. */
-const TIME_SLICE_MS = 30;
+const TIME_SLICE_MS = 50;
 
 const LIMIT_REASON =
   'One import takes up to 2,000 songs. Import the rest separately.';

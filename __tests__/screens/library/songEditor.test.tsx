@@ -210,3 +210,11 @@ test('editing the details of a PDF song keeps its file', async () => {
     { chartType: 'pdf', pdfFileKey, ccliNumber: '22025' },
   ]);
 });
+
+test('a long chart is checked after a pause in typing', async () => {
+  await renderNewSongEditor(new TestTeam());
+
+  await enterChart(`${'[G]Amazing grace\n'.repeat(400)}[C`);
+
+  expect(await screen.findByText(/Line 401 has a \[/)).toBeOnTheScreen();
+});

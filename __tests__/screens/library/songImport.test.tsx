@@ -119,3 +119,29 @@ test('an invalid song is fixed in the editor, which returns to the review', asyn
     screen.getByRole('button', { name: 'Import 1 song' }),
   ).toBeOnTheScreen();
 });
+
+test('an invalid song keeps its reason when the library has its title', async () => {
+  const team = new TestTeam();
+  team.addSong({ title: 'Noon' });
+
+  await importFiles(team, [DAWN, TOO_FAST]);
+
+  expect(screen.getByText('Use a tempo from 30 to 250.')).toBeOnTheScreen();
+});
+
+test('the copying of picked files shows progress', async () => {
+  const team = new TestTeam();
+  const app = await renderApp(team, team.leader);
+  jest
+    .spyOn(app.device.documentPicker, 'pickFiles')
+    .mockImplementation(onProgress => {
+      onProgress(3, 500);
+      return new Promise(() => {});
+    });
+  await openTab('Library');
+  await pressButton('+ Song');
+
+  await pressButton(/Import song files/);
+
+  expect(screen.getByText('3 of 500')).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import {
   getLineIndex,
   insertChord,
   insertSection,
+  suggestSectionLabels,
   type TextEdit,
   type TextSelection,
 } from '../../../model/chartEditing';
@@ -16,6 +17,7 @@ import { ChartInsertBar } from './ChartInsertBar';
 import { PasteOffer } from './PasteOffer';
 import { usePasteOffer } from './usePasteOffer';
 import type { SongForm } from './useSongForm';
+import { useStableCallback } from './useStableCallback';
 
 const PLACEHOLDER = '{Verse 1}\n[G]Amazing [C]grace, how [G]sweet';
 
@@ -40,6 +42,7 @@ export function ChartInput({ form, onCursorLineChange }: Props): ReactElement {
   const { paste, detectPaste, dismissPaste } = usePasteOffer(chartText);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [isChoosingSection, setIsChoosingSection] = useState(false);
   const lastSelection = useRef<TextSelection>({
     start: chartText.length,
     end: chartText.length,
@@ -53,6 +56,17 @@ export function ChartInput({ form, onCursorLineChange }: Props): ReactElement {
     setForcedSelection(lastSelection.current);
     form.setText('chartText', text);
   }
+
+  const toggleSections = useStableCallback(() =>
+    setIsChoosingSection(!isChoosingSection),
+  );
+  const addChord = useStableCallback((chord: string) =>
+    applyEdit(insertChord(chartText, lastSelection.current, chord)),
+  );
+  const addSection = useStableCallback((label: string) => {
+    setIsChoosingSection(false);
+    applyEdit(insertSection(chartText, lastSelection.current, label));
+  });
 
   return (
     <Column $fill $gap={6}>
@@ -89,13 +103,12 @@ export function ChartInput({ form, onCursorLineChange }: Props): ReactElement {
       )}
       <ChartInsertBar
         originalKey={form.originalKey}
-        chartText={chartText}
-        onInsertChord={chord =>
-          applyEdit(insertChord(chartText, lastSelection.current, chord))
+        sectionLabels={
+          isChoosingSection ? suggestSectionLabels(chartText) : undefined
         }
-        onInsertSection={label =>
-          applyEdit(insertSection(chartText, lastSelection.current, label))
-        }
+        onToggleSections={toggleSections}
+        onInsertChord={addChord}
+        onInsertSection={addSection}
       />
     </Column>
   );

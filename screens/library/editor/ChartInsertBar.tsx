@@ -1,26 +1,28 @@
-import { useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { suggestSectionLabels } from '../../../model/chartEditing';
 import { getDiatonicChords, isValidKey } from '../../../music';
 
 const DEFAULT_KEY = 'G';
 
 type Props = {
   originalKey: string;
-  chartText: string;
+  /** Set only while the section labels are shown, so that typing does not render the chords. */
+  sectionLabels: string[] | undefined;
+  onToggleSections: () => void;
   onInsertChord: (chord: string) => void;
   onInsertSection: (label: string) => void;
 };
 
 /** Buttons for the chords of the key. "Section" swaps them for labels, which keeps the keyboard open. */
-export function ChartInsertBar({
+export const ChartInsertBar = memo(function ChartInsertBarContent({
   originalKey,
-  chartText,
+  sectionLabels,
+  onToggleSections,
   onInsertChord,
   onInsertSection,
 }: Props): ReactElement {
-  const [isChoosingSection, setIsChoosingSection] = useState(false);
+  const isChoosingSection = sectionLabels !== undefined;
   const chords = getDiatonicChords(
     isValidKey(originalKey) ? originalKey : DEFAULT_KEY,
   );
@@ -30,19 +32,16 @@ export function ChartInsertBar({
         label="Section"
         aria-expanded={isChoosingSection}
         trailingIcon={isChoosingSection ? 'close' : undefined}
-        onPress={() => setIsChoosingSection(!isChoosingSection)}
+        onPress={onToggleSections}
       />
       {isChoosingSection
-        ? suggestSectionLabels(chartText).map(label => (
+        ? sectionLabels.map(label => (
             <Chip
               key={label}
               label={label}
               aria-label={`Insert ${label}`}
               color="accentText"
-              onPress={() => {
-                setIsChoosingSection(false);
-                onInsertSection(label);
-              }}
+              onPress={() => onInsertSection(label)}
             />
           ))
         : chords.map(chord => (
@@ -57,4 +56,4 @@ export function ChartInsertBar({
           ))}
     </ChipRow>
   );
-}
+});

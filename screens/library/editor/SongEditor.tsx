@@ -1,10 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import styled from 'styled-components/native';
-import { ErrorText } from '../../../components/ErrorText';
-import { Header } from '../../../components/Header';
-import { HeaderButton } from '../../../components/HeaderButton';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { validateSong } from '../../../model/songValidation';
 import {
   getDraftFields,
@@ -20,25 +15,17 @@ import {
 import { selectPdfPath } from '../../../store/pdf/selectors';
 import { savePdfSong } from '../../../store/pdf/thunks';
 import { saveSong } from '../../../store/songs/thunks';
-import { Content } from '../../../theme';
 import { AppScreen } from '../../shared/AppScreen';
 import { useCloseAfterSave } from '../../shared/useCloseAfterSave';
 import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
 import { ChartTab } from './ChartTab';
 import { DetailsTab } from './DetailsTab';
+import { EditorHeader, type EditorTab } from './EditorHeader';
 import { PdfTab } from './PdfTab';
 import { useSongForm } from './useSongForm';
-
-const TABS = [
-  { value: 'details', label: 'Details' },
-  { value: 'chart', label: 'Chart' },
-] as const;
+import { useStableCallback } from './useStableCallback';
 
 const RESTORED_NOTICE = "We kept the changes you hadn't saved.";
-
-const TabBar = styled(Content)`
-  padding-bottom: 12px;
-`;
 
 type Props = {
   /** Undefined for a new song. */
@@ -64,7 +51,7 @@ export function SongEditor({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const closeAfterSave = useCloseAfterSave();
-  const [tab, setTab] = useState<'details' | 'chart'>('details');
+  const [tab, setTab] = useState<EditorTab>('details');
   const { draft, dispatchDraft, isDirty, isRestored, discardDraft } = useDraft(
     draftKey,
     songDraftReducer,
@@ -110,33 +97,21 @@ export function SongEditor({
     }
   });
 
+  const save = useStableCallback(saving.run);
+
   return (
     <AppScreen
       header={
-        <Header
+        <EditorHeader
           title={songId ? 'Edit song' : 'New song'}
-          onClose={navigation.goBack}
-        >
-          <HeaderButton
-            label="Save"
-            variant="filled"
-            isBusy={saving.isPending}
-            onPress={() => saving.run()}
-          />
-        </Header>
+          tab={hasChartTab ? tab : undefined}
+          isSaving={saving.isPending}
+          error={saving.error?.message}
+          onTabChange={setTab}
+          onSave={save}
+        />
       }
     >
-      <TabBar $gap={8}>
-        {hasChartTab && (
-          <SegmentedControl
-            label="Part of the song"
-            options={TABS}
-            value={tab}
-            onChange={setTab}
-          />
-        )}
-        <ErrorText message={saving.error?.message} />
-      </TabBar>
       {tab === 'details' && (
         <DetailsTab
           form={form}

@@ -1,3 +1,4 @@
+import { v5 as uuidFromName } from 'uuid';
 import {
   getImportedFields,
   listImportNotices,
@@ -21,14 +22,14 @@ type NewSongDraft = {
   notices: string[];
 };
 
-/** Each source has its own `draftKey`, so that an import never replaces an unsaved typed song. */
+/** Each source has its own `draftKey`, so that an import never opens the unsaved draft of another song. */
 export function createNewSongDraft({
   imported,
   pdf,
 }: NewSongSource): NewSongDraft {
   if (imported) {
     return {
-      draftKey: `song:import:${imported.title}`,
+      draftKey: `song:import:${uuidFromName(JSON.stringify(imported), uuidFromName.URL)}`,
       initialDraft: createSongDraft(getImportedFields(imported), 0),
       notices: listImportNotices(imported),
     };

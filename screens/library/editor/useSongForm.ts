@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type Dispatch } from 'react';
+import { useMemo, useState, type Dispatch } from 'react';
 import { validateSong, type SongErrors } from '../../../model/songValidation';
 import type { SongFields } from '../../../model/types';
 import {
@@ -7,12 +7,19 @@ import {
   type SongDraftAction,
   type SongTextField,
 } from '../../../store/drafts/songDraft';
+import { useDebouncedValue } from './useDebouncedValue';
+
+/** Past this length, parsing on each keystroke would delay the next one, so it waits for a pause. */
+const LONG_CHART_LENGTH = 3000;
+const TYPING_PAUSE_MS = 400;
 
 export type SongForm = {
   draft: SongDraft;
   dispatchDraft: Dispatch<SongDraftAction>;
   /** The chosen key, else the one inferred from the chords, else an empty string. */
   originalKey: string;
+  /** The chart text that `errors` refer to. It lags `draft` while a long chart is typed. */
+  checkedChartText: string;
   /** Errors to show now. A text field's error waits for a blur or a save. */
   errors: SongErrors;
   setText: (field: SongTextField, text: string) => void;
@@ -20,7 +27,6 @@ export type SongForm = {
   revealAllErrors: () => void;
 };
 
-/** Validates `draft` after the render that shows the keystroke. */
 export function useSongForm(
   draft: SongDraft,
   dispatchDraft: Dispatch<SongDraftAction>,
@@ -29,8 +35,11 @@ export function useSongForm(
     'chartText',
     'tags',
   ]);
-  const deferredDraft = useDeferredValue(draft);
-  const fields = useMemo(() => getDraftFields(deferredDraft), [deferredDraft]);
+  const checkedDraft = useDebouncedValue(
+    draft,
+    draft.chartText.length > LONG_CHART_LENGTH ? TYPING_PAUSE_MS : 0,
+  );
+  const fields = useMemo(() => getDraftFields(checkedDraft), [checkedDraft]);
   const errors = useMemo(
     () =>
       Object.fromEntries(
@@ -46,6 +55,7 @@ export function useSongForm(
     draft,
     dispatchDraft,
     originalKey: draft.originalKey || fields.originalKey,
+    checkedChartText: checkedDraft.chartText,
     errors,
     setText: (field, text) => dispatchDraft({ type: 'setText', field, text }),
     revealError: field =>

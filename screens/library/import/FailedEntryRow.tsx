@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import type { FailedEntry } from '../../../model/songImport';
@@ -17,37 +17,39 @@ export function FailedEntryRow({
   const isInLibrary = useAppSelector(
     state => song !== undefined && selectHasSongTitle(state, song.title),
   );
+  const [wasInLibrary] = useState(isInLibrary);
+  const isFixed = isInLibrary && !wasInLibrary;
   return (
     <ListRow
       size="medium"
       title={song?.title ?? entry.fileName}
       leading={
-        isInLibrary ? (
+        isFixed ? (
           <Icon name="check-circle-outline" size={28} color="success" />
         ) : (
           <Icon name="alert-circle-outline" size={28} color="error" />
         )
       }
       trailing={
-        song && (
+        song &&
+        !isFixed && (
           <Body $font="semiBold" $color="accentText">
             Fix
           </Body>
         )
       }
       onPress={
-        song &&
-        (() =>
-          navigation.navigate('SongEditor', {
-            imported: song,
-            shouldReturn: true,
-          }))
+        song && !isFixed
+          ? () =>
+              navigation.navigate('SongEditor', {
+                imported: song,
+                shouldReturn: true,
+              })
+          : undefined
       }
     >
       <Secondary>
-        {isInLibrary
-          ? 'A song with this title is in the library.'
-          : entry.reason}
+        {isFixed ? 'Fixed and added to the library.' : entry.reason}
       </Secondary>
     </ListRow>
   );

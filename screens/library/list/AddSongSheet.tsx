@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MenuSheet } from '../../../components/sheet/MenuSheet';
-import { useStartFileImport } from '../import/useStartFileImport';
-import { useStartPdfImport } from '../pdfImport/useStartPdfImport';
+
+type Props = {
+  onImportPdf: () => void;
+  onImportFiles: () => void;
+  onClose: () => void;
+};
 
 export function AddSongSheet({
+  onImportPdf,
+  onImportFiles,
   onClose,
-}: {
-  onClose: () => void;
-}): ReactElement {
+}: Props): ReactElement {
   const navigation = useNavigation();
-  const startPdfImport = useStartPdfImport();
-  const startFileImport = useStartFileImport();
   return (
     <MenuSheet
       title="Add a song"
@@ -26,13 +28,13 @@ export function AddSongSheet({
           label: 'Import PDF',
           icon: 'file-pdf-box',
           description: 'Keep it as it is, or turn it into chords',
-          onPress: startPdfImport,
+          onPress: onImportPdf,
         },
         {
           label: 'Import song files',
           icon: 'file-multiple-outline',
           description: 'ChordPro, OnSong, OpenSong or text, many at once',
-          onPress: startFileImport,
+          onPress: onImportFiles,
         },
       ]}
       onClose={onClose}

@@ -59,7 +59,9 @@ export const SongList = memo(function SongListContent({
       ref={listRef}
       data={songs}
       renderItem={renderItem}
-      windowSize={7}
+      // A new query then updates the mounted rows, which costs less than replacing them.
+      keyExtractor={(_song, index) => String(index)}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentContainerStyle}

@@ -1,0 +1,14 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+/** Returns an event handler of constant identity that calls the latest `callback`. */
+export function useStableCallback<Args extends unknown[]>(
+  callback: (...args: Args) => unknown,
+): (...args: Args) => void {
+  const callbackRef = useRef(callback);
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+  return useCallback((...args) => {
+    callbackRef.current(...args);
+  }, []);
+}
