@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   EventType,
@@ -88,6 +89,8 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
         {
           type: TriggerType.TIMESTAMP,
           timestamp: reminder.fireAt,
+          // Doze defers the default WorkManager job. An inexact alarm needs no permission.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
         },
       ),
     ),

@@ -1,4 +1,4 @@
-import notifee, { TriggerType } from '@notifee/react-native';
+import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
 
 import { createNotifications } from '../../../../services/device/native/notifications';
 
@@ -50,7 +50,11 @@ test('schedules a timestamp trigger on the reminders channel', async () => {
         data: { serviceId: 'a' },
         android: { channelId: 'reminders' },
       },
-      trigger: { type: TriggerType.TIMESTAMP, timestamp: NOW + 1000 },
+      trigger: {
+        type: TriggerType.TIMESTAMP,
+        timestamp: NOW + 1000,
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
     },
   ]);
 });
