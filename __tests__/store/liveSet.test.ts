@@ -4,7 +4,12 @@ import {
   selectIsLiveConnected,
   selectLivePosition,
 } from '../../store/liveSet/selectors';
-import { lead, stopLeading, watchService } from '../../store/liveSet/thunks';
+import {
+  lead,
+  RESUME_DELAY_MS,
+  stopLeading,
+  watchService,
+} from '../../store/liveSet/thunks';
 import { startStore, type TestStore } from '../support/startStore';
 import { flushPromises } from '../support/TestDevice';
 import { TestTeam } from '../support/TestTeam';
@@ -85,4 +90,38 @@ it('leaves exactly one leader when two move at the same time', async () => {
 
   expect(leader.select(selectIsLeading)).toBe(false);
   expect(follower.select(selectIsLeading)).toBe(true);
+});
+
+it('does not take the lead back from someone who took over during an outage', async () => {
+  await leader.setConnected(false);
+  follower.dispatch(lead(CHORUS));
+
+  await leader.setConnected(true);
+  await jest.advanceTimersByTimeAsync(RESUME_DELAY_MS);
+
+  expect(follower.select(selectIsLeading)).toBe(true);
+  expect(leader.select(selectIsLeading)).toBe(false);
+});
+
+describe('a second device of the leader', () => {
+  let tablet: TestStore;
+
+  beforeEach(async () => {
+    tablet = await startStore(team, team.leader);
+    tablet.dispatch(watchService(serviceId));
+    await flushPromises();
+  });
+
+  it('can follow the first', () => {
+    expect(tablet.select(selectLivePosition)).toMatchObject(VERSE);
+    expect(leader.select(selectLivePosition)).toBeNull();
+  });
+
+  it('takes over from the first', async () => {
+    tablet.dispatch(lead(VERSE));
+    await flushPromises();
+
+    expect(tablet.select(selectIsLeading)).toBe(true);
+    expect(leader.select(selectIsLeading)).toBe(false);
+  });
 });

@@ -1,6 +1,7 @@
 import type { LivePosition } from '../../model/types';
 import type { RootState } from '../types';
 
+/** Returns the leader's position while another device leads. */
 export const selectLivePosition = (state: RootState): LivePosition | null =>
   state.liveSet.position;
 

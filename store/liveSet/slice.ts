@@ -6,21 +6,26 @@ interface LiveSetState {
   isConnected: boolean;
   /** The service that is open in Play set. */
   serviceId: string | null;
-  /** The leader's position, as the server last reported it. */
+  isWatchRefused: boolean;
+  /** Set while another device leads. */
   position: LivePosition | null;
   /** Set while this device leads. */
   ownPosition: SetPosition | null;
   /** Own moves that the server has not echoed yet. */
   unconfirmedMoveCount: number;
+  /** After a reconnect, while this device checks that nobody has taken over. */
+  isResuming: boolean;
   error: string | null;
 }
 
 const initialState: LiveSetState = {
   isConnected: false,
   serviceId: null,
+  isWatchRefused: false,
   position: null,
   ownPosition: null,
   unconfirmedMoveCount: 0,
+  isResuming: false,
   error: null,
 };
 
@@ -32,15 +37,22 @@ export const liveSetSlice = createSlice({
       state.isConnected = payload;
       state.position = null;
       state.unconfirmedMoveCount = 0;
+      state.isResuming = payload && state.ownPosition !== null;
     },
     watchedServiceChanged: (
       { isConnected },
       { payload }: PayloadAction<string | null>,
     ) => ({ ...initialState, isConnected, serviceId: payload }),
-    ownPositionSent(state, { payload }: PayloadAction<SetPosition>) {
+    watchRefusalChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isWatchRefused = payload;
+    },
+    ownPositionChanged(state, { payload }: PayloadAction<SetPosition>) {
       state.ownPosition = payload;
-      state.unconfirmedMoveCount += 1;
       state.error = null;
+    },
+    ownPositionSent(state) {
+      state.unconfirmedMoveCount += 1;
+      state.isResuming = false;
     },
     leadingStopped(
       state,
@@ -48,6 +60,7 @@ export const liveSetSlice = createSlice({
     ) {
       state.ownPosition = null;
       state.unconfirmedMoveCount = 0;
+      state.isResuming = false;
       state.error = payload.error;
     },
     positionReceived(
@@ -55,15 +68,21 @@ export const liveSetSlice = createSlice({
       action: PayloadAction<{ position: LivePosition | null; userId?: string }>,
     ) {
       const { position, userId } = action.payload;
+      const isOwnUser = position?.leaderId === userId;
+      if (isOwnUser && state.isResuming) {
+        // The server has not noticed yet that this device's old socket is dead.
+        return;
+      }
+      if (isOwnUser && state.unconfirmedMoveCount > 0) {
+        state.unconfirmedMoveCount -= 1;
+        state.position = null;
+        return;
+      }
       state.position = position;
-      if (position?.leaderId === userId) {
-        state.unconfirmedMoveCount = Math.max(
-          0,
-          state.unconfirmedMoveCount - 1,
-        );
-      } else if (position && state.unconfirmedMoveCount === 0) {
-        // The server ordered another leader's move after all of this device's.
+      if (position && state.unconfirmedMoveCount === 0) {
+        // The server ordered another device's move after all of this device's.
         state.ownPosition = null;
+        state.isResuming = false;
       }
     },
   },
@@ -73,6 +92,8 @@ export const liveSetSlice = createSlice({
 export const {
   socketStatusChanged,
   watchedServiceChanged,
+  watchRefusalChanged,
+  ownPositionChanged,
   ownPositionSent,
   leadingStopped,
   positionReceived,

@@ -3,17 +3,32 @@ import type { LivePosition, SetPosition } from '../../model/types';
 import type { AppThunk } from '../types';
 import {
   leadingStopped,
+  ownPositionChanged,
   ownPositionSent,
   positionReceived,
   watchedServiceChanged,
+  watchRefusalChanged,
 } from './slice';
 
-function sendPosition(position: SetPosition): AppThunk<void> {
+/** How long a reconnected leader listens for one who has taken over. */
+export const RESUME_DELAY_MS = 1500;
+
+function sendWatch(): AppThunk<void> {
   return (dispatch, getState, { socket }) => {
     const { serviceId } = getState().liveSet;
     if (serviceId) {
-      dispatch(ownPositionSent(position));
-      socket.send({ type: 'lead', serviceId, ...position });
+      dispatch(watchRefusalChanged(false));
+      socket.send({ type: 'watch', serviceId });
+    }
+  };
+}
+
+function sendOwnPosition(): AppThunk<void> {
+  return (dispatch, getState, { socket }) => {
+    const { serviceId, ownPosition } = getState().liveSet;
+    if (serviceId && ownPosition) {
+      dispatch(ownPositionSent());
+      socket.send({ type: 'lead', serviceId, ...ownPosition });
     }
   };
 }
@@ -22,7 +37,7 @@ function sendPosition(position: SetPosition): AppThunk<void> {
 export function watchService(serviceId: string): AppThunk<() => void> {
   return (dispatch, getState, { socket }) => {
     dispatch(watchedServiceChanged(serviceId));
-    socket.send({ type: 'watch', serviceId });
+    dispatch(sendWatch());
 
     return () => {
       if (getState().liveSet.serviceId === serviceId) {
@@ -35,14 +50,19 @@ export function watchService(serviceId: string): AppThunk<() => void> {
 
 /** Starts leading the watched service, or moves its followers. */
 export function lead(position: SetPosition): AppThunk<void> {
-  return (dispatch, getState, { socket }) => {
-    const { serviceId, ownPosition } = getState().liveSet;
-    if (serviceId && !ownPosition) {
-      // The first request is refused while the service is still in the queue.
-      socket.send({ type: 'watch', serviceId });
+  return (dispatch, getState) => {
+    const { serviceId, ownPosition, isResuming, isWatchRefused } =
+      getState().liveSet;
+    if (!serviceId || shallowEqual(position, ownPosition)) {
+      return;
     }
-    if (!shallowEqual(position, ownPosition)) {
-      dispatch(sendPosition(position));
+    if (isWatchRefused) {
+      // The service may have been in the mutation queue at that time.
+      dispatch(sendWatch());
+    }
+    dispatch(ownPositionChanged(position));
+    if (!isResuming) {
+      dispatch(sendOwnPosition());
     }
   };
 }
@@ -56,13 +76,14 @@ export function stopLeading(): AppThunk<void> {
 
 /** The server forgets a closed socket, so a new one repeats its requests. */
 export function rejoinLiveSet(): AppThunk<void> {
-  return (dispatch, getState, { socket }) => {
-    const { serviceId, ownPosition } = getState().liveSet;
-    if (serviceId) {
-      socket.send({ type: 'watch', serviceId });
-    }
-    if (ownPosition) {
-      dispatch(sendPosition(ownPosition));
+  return (dispatch, getState) => {
+    dispatch(sendWatch());
+    if (getState().liveSet.isResuming) {
+      setTimeout(() => {
+        if (getState().liveSet.isResuming) {
+          dispatch(sendOwnPosition());
+        }
+      }, RESUME_DELAY_MS);
     }
   };
 }

@@ -1,5 +1,9 @@
 import type { ServerMessage } from '../../services/api/socketMessages';
-import { leadingStopped, socketStatusChanged } from '../liveSet/slice';
+import {
+  leadingStopped,
+  socketStatusChanged,
+  watchRefusalChanged,
+} from '../liveSet/slice';
 import { receivePosition, rejoinLiveSet } from '../liveSet/thunks';
 import { receiveNotification } from '../notifications/thunks';
 import type { AppThunk } from '../types';
@@ -23,10 +27,11 @@ export function handleSocketMessage(message: ServerMessage): AppThunk<void> {
         dispatch(receivePosition(message.serviceId, message.position));
         break;
       case 'error':
-        // A service that is still in the mutation queue cannot be watched yet.
-        if (message.request === 'lead') {
-          dispatch(leadingStopped({ error: message.message }));
-        }
+        dispatch(
+          message.request === 'lead'
+            ? leadingStopped({ error: message.message })
+            : watchRefusalChanged(true),
+        );
         break;
     }
   };
