@@ -40,7 +40,9 @@ export function SliderField({
         </Row>
       )}
       <Slider
-        aria-label={label}
+        // The native slider does not translate aria-* props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         aria-valuemin={minimum}
         aria-valuemax={maximum}
         aria-valuenow={value}

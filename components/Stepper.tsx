@@ -40,7 +40,7 @@ export function Stepper({
         onPress={() => onChange(value - 1)}
       />
       <Value
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         $font="monoBold"
         $color="accentText"

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -20,10 +21,13 @@ export function SheetWindow({
   children,
 }: Props): ReactElement {
   useRegisterOpenSheet();
+  // KeyboardAvoidingView does not see a keyboard that was already open, which would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
   const content = (
     <KeyboardAvoidingView
       behavior="padding"
       style={styles.fill}
+      collapsable={false}
       onAccessibilityEscape={onRequestClose}
     >
       <GestureHandlerRootView style={styles.fill}>
