@@ -8,6 +8,7 @@ import {
   readDir,
   readFile,
   unlink,
+  type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
 
@@ -88,14 +89,19 @@ export const files: FileStore = {
     const temporaryPath = `${CachesDirectoryPath}/download-${downloadCount++}`;
     try {
       // This resolves for every HTTP status.
-      const response = await downloadFile({
-        fromUrl: url,
-        toFile: temporaryPath,
-        headers,
-        cacheable: false,
-        connectionTimeout: DOWNLOAD_TIMEOUT_MS,
-        readTimeout: DOWNLOAD_TIMEOUT_MS,
-      }).promise;
+      const response = await new Promise<DownloadResultT>((resolve, reject) => {
+        downloadFile({
+          fromUrl: url,
+          toFile: temporaryPath,
+          headers,
+          cacheable: false,
+          connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+          readTimeout: DOWNLOAD_TIMEOUT_MS,
+          // On iOS, an interruption that can be resumed does not settle `promise`.
+          resumable: () =>
+            reject(new Error(`Download of ${url} was interrupted`)),
+        }).promise.then(resolve, reject);
+      });
       const isSaved =
         response.statusCode === 200 && hasPdfContentType(response.headers);
       if (isSaved) {

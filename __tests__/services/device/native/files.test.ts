@@ -107,6 +107,15 @@ describe('downloadPdf', () => {
     expect(await readText('team/a.pdf')).toBe('downloaded');
   });
 
+  test('rejects when iOS suspends an interrupted download', async () => {
+    downloadFile.mockImplementation(({ resumable }) => {
+      resumable();
+      return { promise: new Promise(() => {}) };
+    });
+
+    await expect(files.downloadPdf(REQUEST)).rejects.toThrow('interrupted');
+  });
+
   test('discards the page of a captive portal', async () => {
     mockDownload(() => ({
       statusCode: 200,
