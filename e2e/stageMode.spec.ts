@@ -134,6 +134,19 @@ test('a pedal scrolls a page, then moves to the next song', async ({
   await expect(stage.getByRole('heading', { name: 'Dusk' })).toBeVisible();
 });
 
+test('two quick pedal presses scroll two whole pages', async ({ stage }) => {
+  const viewportHeight = await getChart(stage).evaluate(
+    chart => chart.clientHeight,
+  );
+
+  await stage.keyboard.press('PageDown');
+  await stage.keyboard.press('PageDown');
+
+  await expect
+    .poll(() => getScrollOffset(stage))
+    .toBeCloseTo(2 * 0.75 * viewportHeight, -1);
+});
+
 test('a tablet shows a song that then fits in two columns', async ({
   stage,
 }) => {

@@ -13,7 +13,7 @@ const MIN_TWO_COLUMN_WIDTH = 600;
 const MIN_COLUMN_LINE_LENGTH = 20;
 
 /** Below the slider's minimum, so that a whole hymn can fit a phone. */
-const MIN_FITTED_FONT_SIZE = 10;
+const MIN_FITTED_FONT_SIZE = 8;
 
 export type ArrangeOptions = PageOptions & {
   height: number;

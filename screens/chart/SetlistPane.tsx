@@ -30,6 +30,7 @@ type Props = {
   headerActions?: ReactNode;
   /** Omitted beside Service detail, which has its own back button and sync banner. */
   onBack?: () => void;
+  onPedalPress?: () => void;
 };
 
 /** Chart view for the rows of a service. It fills its parent and applies the bottom inset. */
@@ -39,6 +40,7 @@ export function SetlistPane({
   onItemChange,
   headerActions,
   onBack,
+  onPedalPress,
 }: Props): ReactElement {
   const service = useAppSelector(state => selectService(state, serviceId));
   const userId = useAppSelector(state => selectUser(state)?.id);
@@ -76,7 +78,7 @@ export function SetlistPane({
     onNext: nextItem && (() => onItemChange(nextItem.id)),
   };
   return (
-    <Stage>
+    <Stage onPedalPress={onPedalPress}>
       <LiveBanner liveSet={liveSet} />
       {onBack && <FailedEditBanner recordId={serviceId} />}
       {isRemoved && (

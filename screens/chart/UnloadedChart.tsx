@@ -30,7 +30,9 @@ export function UnloadedChart({
 }: Props): ReactElement {
   const title = useAppSelector(state => selectSong(state, songId)?.title);
   useReportPosition(row, 0, row?.item.key);
-  usePedal(direction => changeSong(row, direction));
+  // A press that comes just before the chart does must not skip the song.
+  const isLoading = status === 'reading' || status === 'downloading';
+  usePedal(direction => changeSong(isLoading ? undefined : row, direction));
   return (
     <Column $fill>
       <ChartHeader title={title ?? 'Chart'} onBack={onBack}>

@@ -73,6 +73,20 @@ test('a pedal on the last page opens the next song', async () => {
   expect(screen.getByText('Evening song')).toBeOnTheScreen();
 });
 
+test('a pedal press while the pages load does not skip the song', async () => {
+  const team = new TestTeam();
+  const songs = [team.addPdfSong(), team.addSong({ title: 'Dusk' })];
+  team.addService({ items: songs.map(song => buildSetlistItem(song)) });
+  const app = await renderApp(team, team.member, {
+    device: { PdfView: () => null },
+  });
+  await pressButton('Play set');
+
+  await actAndFlush(() => app.device.pedal.press('forward'));
+
+  expect(screen.getByText('1/2')).toBeOnTheScreen();
+});
+
 test('a PDF of an upcoming service opens offline', async () => {
   const app = await renderSet();
   await app.setConnected(false);

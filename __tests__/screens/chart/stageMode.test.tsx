@@ -148,7 +148,7 @@ describe('metronome', () => {
 describe('auto-scroll', () => {
   function tapChart() {
     const lyrics = screen.getAllByText('Sing on')[0];
-    fireEvent(lyrics, 'pressIn');
+    fireEvent(lyrics, 'startShouldSetResponderCapture');
     fireEvent.press(lyrics);
   }
 

@@ -13,6 +13,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { useDevice } from '../../../contexts';
 import type { Song } from '../../../model/types';
 import type { PdfViewHandle } from '../../../services/device/pdf/types';
+import type { PedalDirection } from '../../../services/device/types';
 import { usePdfFile, type PdfFileStatus } from '../../../store/pdf/usePdfFile';
 import { Column, metrics } from '../../../theme';
 import { ChartUnavailable } from '../../shared/ChartUnavailable';
@@ -71,10 +72,13 @@ export function PdfChart({
   >('downloading');
   const status = file.path ? viewStatus : file.status;
 
-  const scrollPage: PdfViewHandle['scrollPage'] = direction =>
-    status === 'ready'
-      ? viewRef.current?.scrollPage(direction)
-      : scrollProps.onEdgeReached(direction);
+  function scrollPage(direction: PedalDirection): void {
+    if (status === 'ready') {
+      viewRef.current?.scrollPage(direction);
+    } else if (status !== 'downloading') {
+      scrollProps.onEdgeReached(direction);
+    }
+  }
   useImperativeHandle(ref, () => ({ scrollPage }));
 
   function retry(): void {

@@ -51,8 +51,19 @@ export function TextChart({
     height,
     scrollOptions,
   );
+
+  // Not onPressIn: on iOS, a scroll view that is being scrolled keeps the touch from its children.
+  function observeTouch(): boolean {
+    scrollOptions.onTouchStart();
+    return false;
+  }
+
   return (
-    <View style={styles.container} {...viewProps}>
+    <View
+      style={styles.container}
+      onStartShouldSetResponderCapture={observeTouch}
+      {...viewProps}
+    >
       <ScrollView
         role="region"
         aria-label="Chart"
@@ -64,7 +75,7 @@ export function TextChart({
           tabIndex={-1}
           android_disableSound
           style={styles.touchArea}
-          onPressIn={scrollOptions.onTouchStart}
+
           onPress={scrollOptions.onTap}
         >
           <ChartCanvas

@@ -3,6 +3,7 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
+  useRef,
 } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import {
@@ -26,6 +27,8 @@ import { useAutoScrollFrames } from './useAutoScrollFrames';
 const PAGE_SHARE = 0.75;
 /** A pedal changes song when fewer points than this remain to scroll. */
 const EDGE_TOLERANCE = 12;
+/** Upper bound of the platforms' scroll animation. */
+const PAGE_ANIMATION_MS = 500;
 
 export type ChartScrollOptions = ScrollProps & {
   currentSectionIndex: number;
@@ -47,6 +50,7 @@ export function useChartScroll(
   const { autoScrollSpeed, sectionJump } = options;
   const scrollViewRef = useAnimatedRef<ScrollView>();
   const autoScrollOffset = useSharedValue(0);
+  const lastPageScrollRef = useRef({ time: 0, offset: 0 });
   const isMotionReduced = useReducedMotion();
   const maxOffset = getMaxScrollOffset(page, viewportHeight);
   const isAutoScrolling = autoScrollSpeed > 0;
@@ -87,14 +91,24 @@ export function useChartScroll(
 
   function scrollPage(direction: PedalDirection): void {
     const offset = position.getOffset();
+    const remainingDistance =
+      direction === 'forward' ? maxOffset - offset : offset;
+    if (remainingDistance < EDGE_TOLERANCE) {
+      options.onEdgeReached(direction);
+      return;
+    }
+    // A press during the animation continues from where that animation ends.
+    const isAnimating =
+      Date.now() - lastPageScrollRef.current.time < PAGE_ANIMATION_MS;
+    const startOffset = isAnimating ? lastPageScrollRef.current.offset : offset;
     const distance =
       (direction === 'forward' ? 1 : -1) * viewportHeight * PAGE_SHARE;
-    const targetOffset = Math.max(0, Math.min(maxOffset, offset + distance));
-    if (Math.abs(targetOffset - offset) < EDGE_TOLERANCE) {
-      options.onEdgeReached(direction);
-    } else {
-      scrollToOffset(targetOffset, !isMotionReduced && !isAutoScrolling);
-    }
+    const targetOffset = Math.max(
+      0,
+      Math.min(maxOffset, startOffset + distance),
+    );
+    lastPageScrollRef.current = { time: Date.now(), offset: targetOffset };
+    scrollToOffset(targetOffset, !isMotionReduced && !isAutoScrolling);
   }
   useImperativeHandle(options.ref, () => ({ scrollPage }));
 

@@ -28,8 +28,10 @@ function PedalListener({
   return isFocused && !isSheetOpen ? <PedalInput onPress={onPress} /> : null;
 }
 
+type Props = { onPedalPress?: () => void; children: ReactNode };
+
 /** What lasts from one song to the next: the wake lock, the pedal, the metronome switch and the chosen keys. */
-export function Stage({ children }: { children: ReactNode }): ReactElement {
+export function Stage({ onPedalPress, children }: Props): ReactElement {
   const { keepAwake } = useDevice();
   const pedalHandlerRef = useRef<PedalHandler>(null);
   const [metronomeMode, setMetronomeMode] = useState<MetronomeMode>('off');
@@ -50,7 +52,10 @@ export function Stage({ children }: { children: ReactNode }): ReactElement {
     <Column $fill>
       <StageContext value={context}>{children}</StageContext>
       <PedalListener
-        onPress={direction => pedalHandlerRef.current?.(direction)}
+        onPress={direction => {
+          onPedalPress?.();
+          pedalHandlerRef.current?.(direction);
+        }}
       />
     </Column>
   );

@@ -2,24 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { BeatIndicator } from '../../../components/BeatIndicator';
 import { IconButton } from '../../../components/IconButton';
 import type { Song } from '../../../model/types';
-import {
-  MAX_BEATS_PER_BAR,
-  MAX_BPM,
-  MIN_BEATS_PER_BAR,
-  MIN_BPM,
-} from '../../../music';
+import { getBeatsPerBar, MAX_BPM, MIN_BPM } from '../../../music';
 import { useMetronome, type MetronomeOptions } from '../../shared/useMetronome';
 import { useStage } from '../stage/stageContext';
 import { ControlBar } from './ControlBar';
 
-/** For a song that states no tempo or time signature. */
+/** For a song that states no tempo. */
 const DEFAULT_BPM = 80;
-const DEFAULT_BEATS_PER_BAR = 4;
-
-function getBeatsPerBar(timeSig: string | null): number {
-  const beatCount = parseInt(timeSig ?? '', 10) || DEFAULT_BEATS_PER_BAR;
-  return Math.min(MAX_BEATS_PER_BAR, Math.max(MIN_BEATS_PER_BAR, beatCount));
-}
 
 /** A leaf component, because it renders on every beat. */
 function Beat(options: MetronomeOptions): ReactElement {

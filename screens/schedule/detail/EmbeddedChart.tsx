@@ -35,6 +35,7 @@ export function EmbeddedChart({ serviceId, pane }: Props): ReactElement {
         serviceId={serviceId}
         itemId={pane.itemId}
         onItemChange={pane.openItem}
+        onPedalPress={pane.markChartInUse}
         headerActions={pane.canSplit && fullScreenButton}
         onBack={isSplit ? undefined : pane.showService}
       />
