@@ -45,6 +45,7 @@ test('a song without a title is not saved, and its error is shown', async () => 
   await pressButton('Save');
 
   expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
+  expect(screen.getByText('Fix the marked fields to save.')).toBeOnTheScreen();
   expect(team.songs).toEqual([]);
 });
 

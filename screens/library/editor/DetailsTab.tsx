@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { ErrorText } from '../../../components/ErrorText';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -7,7 +8,13 @@ import { TextField } from '../../../components/TextField';
 import type { SongTextField } from '../../../store/drafts/songDraft';
 import { useAppSelector } from '../../../store/hooks';
 import { selectHasSongTitle } from '../../../store/library/selectors';
-import { Column, metrics, Row, Secondary } from '../../../theme';
+import {
+  Column,
+  COMPACT_FONT_SCALE,
+  metrics,
+  Row,
+  Secondary,
+} from '../../../theme';
 import { getKeyOptions, getTimeSignatureOptions } from './pickerOptions';
 import { TagField } from './TagField';
 import type { SongForm } from './useSongForm';
@@ -33,6 +40,8 @@ type Props = { form: SongForm; isNewSong: boolean; notices: string[] };
 
 export function DetailsTab({ form, isNewSong, notices }: Props): ReactElement {
   const { draft, errors, originalKey } = form;
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const MusicFields = isStacked ? Column : MusicRow;
   const isDuplicate = useAppSelector(
     state => isNewSong && selectHasSongTitle(state, draft.title),
   );
@@ -69,13 +78,13 @@ export function DetailsTab({ form, isNewSong, notices }: Props): ReactElement {
         {...getInputProps('author')}
       />
       <Column $gap={6}>
-        <MusicRow>
+        <MusicFields $gap={8}>
           <SelectField
             label="Original key"
             options={getKeyOptions(originalKey)}
             value={originalKey}
             onChange={key => form.setText('originalKey', key)}
-            fill
+            fill={!isStacked}
           />
           <TextField
             label="Tempo (BPM)"
@@ -83,16 +92,16 @@ export function DetailsTab({ form, isNewSong, notices }: Props): ReactElement {
             maxLength={3}
             {...getInputProps('bpm')}
             error={undefined}
-            fill
+            fill={!isStacked}
           />
           <SelectField
             label="Time"
             options={getTimeSignatureOptions(draft.timeSig)}
             value={draft.timeSig}
             onChange={timeSig => form.setText('timeSig', timeSig)}
-            fill
+            fill={!isStacked}
           />
-        </MusicRow>
+        </MusicFields>
         {originalKey !== draft.originalKey && (
           <Secondary>The key is a guess from the chords.</Secondary>
         )}

@@ -45,9 +45,7 @@ export function PasteOffer({
   return (
     <Container $gap={4} aria-live="polite">
       <Column $fill>
-        <Secondary $color="text">
-          Convert the pasted chart to [bracket] chords?
-        </Secondary>
+        <Secondary $color="text">Put the chords in brackets?</Secondary>
       </Column>
       <Button label="Convert" variant="text" onPress={convertPaste} />
       <IconButton

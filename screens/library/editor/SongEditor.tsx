@@ -25,6 +25,8 @@ import { PdfTab } from './PdfTab';
 import { useSongForm } from './useSongForm';
 import { useStableCallback } from './useStableCallback';
 
+/** In the header, because the invalid field can be scrolled out of view. */
+const INVALID_MESSAGE = 'Fix the marked fields to save.';
 const RESTORED_NOTICE = "We kept the changes you hadn't saved.";
 
 type Props = {
@@ -106,7 +108,7 @@ export function SongEditor({
           title={songId ? 'Edit song' : 'New song'}
           tab={hasChartTab ? tab : undefined}
           isSaving={saving.isPending}
-          error={saving.error?.message}
+          error={form.isSaveBlocked ? INVALID_MESSAGE : saving.error?.message}
           onTabChange={setTab}
           onSave={save}
         />

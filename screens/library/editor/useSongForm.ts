@@ -22,6 +22,8 @@ export type SongForm = {
   checkedChartText: string;
   /** Errors to show now. A text field's error waits for a blur or a save. */
   errors: SongErrors;
+  /** True from a refused save until every error is fixed. */
+  isSaveBlocked: boolean;
   setText: (field: SongTextField, text: string) => void;
   revealError: (field: keyof SongFields) => void;
   revealAllErrors: () => void;
@@ -57,6 +59,7 @@ export function useSongForm(
     originalKey: draft.originalKey || fields.originalKey,
     checkedChartText: checkedDraft.chartText,
     errors,
+    isSaveBlocked: revealedFields === 'all' && Object.keys(errors).length > 0,
     setText: (field, text) => dispatchDraft({ type: 'setText', field, text }),
     revealError: field =>
       setRevealedFields(current =>

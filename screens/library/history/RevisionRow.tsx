@@ -5,7 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
 import { listChangedFields } from '../../../model/songDifferences';
 import type { SongRevision } from '../../../model/types';
-import { Secondary } from '../../../theme';
+import { Row, Secondary } from '../../../theme';
 import { useRevisionText } from './useRevisionText';
 
 type Props = {
@@ -37,7 +37,7 @@ export function RevisionRow(props: Props): ReactElement {
       title={name}
       subtitle={`${editorName} · ${time}`}
       leading={<Avatar name={editorName} />}
-      trailing={isCurrent && <Badge label="Current" />}
+
       hasChevron
       onPress={() => navigation.navigate('SongRevision', { revision })}
     >
@@ -47,6 +47,11 @@ export function RevisionRow(props: Props): ReactElement {
         >
           {change}
         </Secondary>
+      )}
+      {isCurrent && (
+        <Row>
+          <Badge label="Current" />
+        </Row>
       )}
     </ListRow>
   );
