@@ -34,6 +34,10 @@ export type AwayPeriod = Schemas['AwayPeriod'];
 export interface SetPosition {
   itemId: string;
   sectionIndex: number;
+  /** Finds the section in another version of the chart. */
+  sectionLabel?: string | null;
+  /** Counts the earlier sections with the same label. */
+  sectionOccurrence?: number;
   key: string;
 }
 

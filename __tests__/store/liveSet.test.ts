@@ -4,12 +4,7 @@ import {
   selectIsLiveConnected,
   selectLivePosition,
 } from '../../store/liveSet/selectors';
-import {
-  lead,
-  RESUME_DELAY_MS,
-  stopLeading,
-  watchService,
-} from '../../store/liveSet/thunks';
+import { lead, stopLeading, watchService } from '../../store/liveSet/thunks';
 import { startStore, type TestStore } from '../support/startStore';
 import { flushPromises } from '../support/TestDevice';
 import { TestTeam } from '../support/TestTeam';
@@ -35,7 +30,7 @@ beforeEach(async () => {
 });
 
 it('gives a late joiner the position at once', () => {
-  expect(follower.select(selectLivePosition)).toEqual({
+  expect(follower.select(selectLivePosition)).toMatchObject({
     ...VERSE,
     leaderId: team.leader.id,
   });
@@ -97,7 +92,6 @@ it('does not take the lead back from someone who took over during an outage', as
   follower.dispatch(lead(CHORUS));
 
   await leader.setConnected(true);
-  await jest.advanceTimersByTimeAsync(RESUME_DELAY_MS);
 
   expect(follower.select(selectIsLeading)).toBe(true);
   expect(leader.select(selectIsLeading)).toBe(false);

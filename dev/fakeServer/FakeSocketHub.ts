@@ -9,6 +9,7 @@ import type { FakeSocket } from './FakeSocket';
 /** The server side of the sockets. It signals a change only when a test asks. */
 export class FakeSocketHub {
   readonly livePositions = new Map<string, LivePosition | null>();
+  private readonly leaderSockets = new Map<string, FakeSocket | undefined>();
   private readonly sockets = new Set<FakeSocket>();
 
   constructor(private readonly db: FakeDatabase) {}
@@ -26,20 +27,28 @@ export class FakeSocketHub {
         socket.serviceId = undefined;
         return;
       case 'lead': {
-        const { type, serviceId, ...position } = message;
-        const leaderId = socket.userId ?? '';
-        return this.setLivePosition(serviceId, { ...position, leaderId });
+        const { type, serviceId, isResume, ...position } = message;
+        if (!isResume || !this.livePositions.get(serviceId)) {
+          const leaderId = socket.userId ?? '';
+          this.setLivePosition(serviceId, { ...position, leaderId }, socket);
+        }
+        return;
       }
       case 'stopLeading':
         return this.stopLeading(socket);
     }
   }
 
-  setLivePosition(serviceId: string, position: LivePosition | null): void {
+  setLivePosition(
+    serviceId: string,
+    position: LivePosition | null,
+    sender?: FakeSocket,
+  ): void {
     this.livePositions.set(serviceId, position);
+    this.leaderSockets.set(serviceId, sender);
     [...this.sockets]
       .filter(socket => socket.serviceId === serviceId)
-      .forEach(socket => socket.deliver({ type: 'live', serviceId, position }));
+      .forEach(socket => this.reportPosition(socket, serviceId));
   }
 
   sendToUser(userId: string, message: ServerMessage): void {
@@ -63,16 +72,26 @@ export class FakeSocketHub {
     [...this.sockets].forEach(socket => socket.close());
   }
 
-  private watch(socket: FakeSocket, serviceId: string): void {
+  private reportPosition(socket: FakeSocket, serviceId: string): void {
     const position = this.livePositions.get(serviceId);
+    const isOwn = this.leaderSockets.get(serviceId) === socket;
+    socket.deliver({
+      type: 'live',
+      serviceId,
+      position: position ? { ...position, isOwn } : null,
+    });
+  }
+
+  private watch(socket: FakeSocket, serviceId: string): void {
     socket.serviceId = serviceId;
-    if (position) {
-      socket.deliver({ type: 'live', serviceId, position });
+    if (this.livePositions.get(serviceId)) {
+      this.reportPosition(socket, serviceId);
     }
   }
 
-  private stopLeading({ serviceId, userId }: FakeSocket): void {
-    if (serviceId && this.livePositions.get(serviceId)?.leaderId === userId) {
+  private stopLeading(socket: FakeSocket): void {
+    const { serviceId } = socket;
+    if (serviceId && this.leaderSockets.get(serviceId) === socket) {
       this.setLivePosition(serviceId, null);
     }
   }

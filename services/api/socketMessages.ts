@@ -4,12 +4,15 @@ import type {
   SetPosition,
 } from '../../model/types';
 
+/** `isOwn` is true on the device that leads. */
+export type ReportedPosition = LivePosition & { isOwn: boolean };
+
 export type ClientMessage =
   | { type: 'authenticate'; token: string }
   | { type: 'ping' }
   | { type: 'watch'; serviceId: string }
   | { type: 'unwatch' }
-  | ({ type: 'lead'; serviceId: string } & SetPosition)
+  | ({ type: 'lead'; serviceId: string; isResume?: boolean } & SetPosition)
   | { type: 'stopLeading' };
 
 export type ServerMessage =
@@ -17,7 +20,7 @@ export type ServerMessage =
   | { type: 'pong' }
   | { type: 'sync'; teamId: string }
   | { type: 'notification'; notification: Notification }
-  | { type: 'live'; serviceId: string; position: LivePosition | null }
+  | { type: 'live'; serviceId: string; position: ReportedPosition | null }
   | { type: 'error'; request: 'watch' | 'lead'; code: string; message: string };
 
 export function getSocketUrl(apiUrl: string): string {

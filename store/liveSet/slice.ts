@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LivePosition, SetPosition } from '../../model/types';
+import type { ReportedPosition } from '../../services/api/socketMessages';
 import { sessionEnded } from '../session/slice';
 
 interface LiveSetState {
@@ -13,8 +14,6 @@ interface LiveSetState {
   ownPosition: SetPosition | null;
   /** Own moves that the server has not echoed yet. */
   unconfirmedMoveCount: number;
-  /** After a reconnect, while this device checks that nobody has taken over. */
-  isResuming: boolean;
   error: string | null;
 }
 
@@ -25,7 +24,6 @@ const initialState: LiveSetState = {
   position: null,
   ownPosition: null,
   unconfirmedMoveCount: 0,
-  isResuming: false,
   error: null,
 };
 
@@ -37,7 +35,6 @@ export const liveSetSlice = createSlice({
       state.isConnected = payload;
       state.position = null;
       state.unconfirmedMoveCount = 0;
-      state.isResuming = payload && state.ownPosition !== null;
     },
     watchedServiceChanged: (
       { isConnected },
@@ -46,13 +43,10 @@ export const liveSetSlice = createSlice({
     watchRefusalChanged(state, { payload }: PayloadAction<boolean>) {
       state.isWatchRefused = payload;
     },
-    ownPositionChanged(state, { payload }: PayloadAction<SetPosition>) {
+    ownPositionSent(state, { payload }: PayloadAction<SetPosition>) {
       state.ownPosition = payload;
-      state.error = null;
-    },
-    ownPositionSent(state) {
       state.unconfirmedMoveCount += 1;
-      state.isResuming = false;
+      state.error = null;
     },
     leadingStopped(
       state,
@@ -60,29 +54,24 @@ export const liveSetSlice = createSlice({
     ) {
       state.ownPosition = null;
       state.unconfirmedMoveCount = 0;
-      state.isResuming = false;
       state.error = payload.error;
     },
     positionReceived(
       state,
-      action: PayloadAction<{ position: LivePosition | null; userId?: string }>,
+      { payload }: PayloadAction<ReportedPosition | null>,
     ) {
-      const { position, userId } = action.payload;
-      const isOwnUser = position?.leaderId === userId;
-      if (isOwnUser && state.isResuming) {
-        // The server has not noticed yet that this device's old socket is dead.
-        return;
-      }
-      if (isOwnUser && state.unconfirmedMoveCount > 0) {
-        state.unconfirmedMoveCount -= 1;
+      if (payload?.isOwn) {
         state.position = null;
+        state.unconfirmedMoveCount = Math.max(
+          0,
+          state.unconfirmedMoveCount - 1,
+        );
         return;
       }
-      state.position = position;
-      if (position && state.unconfirmedMoveCount === 0) {
+      state.position = payload;
+      if (payload && state.unconfirmedMoveCount === 0) {
         // The server ordered another device's move after all of this device's.
         state.ownPosition = null;
-        state.isResuming = false;
       }
     },
   },
@@ -93,7 +82,6 @@ export const {
   socketStatusChanged,
   watchedServiceChanged,
   watchRefusalChanged,
-  ownPositionChanged,
   ownPositionSent,
   leadingStopped,
   positionReceived,

@@ -1,17 +1,14 @@
 import { shallowEqual } from 'react-redux';
-import type { LivePosition, SetPosition } from '../../model/types';
+import type { SetPosition } from '../../model/types';
+import type { ReportedPosition } from '../../services/api/socketMessages';
 import type { AppThunk } from '../types';
 import {
   leadingStopped,
-  ownPositionChanged,
   ownPositionSent,
   positionReceived,
   watchedServiceChanged,
   watchRefusalChanged,
 } from './slice';
-
-/** How long a reconnected leader listens for one who has taken over. */
-export const RESUME_DELAY_MS = 1500;
 
 function sendWatch(): AppThunk<void> {
   return (dispatch, getState, { socket }) => {
@@ -19,16 +16,6 @@ function sendWatch(): AppThunk<void> {
     if (serviceId) {
       dispatch(watchRefusalChanged(false));
       socket.send({ type: 'watch', serviceId });
-    }
-  };
-}
-
-function sendOwnPosition(): AppThunk<void> {
-  return (dispatch, getState, { socket }) => {
-    const { serviceId, ownPosition } = getState().liveSet;
-    if (serviceId && ownPosition) {
-      dispatch(ownPositionSent());
-      socket.send({ type: 'lead', serviceId, ...ownPosition });
     }
   };
 }
@@ -50,9 +37,8 @@ export function watchService(serviceId: string): AppThunk<() => void> {
 
 /** Starts leading the watched service, or moves its followers. */
 export function lead(position: SetPosition): AppThunk<void> {
-  return (dispatch, getState) => {
-    const { serviceId, ownPosition, isResuming, isWatchRefused } =
-      getState().liveSet;
+  return (dispatch, getState, { socket }) => {
+    const { serviceId, ownPosition, isWatchRefused } = getState().liveSet;
     if (!serviceId || shallowEqual(position, ownPosition)) {
       return;
     }
@@ -60,10 +46,8 @@ export function lead(position: SetPosition): AppThunk<void> {
       // The service may have been in the mutation queue at that time.
       dispatch(sendWatch());
     }
-    dispatch(ownPositionChanged(position));
-    if (!isResuming) {
-      dispatch(sendOwnPosition());
-    }
+    dispatch(ownPositionSent(position));
+    socket.send({ type: 'lead', serviceId, ...position });
   };
 }
 
@@ -76,26 +60,23 @@ export function stopLeading(): AppThunk<void> {
 
 /** The server forgets a closed socket, so a new one repeats its requests. */
 export function rejoinLiveSet(): AppThunk<void> {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { socket }) => {
+    const { serviceId, ownPosition } = getState().liveSet;
     dispatch(sendWatch());
-    if (getState().liveSet.isResuming) {
-      setTimeout(() => {
-        if (getState().liveSet.isResuming) {
-          dispatch(sendOwnPosition());
-        }
-      }, RESUME_DELAY_MS);
+    if (serviceId && ownPosition) {
+      // The server ignores a resume if another device has taken over.
+      socket.send({ type: 'lead', serviceId, ...ownPosition, isResume: true });
     }
   };
 }
 
 export function receivePosition(
   serviceId: string,
-  position: LivePosition | null,
+  position: ReportedPosition | null,
 ): AppThunk<void> {
   return (dispatch, getState) => {
-    const { liveSet, session } = getState();
-    if (liveSet.serviceId === serviceId) {
-      dispatch(positionReceived({ position, userId: session.user?.id }));
+    if (getState().liveSet.serviceId === serviceId) {
+      dispatch(positionReceived(position));
     }
   };
 }
