@@ -45,8 +45,3 @@ export const Card = styled(Column)`
   border-color: ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.surface};
 `;
-
-export const Divider = styled.View`
-  height: 1px;
-  background-color: ${({ theme }) => theme.colors.divider};
-`;
