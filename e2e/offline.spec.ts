@@ -181,7 +181,7 @@ test('a removed member is told why, and keeps nothing of the team', async ({
   await callApi(leader, 'DELETE', `/teams/${team.id}/members/${member.id}`);
 
   await expect(page.getByText("You're no longer on Sunday Band")).toBeVisible();
-  expect(await readStoredText(page)).not.toContain('Test Song');
+  await expect.poll(() => readStoredText(page)).not.toContain('Test Song');
 });
 
 test('a second user on the device finds nothing of the first', async ({

@@ -3,6 +3,7 @@ import {
   DarkTheme,
   DefaultTheme,
   useNavigationContainerRef,
+  type NavigationState,
   type ParamListBase,
   type Theme,
 } from '@react-navigation/native';
@@ -14,7 +15,7 @@ import { selectOpenedServiceId } from '../store/notifications/selectors';
 import { openedServiceHandled } from '../store/notifications/slice';
 import { selectSessionStatus } from '../store/session/selectors';
 import { selectActiveTeam } from '../store/teams/selectors';
-import { RootStack } from './RootStack';
+import { isModalRoute, RootStack } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -40,18 +41,34 @@ export function AppNavigator(): ReactElement | null {
   const teamId = useAppSelector(state => selectActiveTeam(state)?.id);
   const openedServiceId = useAppSelector(selectOpenedServiceId);
   const [readyTeamId, setReadyTeamId] = useState<string>();
+  const [isModalOpen, setIsModalOpen] = useState(false);
 
   // A tapped notification can switch teams, so its service opens once that team's stack is mounted.
+  // It also waits for a modal to close: iOS presents any screen above a modal as a sheet.
   useEffect(() => {
-    if (openedServiceId && teamId && teamId === readyTeamId) {
+    if (openedServiceId && teamId && teamId === readyTeamId && !isModalOpen) {
       navigationRef.navigate('ServiceDetail', { serviceId: openedServiceId });
       dispatch(openedServiceHandled());
     }
-  }, [dispatch, navigationRef, openedServiceId, readyTeamId, teamId]);
+  }, [
+    dispatch,
+    isModalOpen,
+    navigationRef,
+    openedServiceId,
+    readyTeamId,
+    teamId,
+  ]);
 
   function handleReady(): void {
     setReadyTeamId(teamId);
+    setIsModalOpen(false);
     splashScreen.hide();
+  }
+
+  function handleStateChange(state?: NavigationState): void {
+    setIsModalOpen(
+      state?.routes.some(route => isModalRoute(route.name)) ?? false,
+    );
   }
 
   if (sessionStatus === 'starting') {
@@ -65,6 +82,7 @@ export function AppNavigator(): ReactElement | null {
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={handleReady}
+      onStateChange={handleStateChange}
     />
   );
 }

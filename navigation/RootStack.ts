@@ -21,6 +21,12 @@ const TAB_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
 };
 
+const teamModals = { ...scheduleModals, ...libraryModals, ...chartModals };
+
+export function isModalRoute(routeName: string): boolean {
+  return routeName in teamModals;
+}
+
 const useIsSignedOut = (): boolean => useAccountStage() === 'signedOut';
 const useNeedsName = (): boolean => useAccountStage() === 'needsName';
 const useHasTeam = (): boolean => useAccountStage() === 'hasTeam';
@@ -31,6 +37,8 @@ const useHasName = (): boolean =>
 export const RootStack = createNativeStackNavigator({
   screenOptions: ({ route }) => ({
     headerShown: false,
+    // From iOS 26 a swipe anywhere goes back, which would take the swipe between songs.
+    fullScreenGestureEnabled: false,
     ...(isTabRoute(route.name) && TAB_OPTIONS),
   }),
   groups: {
@@ -53,7 +61,7 @@ export const RootStack = createNativeStackNavigator({
     TeamModals: {
       if: useHasTeam,
       screenOptions: { presentation: 'fullScreenModal' },
-      screens: { ...scheduleModals, ...libraryModals, ...chartModals },
+      screens: teamModals,
     },
     User: {
       if: useHasName,

@@ -58,7 +58,7 @@ export function SignInCodeScreen({ route }: Props): ReactElement {
     <AuthLayout onBack={navigation.goBack}>
       <Column $gap={8}>
         <Title>Check your email</Title>
-        <Body $color="textSecondary" aria-live="polite">
+        <Body $color="textSecondary" accessibilityLiveRegion="polite">
           We sent a {hasResent ? 'new ' : ''}6-digit code to{'\n'}
           <Body>{email}</Body>
         </Body>

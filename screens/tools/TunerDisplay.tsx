@@ -85,7 +85,7 @@ export function TunerDisplay({
           <Text style={{ fontSize: fontSize * 0.42 }}>{note.octave}</Text>
         </DisplayText>
       </NoteBox>
-      <Heading aria-live="polite" $color={color}>
+      <Heading accessibilityLiveRegion="polite" $color={color}>
         {label}
       </Heading>
       <Body $font="mono" $color="textSecondary" $centered>
