@@ -5,7 +5,7 @@ from icalendar import Calendar, Event
 
 from accounts.models import User
 from schedule.formatting import format_details, format_roles
-from schedule.models import Service, ServiceStatus
+from schedule.models import RsvpStatus, Service, ServiceStatus
 from schedule.selectors import filter_assigned, select_service_documents
 
 # A service has no end time.
@@ -36,7 +36,12 @@ def render_calendar(user: User) -> bytes:
 
 def _build_event(service: Service, user: User) -> Event:
     is_cancelled = service.status == ServiceStatus.CANCELLED
-    summary = f"{service.title} ({service.team.name})"
+    is_declined = any(
+        rsvp.user_id == user.id and rsvp.status == RsvpStatus.DECLINED
+        for rsvp in service.rsvps.all()
+    )
+    # Some calendar apps ignore STATUS in a subscription, so the summary repeats it.
+    prefix = "Cancelled: " if is_cancelled else "Declined: " if is_declined else ""
     paragraphs = [format_roles(service, user.id), format_details(service)]
     event = Event()
     event.add("uid", f"{service.id}@psalmkey")
@@ -45,7 +50,7 @@ def _build_event(service: Service, user: User) -> Event:
     event.add("dtstart", service.starts_at)
     event.add("dtend", service.starts_at + EVENT_DURATION)
     event.add("status", "CANCELLED" if is_cancelled else "CONFIRMED")
-    # Some calendar apps ignore STATUS in a subscription.
-    event.add("summary", f"Cancelled: {summary}" if is_cancelled else summary)
+    event.add("transp", "TRANSPARENT" if is_cancelled or is_declined else "OPAQUE")
+    event.add("summary", f"{prefix}{service.title} ({service.team.name})")
     event.add("description", "\n\n".join(filter(None, paragraphs)))
     return event

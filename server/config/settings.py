@@ -1,5 +1,7 @@
 """Production settings, the default. A missing variable raises ImproperlyConfigured at start."""
 
+import os
+
 from django.core.exceptions import ImproperlyConfigured
 
 from config.base_settings import *  # noqa: F403
@@ -7,9 +9,12 @@ from config.base_settings import REST_FRAMEWORK, env
 
 MIN_SECRET_KEY_LENGTH = 50
 
-SECRET_KEY = env.str("SECRET_KEY")
+# django-environ would read a key that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ.get("SECRET_KEY", "")
 if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
-    raise ImproperlyConfigured(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters")
+    raise ImproperlyConfigured(
+        f"Set the SECRET_KEY environment variable to at least {MIN_SECRET_KEY_LENGTH} characters"
+    )
 
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 

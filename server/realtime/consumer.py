@@ -1,14 +1,19 @@
 """One socket per device, for all of its user's teams."""
 
 import asyncio
+import logging
 import time
 from collections import deque
 from enum import IntEnum
 from typing import Any
 from uuid import UUID
+from weakref import WeakSet
 
 from channels.db import database_sync_to_async
+from channels.exceptions import StopConsumer
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from django.db import InterfaceError, OperationalError
+from redis import RedisError
 
 from accounts.models import DeviceSession
 from accounts.tokens import find_session
@@ -18,9 +23,16 @@ from realtime.live_set import LiveSet
 from realtime.messages import InvalidMessageError, parse_message
 from teams.models import Membership
 
+logger = logging.getLogger(__name__)
+
 AUTHENTICATION_TIMEOUT_SECONDS = 10.0
 MAX_MESSAGES_PER_WINDOW = 100
 RATE_WINDOW_SECONDS = 5
+# A device needs one socket. The rest allows for dropped ones that have not timed out yet.
+MAX_SOCKETS_PER_SESSION = 10
+
+# The authenticated sockets of this process. A consumer that ends in any way leaves the set.
+open_consumers: WeakSet["DeviceConsumer"] = WeakSet()
 
 
 class CloseCode(IntEnum):
@@ -28,6 +40,7 @@ class CloseCode(IntEnum):
     NOT_AUTHENTICATED = 4401
     AUTHENTICATION_TIMEOUT = 4408
     RATE_LIMITED = 4429
+    UNAVAILABLE = 4503
 
 
 @database_sync_to_async
@@ -49,12 +62,23 @@ class DeviceConsumer(AsyncJsonWebsocketConsumer):
         self.is_closed = False
         self.message_times: deque[float] = deque(maxlen=MAX_MESSAGES_PER_WINDOW + 1)
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # An exception that escaped would skip `disconnect`, and leave followers waiting.
+        try:
+            await super().dispatch(message)
+        except (OperationalError, InterfaceError, RedisError) as error:
+            logger.warning("Handling %s failed with %s", message["type"], type(error).__name__)
+            if message["type"] == "websocket.disconnect":
+                raise StopConsumer from error
+            await self._close_with(CloseCode.UNAVAILABLE)
+
     async def connect(self) -> None:
         self.authentication_timer = asyncio.create_task(self._close_after_timeout())
         await self.accept()
 
     async def disconnect(self, code: int) -> None:
         self.is_closed = True
+        open_consumers.discard(self)
         self.authentication_timer.cancel()
         if self.session:
             await self._subscribe_to_teams(set())
@@ -126,9 +150,15 @@ class DeviceConsumer(AsyncJsonWebsocketConsumer):
         if self.session is None:
             await self._close_with(CloseCode.NOT_AUTHENTICATED)
             return
-        user_id = self.session.user_id
-        self.live_set = LiveSet(self.channel_layer, self.channel_name, self.send_json, user_id)
-        await self.channel_layer.group_add(get_user_group(user_id), self.channel_name)
+        self.live_set = LiveSet(self.channel_layer, self.channel_name, self.send_json, self.session)
+        if (
+            sum(other.session == self.session for other in open_consumers)
+            >= MAX_SOCKETS_PER_SESSION
+        ):
+            await self._close_with(CloseCode.RATE_LIMITED)
+            return
+        open_consumers.add(self)
+        await self.channel_layer.group_add(get_user_group(self.session.user_id), self.channel_name)
         await self._refresh_access()
         await self.send_json({"type": "ready"})
 

@@ -6,7 +6,7 @@ from typing import Any
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer
-from songs.serializers import KeyField
+from songs.serializers import MAX_SECTION_LABEL_LENGTH, KeyField
 
 MAX_MESSAGE_LENGTH = 2048
 
@@ -22,7 +22,12 @@ class WatchSerializer(ApiSerializer):
 class LeadSerializer(WatchSerializer):
     item_id = serializers.UUIDField()
     section_index = serializers.IntegerField(min_value=0, max_value=10_000)
+    section_label = serializers.CharField(
+        max_length=MAX_SECTION_LABEL_LENGTH, allow_null=True, allow_blank=True, default=None
+    )
+    section_occurrence = serializers.IntegerField(min_value=0, max_value=10_000, default=0)
     key = KeyField()
+    is_resume = serializers.BooleanField(default=False)
 
 
 SERIALIZER_BY_TYPE: dict[str, type[ApiSerializer]] = {

@@ -1,7 +1,6 @@
 """The wording of a service in pushes, emails and the calendar feed."""
 
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from django.utils import dateformat
 
@@ -10,8 +9,7 @@ from schedule.models import Service
 
 def format_heading(service: Service) -> str:
     """For example "Sunday Morning · Sunday, Jan 17 · 10:00 AM", in the team's time zone."""
-    local_start = service.starts_at.astimezone(ZoneInfo(service.team.time_zone))
-    return f"{service.title} · {dateformat.format(local_start, 'l, M j · g:i A')}"
+    return f"{service.title} · {dateformat.format(service.get_local_start(), 'l, M j · g:i A')}"
 
 
 def format_roles(service: Service, user_id: UUID) -> str:

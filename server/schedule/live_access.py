@@ -12,13 +12,14 @@ def get_watchable_team_id(user_id: UUID, service_id: UUID) -> UUID:
     return _get_membership(user_id, service_id).team_id
 
 
-def check_can_lead(user_id: UUID, service_id: UUID, item_id: UUID, *, is_leading: bool) -> None:
-    """A team leader or the song's leader may start. Whoever leads may go on to any song."""
-    if _get_membership(user_id, service_id).is_leader or is_leading:
+def check_can_lead(user_id: UUID, service_id: UUID, item_id: UUID, *, is_starting: bool) -> None:
+    """A team leader or the song's leader may start, and may then go on to any song."""
+    if _get_membership(user_id, service_id).is_leader:
         return
-    if not Assignment.objects.filter(
-        item__service_id=service_id, item__public_id=item_id, user_id=user_id, role=Role.LEAD
-    ).exists():
+    leads = Assignment.objects.filter(item__service_id=service_id, user_id=user_id, role=Role.LEAD)
+    if is_starting:
+        leads = leads.filter(item__public_id=item_id)
+    if not leads.exists():
         raise ApiError(
             ErrorCode.LEADER_REQUIRED, "Only a team leader or this song's leader can lead."
         )

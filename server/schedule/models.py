@@ -1,4 +1,6 @@
+from datetime import datetime
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -38,6 +40,9 @@ class Service(VersionedRecord):
                 condition=~models.Q(unnotified_user_ids=[]),
             )
         ]
+
+    def get_local_start(self) -> datetime:
+        return self.starts_at.astimezone(ZoneInfo(self.team.time_zone))
 
     def is_upcoming(self) -> bool:
         return self.starts_at >= self.team.get_start_of_today()

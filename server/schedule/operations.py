@@ -41,7 +41,11 @@ def save_service(
     previous_content = ServiceContentSerializer(service).data
     previous_user_ids = service.get_assigned_user_ids()
     was_upcoming = version > 0 and service.is_upcoming()
+    previous_date = service.get_local_start().date() if version > 0 else None
     service.save_next_version(updated_by=user, **fields)
+    if service.get_local_start().date() != previous_date:
+        # The replies were for another day.
+        Rsvp.objects.filter(service=service).delete()
     replace_items(team=team, service=service, items=items)
     require_playable_songs(service)
     if band_assignments is not None:

@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404
 from accounts.models import User
 from core.errors import ApiError, ErrorCode
 from schedule import notices
-from schedule.models import Rsvp, RsvpStatus, Service
+from schedule.models import Rsvp, RsvpStatus, Service, ServiceStatus
 from schedule.selectors import select_service_documents
 from sync.changes import record_changes
 from sync.models import Collection
@@ -27,6 +27,7 @@ def save_rsvp(*, user: User, service_id: UUID, status: str) -> Service:
 
     Rsvp.objects.update_or_create(service=service, user=user, defaults={"status": status})
     record_changes(team, Collection.SERVICES, [service.id])
-    if status == RsvpStatus.DECLINED:
+    is_scheduled = service.status != ServiceStatus.CANCELLED and service.is_upcoming()
+    if status == RsvpStatus.DECLINED and is_scheduled:
         notices.notify_decline(team=team, service=service, user=user)
     return select_service_documents().get(id=service_id)

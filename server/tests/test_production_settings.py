@@ -43,7 +43,13 @@ def test_settings_refuse_to_load_without_a_variable(name):
 def test_settings_refuse_a_short_secret_key():
     result = run_python({**ENVIRONMENT, "SECRET_KEY": "short"}, "-c", "import config.settings")
 
-    assert "SECRET_KEY must have at least 50 characters" in result.stderr
+    assert "SECRET_KEY environment variable to at least 50 characters" in result.stderr
+
+
+def test_settings_accept_a_secret_key_that_starts_with_a_dollar_sign():
+    environment = {**ENVIRONMENT, "SECRET_KEY": f"${ENVIRONMENT['SECRET_KEY']}"}
+
+    assert run_python(environment, "-c", "import config.settings").returncode == 0
 
 
 def test_production_imports_nothing_from_dev():

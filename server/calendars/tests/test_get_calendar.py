@@ -10,6 +10,7 @@ from tests.api import (
     edit_service,
     format_days_from_now,
     post_service_action,
+    put_rsvp,
 )
 from tests.factories import bulk_create_services
 
@@ -53,6 +54,15 @@ def test_calendar_marks_a_cancellation(leader, member, published):
     post_service_action(leader, published, "cancel")
 
     assert get_events(member)[0].status.value == "CANCELLED"
+
+
+def test_calendar_marks_a_declined_service_as_free_time(member, published):
+    put_rsvp(member, published, "declined")
+
+    (event,) = get_events(member)
+
+    assert event.summary.value.startswith("Declined: ")
+    assert event.transp.value == "TRANSPARENT"
 
 
 def test_calendar_keeps_line_breaks_and_separators_as_text(leader, member, published):

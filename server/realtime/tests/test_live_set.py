@@ -1,5 +1,7 @@
 import pytest
+from django.db import OperationalError
 
+from realtime.consumer import CloseCode
 from tests.api import build_item, get_synced_service, put_service
 from tests.factories import MembershipFactory
 
@@ -25,9 +27,9 @@ def watch(open_socket, service):
     return connect_and_watch
 
 
-def send_lead(socket, service, item_index=0, key="A"):
+def send_lead(socket, service, item_index=0, key="A", **fields):
     item_id = service["items"][item_index]["id"]
-    socket.send("lead", serviceId=service["id"], itemId=item_id, sectionIndex=2, key=key)
+    socket.send("lead", serviceId=service["id"], itemId=item_id, sectionIndex=2, key=key, **fields)
 
 
 def receive_position(socket):
@@ -43,13 +45,16 @@ def lead(socket, service, **position):
 def test_a_follower_receives_the_position_of_the_leader(leader, member, service, watch):
     follower = watch(member)
 
-    send_lead(watch(leader), service)
+    send_lead(watch(leader), service, sectionLabel="Chorus", sectionOccurrence=1)
 
     assert receive_position(follower) == {
         "leaderId": str(leader.id),
         "itemId": service["items"][0]["id"],
         "sectionIndex": 2,
+        "sectionLabel": "Chorus",
+        "sectionOccurrence": 1,
         "key": "A",
+        "isOwn": False,
     }
 
 
@@ -58,7 +63,7 @@ def test_a_late_joiner_receives_the_latest_position(leader, member, service, wat
     lead(leading, service, key="A")
     latest_position = lead(leading, service, key="B")
 
-    assert receive_position(watch(member)) == latest_position
+    assert receive_position(watch(member)) == {**latest_position, "isOwn": False}
 
 
 def test_a_live_key_is_not_saved(team, leader, service, watch):
@@ -115,6 +120,36 @@ def test_a_song_leader_may_not_start_on_another_song(song_leader, service, watch
     assert socket.receive()["code"] == "leader_required"
 
 
+def test_a_position_is_own_only_on_the_device_that_leads(leader, service, watch):
+    other_device = watch(leader)
+
+    assert lead(watch(leader), service)["isOwn"]
+    assert not receive_position(other_device)["isOwn"]
+
+
+def test_a_song_leader_resumes_on_another_song_after_a_reconnect(song_leader, service, watch):
+    assert lead(watch(song_leader), service, item_index=1, isResume=True)["isOwn"]
+
+
+def test_a_member_who_leads_no_song_cannot_resume(member, service, watch):
+    socket = watch(member)
+
+    send_lead(socket, service, isResume=True)
+
+    assert socket.receive()["code"] == "leader_required"
+
+
+def test_a_resume_yields_to_the_current_leader(leader, song_leader, service, watch):
+    current = watch(leader)
+    lead(current, service, key="A")
+    resuming = watch(song_leader)
+
+    send_lead(resuming, service, key="B", isResume=True)
+    resuming.receive_pending()
+
+    assert lead(current, service, key="C")["key"] == "C"
+
+
 def test_removing_the_leading_member_ends_their_lead(
     team, leader, song_leader, service, watch, create_live_client
 ):
@@ -124,4 +159,37 @@ def test_removing_the_leading_member_ends_their_lead(
 
     create_live_client(leader).delete(f"/teams/{team.id}/members/{song_leader.id}")
 
+    assert receive_position(follower) is None
+
+
+def test_a_joiner_does_not_return_to_an_older_position(leader, member, service, watch):
+    leading = watch(leader)
+    lead(leading, service, key="A")
+    joiner = watch(member)
+
+    lead(leading, service, key="B")
+    lead(leading, service, key="C")
+
+    keys = [receive_position(joiner)["key"]]
+    while keys[-1] != "C":
+        keys.append(receive_position(joiner)["key"])
+    assert keys == sorted(keys)
+    assert joiner.receive_pending() == []
+
+
+def test_a_database_failure_closes_the_socket_and_ends_the_lead(
+    leader, member, service, watch, monkeypatch
+):
+    def fail(*args, **kwargs):
+        raise OperationalError
+
+    leading = watch(leader)
+    lead(leading, service)
+    follower = watch(member)
+    receive_position(follower)
+    monkeypatch.setattr("realtime.live_set.check_can_lead", fail)
+
+    send_lead(leading, service)
+
+    assert leading.receive_close_code() == CloseCode.UNAVAILABLE
     assert receive_position(follower) is None

@@ -119,3 +119,14 @@ def test_too_many_messages_close_the_socket(user, open_socket, monkeypatch):
         socket.send("ping")
 
     assert socket.receive_close_code() == CloseCode.RATE_LIMITED
+
+
+def test_a_socket_past_the_limit_of_its_session_is_closed(user, open_socket, monkeypatch):
+    monkeypatch.setattr("realtime.consumer.MAX_SOCKETS_PER_SESSION", 1)
+    token = create_token(user)
+    open_socket().authenticate(token)
+    socket = open_socket()
+
+    socket.send("authenticate", token=token)
+
+    assert socket.receive_close_code() == CloseCode.RATE_LIMITED
