@@ -181,3 +181,57 @@ test('a member shares the setlist as text', async ({
     .poll(() => getSharedTexts(page))
     .toEqual([expect.stringContaining('1. Test Song (Bb)')]);
 });
+
+test.describe('the drag handle', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ openApp, leader, team }) => {
+    const songs = await Promise.all(
+      TITLES.map(title => createSong(leader, team, { title })),
+    );
+    await createService(leader, team, {
+      items: songs.map(song => buildItem(song)),
+    });
+    page = await openApp(leader);
+    await openService(page);
+  });
+
+  test('moves a second row after the first', async () => {
+    await dragRowOnto(page, 'It Is Well', 'Come Thou Fount');
+    await expectSetlistOrder(page, [
+      'It Is Well',
+      'Come Thou Fount',
+      'Amazing Grace',
+    ]);
+
+    await dragRowOnto(page, 'Amazing Grace', 'Come Thou Fount');
+
+    await expectSetlistOrder(page, [
+      'It Is Well',
+      'Amazing Grace',
+      'Come Thou Fount',
+    ]);
+  });
+
+  for (const delay of [0, 200]) {
+    test(`leaves the rows usable after a press of ${delay} ms`, async () => {
+      await getButton(page, 'Reorder It Is Well').click({ delay });
+
+      await getButton(page, 'Options for Amazing Grace').click();
+
+      await expect(getButton(page, 'Remove from set')).toBeVisible();
+    });
+  }
+
+  test('leaves the rows usable after a swipe above it and a press', async () => {
+    await page.mouse.move(30, 75);
+    await page.mouse.down();
+    await page.mouse.move(30, 140, { steps: 10 });
+    await page.mouse.up();
+    await getButton(page, 'Reorder Come Thou Fount').click({ delay: 200 });
+
+    await getButton(page, 'Options for Amazing Grace').click();
+
+    await expectSetlistOrder(page, TITLES);
+  });
+});

@@ -8,6 +8,8 @@ import {
   test,
 } from './support';
 import { getButton, getVisibleText } from './support/controls';
+import { createChartPdf } from './support/pdfFiles';
+import { uploadPdf } from './support/pdfUpload';
 import {
   buildItem,
   chooseRowAction,
@@ -15,6 +17,7 @@ import {
   expectSetlistOrder,
   listServices,
   openService,
+  openSetlistRow,
   saveService,
 } from './support/services';
 
@@ -90,4 +93,30 @@ test("an offline reorder waits for a choice after another leader's edit", async 
   await expect
     .poll(async () => (await listServices(leader, team))[0].items[0].songId)
     .toBe(songs[1].id);
+});
+
+test('a PDF chart in the next service plays offline and names both keys', async ({
+  openApp,
+  page: blankPage,
+  leader,
+  member,
+  team,
+}) => {
+  const song = await createSong(leader, team, { originalKey: 'D' });
+  await uploadPdf(leader, song, await createChartPdf(blankPage));
+  await createService(leader, team, { items: [buildItem(song, { key: 'E' })] });
+  const page = await openApp(member);
+  await expect(getVisibleText(page, 'Ready offline')).toBeVisible();
+  await goOffline(page);
+
+  await openService(page);
+  await expect(getVisibleText(page, 'PDF chart is in D')).toBeVisible();
+  await openSetlistRow(page, 'Test Song');
+
+  await expect(
+    page.frameLocator('iframe[title="PDF chart"]').locator('canvas').first(),
+  ).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Chart is in D · Service key is E'),
+  ).toBeVisible();
 });

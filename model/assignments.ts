@@ -18,6 +18,15 @@ export function getUserRoles(
     .map(({ role }) => role);
 }
 
+export function isAssigned(
+  service: Service,
+  userId: string | undefined,
+): boolean {
+  return getServiceAssignments(service).some(
+    assignment => assignment.userId === userId,
+  );
+}
+
 /** Returns the assigned members in `assignments` order, each once, without those who left the team. */
 export function getAssignedMembers(
   assignments: readonly Assignment[],

@@ -4,15 +4,45 @@ import { formatCount } from './formatCount';
 import { getFirstName } from './names';
 import type { Assignment, ById, Member, Service, SongSummary } from './types';
 
+function isInCurrentYear(
+  startsAt: string,
+  timeZone: string,
+  today: string,
+): boolean {
+  return getLocalDate(startsAt, timeZone).slice(0, 4) === today.slice(0, 4);
+}
+
+export function formatServiceMonth(
+  startsAt: string,
+  timeZone: string,
+  today: string,
+): string {
+  const pattern = isInCurrentYear(startsAt, timeZone, today)
+    ? 'MMMM'
+    : 'MMMM yyyy';
+  return formatInTimeZone(startsAt, timeZone, pattern);
+}
+
+export function formatLastServed(
+  startsAt: string,
+  timeZone: string,
+  today: string,
+): string {
+  const pattern = isInCurrentYear(startsAt, timeZone, today)
+    ? 'MMM d'
+    : 'MMM d, yyyy';
+  return `Last served ${formatInTimeZone(startsAt, timeZone, pattern)}`;
+}
+
 /** Returns "Sun, Jan 17 · 10:00 AM", with the year when it is not that of `today`. */
 export function formatServiceStart(
   startsAt: string,
   timeZone: string,
   today: string,
 ): string {
-  const isCurrentYear =
-    getLocalDate(startsAt, timeZone).slice(0, 4) === today.slice(0, 4);
-  const datePattern = isCurrentYear ? 'EEE, MMM d' : 'EEE, MMM d, yyyy';
+  const datePattern = isInCurrentYear(startsAt, timeZone, today)
+    ? 'EEE, MMM d'
+    : 'EEE, MMM d, yyyy';
   return formatInTimeZone(startsAt, timeZone, `${datePattern} · h:mm a`);
 }
 

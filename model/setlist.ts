@@ -1,7 +1,13 @@
-import { applyAssignmentChange } from './assignments';
+import { applyAssignmentChange, hasAssignment } from './assignments';
 import { matchKeyMode } from './chartKey';
 import { getStartTime } from './services';
-import type { Assignment, Service, SetlistItem, SongSummary } from './types';
+import type {
+  Assignment,
+  Role,
+  Service,
+  SetlistItem,
+  SongSummary,
+} from './types';
 
 type Items = readonly SetlistItem[];
 
@@ -86,7 +92,23 @@ export function restoreAssignments(
   });
 }
 
-/** Applies the difference between `before` and `after` to the band and to every row. */
+/** Returns whether `item` gives a role of `band` only to people outside that band. */
+function isRoleOverridden(
+  item: SetlistItem,
+  band: readonly Assignment[],
+  role: Role,
+): boolean {
+  const holders = item.assignments.filter(
+    assignment => assignment.role === role,
+  );
+  return (
+    band.some(assignment => assignment.role === role) &&
+    holders.length > 0 &&
+    !holders.some(holder => hasAssignment(band, holder))
+  );
+}
+
+/** Applies the difference between `before` and `after` to the band, and to each row in the roles that it does not override. */
 export function changeBand(
   { bandAssignments, items }: Service,
   before: readonly Assignment[],
@@ -94,9 +116,14 @@ export function changeBand(
 ): Pick<Service, 'bandAssignments' | 'items'> {
   return {
     bandAssignments: applyAssignmentChange(bandAssignments, before, after),
-    items: items.map(item => ({
-      ...item,
-      assignments: applyAssignmentChange(item.assignments, before, after),
-    })),
+    items: items.map(item => {
+      const rowBand = after.filter(
+        ({ role }) => !isRoleOverridden(item, before, role),
+      );
+      return {
+        ...item,
+        assignments: applyAssignmentChange(item.assignments, before, rowBand),
+      };
+    }),
   };
 }

@@ -1,5 +1,6 @@
 import {
   assignEveryItem,
+  changeBand,
   getLastUsedKey,
   insertItem,
   moveItem,
@@ -107,5 +108,28 @@ describe('getLastUsedKey', () => {
         startTime,
       ),
     ).toBe('Am');
+  });
+});
+
+describe('changeBand', () => {
+  const [ruth, joel, sam] = ['ruth', 'joel', 'sam'].map(
+    (userId): Assignment => ({ userId, role: 'keys' }),
+  );
+
+  it('replaces a player only on the rows that have no player of their own', () => {
+    const service = buildService({
+      bandAssignments: [ruth],
+      items: [[ruth], [joel], []].map(assignments =>
+        buildSetlistItem(song, { assignments }),
+      ),
+    });
+
+    const result = changeBand(service, [ruth], [sam]);
+
+    expect(result.items.map(item => item.assignments)).toEqual([
+      [sam],
+      [joel],
+      [sam],
+    ]);
   });
 });

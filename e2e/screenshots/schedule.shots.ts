@@ -1,5 +1,6 @@
 import {
   allowErrorStatus,
+  callApi,
   captureScreen,
   createSong,
   expect,
@@ -36,6 +37,9 @@ test('a first service', async ({ openApp, leader }) => {
   const page = await openApp(leader);
   await expect(getButton(page, 'Plan a service')).toBeVisible();
   await captureScreen(page, 'schedule-home-empty');
+  await openTab(page, 'Past');
+  await captureScreen(page, 'schedule-past-empty');
+  await openTab(page, 'Upcoming');
   await getButton(page, 'Plan a service').click();
   await page.getByLabel('Title').fill('');
   await getButton(page, 'Save').click();
@@ -174,4 +178,21 @@ test('a tablet in full screen', async ({ openApp, demo }) => {
   await openService(page);
   await getButton(page, 'Full screen').click();
   await captureScreen(page, 'schedule-full-screen', { sizes: ['tablet'] });
+});
+
+test('a member before the set is planned, and after it is deleted', async ({
+  openApp,
+  leader,
+  member,
+  team,
+}) => {
+  const page = await openApp(member);
+  await expect(getVisibleText(page, 'No services scheduled')).toBeVisible();
+  await captureScreen(page, 'schedule-home-empty-member');
+  const service = await createService(leader, team);
+  await openService(page);
+  await captureScreen(page, 'schedule-detail-empty-member');
+  await callApi(leader, 'DELETE', `/services/${service.id}`);
+  await expect(getVisibleText(page, 'Service not found')).toBeVisible();
+  await captureScreen(page, 'schedule-detail-deleted');
 });

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getServiceAssignments, getUserRoles } from '../../model/assignments';
+import { isAssigned } from '../../model/assignments';
 import {
   findAwayPeriod,
   getLastServedByUserId,
@@ -28,15 +28,14 @@ export const selectOwnUserId = (state: RootState): string | undefined =>
 export const selectCanManageServices = (state: RootState): boolean =>
   canManageServices(selectActiveTeam(state));
 
-export const selectServiceStartText = (
-  state: RootState,
-  service: Service,
-): string =>
-  formatServiceStart(
-    service.startsAt,
-    selectTimeZone(state),
-    selectToday(state),
-  );
+const getServiceArgument = (_state: RootState, service: Service): Service =>
+  service;
+
+export const selectServiceStartText = createSelector(
+  [getServiceArgument, selectTimeZone, selectToday],
+  ({ startsAt }, timeZone, today): string =>
+    formatServiceStart(startsAt, timeZone, today),
+);
 
 /** Returns the key that `song` last had in a service other than `service`. */
 export function selectLastUsedKey(
@@ -85,13 +84,10 @@ export const selectLastServedByUserId = createSelector(
 );
 
 /** Returns the user's reply to `service`, or null when they are not asked for one. */
-export function selectOwnReply(
-  state: RootState,
-  service: Service,
-): ReplyStatus | null {
-  const userId = selectOwnUserId(state);
-  const isAsked =
-    selectAreRepliesOpen(state, service) &&
-    getUserRoles(getServiceAssignments(service), userId).length > 0;
-  return isAsked ? getReply(service, userId) : null;
-}
+export const selectOwnReply = createSelector(
+  [getServiceArgument, selectOwnUserId, selectAreRepliesOpen],
+  (service, userId, areRepliesOpen): ReplyStatus | null =>
+    areRepliesOpen && isAssigned(service, userId)
+      ? getReply(service, userId)
+      : null,
+);

@@ -139,7 +139,7 @@ describe('a leader', () => {
 
     expect(
       screen.getByRole('checkbox', { name: /Daniel Kim/ }),
-    ).toHaveTextContent(/Last served Dec 21/);
+    ).toHaveTextContent(/Last served Dec 21, 2025/);
   });
 
   it("is warned at Publish by the service's date in the team's time zone", async () => {
@@ -161,4 +161,17 @@ describe('a leader', () => {
 
     expect(screen.getByRole('button', { name: 'Publish now' })).toBeVisible();
   });
+});
+
+it("does not show a member a teammate's away dates", async () => {
+  addAwayPeriod();
+  addServiceWithDaniel();
+
+  await renderServiceDetail(
+    team,
+    team.addMember({ displayName: 'Ruth Torres' }),
+  );
+
+  expect(screen.getByText('Daniel Kim')).toBeVisible();
+  expect(screen.queryByText(/Away/)).toBeNull();
 });

@@ -91,3 +91,12 @@ it('shows one pane on a phone in landscape', async () => {
 
   expect(queryChartTitle('Dawn')).toBeNull();
 });
+
+it('keeps a chart that was scrolled with the pedal on rotation', async () => {
+  const { device } = await renderServiceDetail(team, team.member);
+  await actAndFlush(() => device.pedal.press('back'));
+
+  await resizeWindow(TABLET_PORTRAIT);
+
+  expect(queryChartTitle('Dawn')).toBeVisible();
+});

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { CheckRow } from '../../../components/CheckRow';
-import { formatShortDate } from '../../../model/dates';
 import { getReply } from '../../../model/replies';
 import { formatRoles } from '../../../model/roles';
+import { formatLastServed } from '../../../model/serviceText';
 import type { Member, Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLastServedByUserId } from '../../../store/schedule/selectors';
+import { selectToday } from '../../../store/services/selectors';
 import { selectTimeZone } from '../../../store/teams/selectors';
 import { Secondary } from '../../../theme';
 import { AwayText } from '../away/AwayText';
@@ -26,11 +27,12 @@ export function CandidateRow({
 }: Props): ReactElement {
   const { userId, displayName, instruments } = member;
   const timeZone = useAppSelector(selectTimeZone);
+  const today = useAppSelector(selectToday);
   const lastServedAt = useAppSelector(
     state => selectLastServedByUserId(state, service)[userId],
   );
   const lastServedText =
-    lastServedAt && `Last served ${formatShortDate(lastServedAt, timeZone)}`;
+    lastServedAt && formatLastServed(lastServedAt, timeZone, today);
   return (
     <CheckRow
       title={displayName}

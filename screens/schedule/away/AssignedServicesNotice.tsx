@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  getServiceAssignments,
-  getUserRoles,
-} from '../../../model/assignments';
+import { isAssigned } from '../../../model/assignments';
 import { formatDay, getLocalDate } from '../../../model/dates';
 import { getReply } from '../../../model/replies';
 import { useAppSelector } from '../../../store/hooks';
@@ -26,7 +23,7 @@ export function AssignedServicesNotice({
       service.status === 'published' &&
       startDate <= date &&
       date <= endDate &&
-      getUserRoles(getServiceAssignments(service), userId).length > 0 &&
+      isAssigned(service, userId) &&
       getReply(service, userId) !== 'declined'
     );
   });

@@ -6,7 +6,7 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
 import { useTheme } from 'styled-components/native';
-import { DRAG_LIST_PROPS } from '../../../components/DragHandle';
+import { useDragListProps } from '../../../components/useDragListProps';
 import { moveItem } from '../../../model/setlist';
 import type { Service, SetlistItem } from '../../../model/types';
 import { useRefresh } from '../../../store/sync/useRefresh';
@@ -48,6 +48,7 @@ export function Setlist({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { isRefreshing, refresh } = useRefresh();
+  const dragListProps = useDragListProps();
   const editService = useEditService(service.id);
   const [sheet, setSheet] = useState<RowSheet | null>(null);
   // Shown until the new order is stored, so that a dropped row does not jump back.
@@ -108,7 +109,7 @@ export function Setlist({
         keyExtractor={item => item.id}
         renderItem={renderItem}
         onDragEnd={dropRow}
-        {...DRAG_LIST_PROPS}
+        {...dragListProps}
         containerStyle={styles.container}
         style={styles.list}
         contentContainerStyle={styles.content}

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
-import { useShowToast } from '../../../components/toast/ToastProvider';
-import { useDevice } from '../../../contexts';
 import { formatSetlistText } from '../../../model/serviceText';
 import type { Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
@@ -10,28 +8,19 @@ import {
   selectMembersById,
   selectTimeZone,
 } from '../../../store/teams/selectors';
+import { useShareText } from '../../shared/useShareText';
 
 export function ShareButton({ service }: { service: Service }): ReactElement {
-  const { shareSheet } = useDevice();
-  const showToast = useShowToast();
+  const shareText = useShareText();
   const timeZone = useAppSelector(selectTimeZone);
   const songsById = useAppSelector(selectSongsById);
   const membersById = useAppSelector(selectMembersById);
 
   function shareSetlist(): void {
-    const text = formatSetlistText(service, {
-      timeZone,
-      songsById,
-      membersById,
-    });
-    shareSheet
-      .shareText(text, service.title)
-      .catch(() =>
-        showToast({
-          message: "Couldn't open sharing. Try again.",
-          isError: true,
-        }),
-      );
+    shareText(
+      formatSetlistText(service, { timeZone, songsById, membersById }),
+      service.title,
+    );
   }
 
   return (

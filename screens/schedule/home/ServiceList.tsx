@@ -5,7 +5,7 @@ import {
   type ListRenderItemInfo,
 } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { formatInTimeZone, getLocalDate } from '../../../model/dates';
+import { formatServiceMonth } from '../../../model/serviceText';
 import type { Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
 import {
@@ -42,15 +42,8 @@ export function ServiceList({ isPast }: { isPast: boolean }): ReactElement {
     [services, nextService],
   );
 
-  function formatMonth({ startsAt }: Service): string {
-    const isCurrentYear =
-      getLocalDate(startsAt, timeZone).slice(0, 4) === today.slice(0, 4);
-    return formatInTimeZone(
-      startsAt,
-      timeZone,
-      isCurrentYear ? 'MMMM' : 'MMMM yyyy',
-    );
-  }
+  const formatMonth = ({ startsAt }: Service): string =>
+    formatServiceMonth(startsAt, timeZone, today);
 
   function renderItem({
     item,
