@@ -1,12 +1,6 @@
+import { toSectionLabel } from './sectionReference';
 import { normalizeText } from './text';
 import type { PersonalNote } from './types';
-
-const MAX_SECTION_LABEL_LENGTH = 200;
-
-/** The `sectionLabel` of a note on the section `label`; empty for the whole chart. */
-export function toNoteLabel(label: string | null): string {
-  return [...(label ?? '')].slice(0, MAX_SECTION_LABEL_LENGTH).join('').trim();
-}
 
 export type NoteGroups = {
   /** Notes on the whole chart, and those whose section is gone. */
@@ -24,7 +18,7 @@ export function groupNotesBySection(
     return { topNotes: [], sectionNotes: [] };
   }
   const labels = sectionLabels.map(
-    label => label && normalizeText(toNoteLabel(label)),
+    label => label && normalizeText(toSectionLabel(label)),
   );
   const noteLabels = notes.map(note => normalizeText(note.sectionLabel));
   return {

@@ -71,7 +71,7 @@ export function ChartHeader({
         {keyText ? (
           <Row $gap={0}>
             <Secondary
-              aria-live="polite"
+              accessibilityLiveRegion="polite"
               numberOfLines={2}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               $font="semiBold"

@@ -56,8 +56,13 @@ export function ChartPlayer({
   const notes = useChartNotes(song.id, sections);
   const autoScroll = useAutoScroll(song.id);
   const bodyRef = useRef<ChartBodyHandle>(null);
-  useReportPosition(row, currentSection.index, keyControl.setting.key);
+  useReportPosition(row, {
+    sections,
+    sectionIndex: currentSection.index,
+    key: keyControl.setting.key,
+  });
   useFollowPosition(row, {
+    sections,
     onKeyChange: keyControl.follow,
     onSectionChange: currentSection.jumpTo,
   });

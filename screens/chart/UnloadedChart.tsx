@@ -29,7 +29,7 @@ export function UnloadedChart({
   onBack,
 }: Props): ReactElement {
   const title = useAppSelector(state => selectSong(state, songId)?.title);
-  useReportPosition(row, 0, row?.item.key);
+  useReportPosition(row, { sections: [], sectionIndex: 0, key: row?.item.key });
   // A press that comes just before the chart does must not skip the song.
   const isLoading = status === 'reading' || status === 'downloading';
   usePedal(direction => changeSong(isLoading ? undefined : row, direction));

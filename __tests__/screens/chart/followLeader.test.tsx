@@ -90,6 +90,26 @@ describe('following', () => {
     expect(screen.getByText('Key of G')).toBeOnTheScreen();
   });
 
+  test('a live key is not saved by a capo change after following ends', async () => {
+    const { app, moveLeader } = await renderFollower();
+    await moveLeader({ key: 'A' });
+    await pressButton('Following Maya · Stop following');
+    await chooseCapo(2);
+
+    await app.restart();
+    await openLibraryChart('Dawn');
+
+    expect(screen.getByText('Key of G')).toBeOnTheScreen();
+  });
+
+  test('a follower with an older chart finds the section by its label', async () => {
+    const { moveLeader } = await renderFollower();
+
+    await moveLeader({ sectionIndex: 2, sectionLabel: 'Chorus' });
+
+    expect(screen.getByRole('radio', { name: 'Chorus' })).toBeChecked();
+  });
+
   test('the chart stays in the live key when the connection drops', async () => {
     const { app, moveLeader } = await renderFollower();
     await moveLeader({ key: 'A' });
@@ -126,6 +146,7 @@ describe('leading', () => {
     expect(getLivePosition()).toMatchObject({
       itemId: items[0].id,
       sectionIndex: 1,
+      sectionLabel: 'Chorus',
       key: 'F',
     });
   });

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectChartPrefs } from '../../../store/preferences/selectors';
 import { updateChartPrefs } from '../../../store/preferences/thunks';
 import type { SetlistRow } from '../setlist/types';
-import { useStage } from '../stage/stageContext';
+import { useStage, type ChosenKeySetting } from '../stage/stageContext';
 import { useAccidentalPref } from './useAccidentalPref';
 
 export type KeyControl = {
@@ -30,7 +30,7 @@ export type KeyControl = {
   step: (semitones: number) => void;
   reset: () => void;
   /** Moves to the key of the member who is leading. */
-  follow: (liveKey: string) => void;
+  follow: (leaderKey: string) => void;
 };
 
 /** The player's key and capo. They stay on the device and never change a shared record. */
@@ -53,14 +53,19 @@ export function useKeySetting(
       getOpeningKeySetting(originalKey, prefs, serviceKey));
   const setting = { key: spellKey(key, accidentalPref), capo };
   const isLeading = row?.liveSet.mode === 'leading';
-  const isLive = isLeading || row?.liveSet.mode === 'following';
   const isOffKey = !isSameKey(key, resetKey);
+
+  function applySetting(newSetting: ChosenKeySetting): void {
+    setKeySettings({ ...keySettings, [settingId]: newSetting });
+  }
 
   function change(changedFields: Partial<KeySetting>): void {
     const newSetting = { key, capo, ...changedFields };
-    setKeySettings({ ...keySettings, [settingId]: newSetting });
-    // A live key is never saved.
-    if (!isLive || isSameKey(newSetting.key, resetKey)) {
+    const isLiveKey = changedFields.key
+      ? isLeading && !isSameKey(changedFields.key, resetKey)
+      : (keySettings[settingId]?.isLiveKey ?? false);
+    applySetting({ ...newSetting, isLiveKey });
+    if (!isLiveKey) {
       dispatch(
         updateChartPrefs(id, {
           lastKey: newSetting.key,
@@ -70,11 +75,12 @@ export function useKeySetting(
     }
   }
 
-  function follow(liveKey: string): void {
+  function follow(leaderKey: string): void {
     // stepKey drops the leader's sharp or flat preference from the spelling.
-    const newKey = stepKey(matchKeyMode(liveKey, originalKey), 0);
-    if (!isFixed && !isSameKey(newKey, key)) {
-      change({ key: isSameKey(newKey, resetKey) ? resetKey : newKey });
+    const newKey = stepKey(matchKeyMode(leaderKey, originalKey), 0);
+    if (!isSameKey(newKey, key)) {
+      const isLiveKey = !isSameKey(newKey, resetKey);
+      applySetting({ key: isLiveKey ? newKey : resetKey, capo, isLiveKey });
     }
   }
 

@@ -1,27 +1,37 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import type { SetPosition } from '../../../model/types';
+import {
+  findSectionIndex,
+  getSectionReference,
+} from '../../../model/sectionReference';
+import type { ChartSection } from '../../../music';
 import type { SetlistRow } from '../setlist/types';
 
-const NO_POSITION: Partial<SetPosition> = {};
+type OwnPosition = {
+  sections: ChartSection[];
+  sectionIndex: number;
+  key: string | undefined;
+};
 
 /** Reports the open row's section and key, for the followers of a player who leads. */
 export function useReportPosition(
   row: SetlistRow | undefined,
-  sectionIndex: number,
-  key: string | undefined,
+  { sections, sectionIndex, key }: OwnPosition,
 ): void {
   const itemId = row?.item.id;
-  const report = useEffectEvent((position: SetPosition) =>
-    row?.liveSet.reportPosition(position),
-  );
-  useEffect(() => {
-    if (itemId && key) {
-      report({ itemId, sectionIndex, key });
+  const reportPosition = useEffectEvent(() => {
+    if (row && key) {
+      row.liveSet.reportPosition({
+        itemId: row.item.id,
+        key,
+        ...getSectionReference(sections, sectionIndex),
+      });
     }
-  }, [itemId, sectionIndex, key]);
+  });
+  useEffect(() => reportPosition(), [itemId, sections, sectionIndex, key]);
 }
 
-type FollowHandlers = {
+type FollowOptions = {
+  sections: ChartSection[];
   onKeyChange: (key: string) => void;
   onSectionChange: (sectionIndex: number) => void;
 };
@@ -29,14 +39,18 @@ type FollowHandlers = {
 /** Applies the leader's moves within the open row. The chart stays as it is when they stop arriving. */
 export function useFollowPosition(
   row: SetlistRow | undefined,
-  handlers: FollowHandlers,
+  { sections, onKeyChange, onSectionChange }: FollowOptions,
 ): void {
-  const position =
+  const leaderPosition =
     row?.liveSet.mode === 'following' ? row.liveSet.leaderPosition : null;
-  const { key, sectionIndex } =
-    position && position.itemId === row?.item.id ? position : NO_POSITION;
-  const changeKey = useEffectEvent(handlers.onKeyChange);
-  const changeSection = useEffectEvent(handlers.onSectionChange);
+  const position =
+    leaderPosition?.itemId === row?.item.id ? leaderPosition : null;
+  const key = position?.key;
+  const sectionIndex = position
+    ? findSectionIndex(sections, position)
+    : undefined;
+  const changeKey = useEffectEvent(onKeyChange);
+  const changeSection = useEffectEvent(onSectionChange);
 
   // Layout effects, so that a new song is never painted in the wrong key or section.
   useLayoutEffect(() => {

@@ -17,12 +17,11 @@ import {
   selectLivePosition,
 } from '../../../store/liveSet/selectors';
 import { lead, stopLeading, watchService } from '../../../store/liveSet/thunks';
-import { selectUser } from '../../../store/session/selectors';
 
 export type LiveSet = {
   /** `optedOut` is `idle` after the player has stopped following, and is no longer invited. */
   mode: 'idle' | 'optedOut' | 'following' | 'leading';
-  /** The position of another member who is leading. */
+  /** The position of another device that is leading. */
   leaderPosition: LivePosition | null;
   startLeading: () => void;
   startFollowing: () => void;
@@ -45,10 +44,7 @@ export function useLiveSet({
 }: Options): LiveSet {
   const dispatch = useAppDispatch();
   const isLeading = useAppSelector(selectIsLeading);
-  const leaderPosition = useAppSelector(state => {
-    const position = selectLivePosition(state);
-    return position?.leaderId === selectUser(state)?.id ? null : position;
-  });
+  const leaderPosition = useAppSelector(selectLivePosition);
   const [choice, setChoice] = useState<'idle' | 'optedOut' | 'following'>(
     'idle',
   );

@@ -5,7 +5,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { groupNotesBySection, toNoteLabel } from '../../../model/notes';
+import { groupNotesBySection } from '../../../model/notes';
+import { toSectionLabel } from '../../../model/sectionReference';
 import type { PersonalNote } from '../../../model/types';
 import type { ChartSection } from '../../../music';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -53,7 +54,7 @@ export function useChartNotes(
     (label: string | null) =>
       setEditedNote({
         songId,
-        sectionLabel: toNoteLabel(label),
+        sectionLabel: toSectionLabel(label),
         text: '',
         version: 0,
       }),

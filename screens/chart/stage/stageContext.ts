@@ -10,13 +10,16 @@ import type { PedalDirection } from '../../../services/device/types';
 export type PedalHandler = (direction: PedalDirection) => void;
 export type MetronomeMode = 'off' | 'silent' | 'audible';
 
+/** `isLiveKey` marks a key that was set by leading or following, which is never saved. */
+export type ChosenKeySetting = KeySetting & { isLiveKey: boolean };
+
 type StageState = {
   pedalHandlerRef: RefObject<PedalHandler | null>;
   metronomeMode: MetronomeMode;
   setMetronomeMode: (mode: MetronomeMode) => void;
   /** The keys and capos that the player has chosen, by setlist row or song. */
-  keySettings: Record<string, KeySetting>;
-  setKeySettings: (keySettings: Record<string, KeySetting>) => void;
+  keySettings: Record<string, ChosenKeySetting>;
+  setKeySettings: (keySettings: Record<string, ChosenKeySetting>) => void;
 };
 
 export const StageContext = createContext<StageState | null>(null);

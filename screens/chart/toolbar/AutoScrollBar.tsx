@@ -34,7 +34,7 @@ export function AutoScrollBar({ songId, autoScroll }: Props): ReactElement {
         onPress={autoScroll.togglePause}
       />
       <Secondary
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         $color={isPaused ? 'warning' : 'textSecondary'}
