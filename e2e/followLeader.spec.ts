@@ -1,4 +1,5 @@
 import {
+  callApi,
   createMember,
   createSong,
   expect,
@@ -6,6 +7,7 @@ import {
   goOnline,
   test as base,
   type Page,
+  type Song,
 } from './support';
 import {
   buildVerses,
@@ -91,4 +93,24 @@ test('a follower who loses the connection can play on, and rejoins', async ({
 
   await expect(followerPage.getByText('Following Maya')).toBeVisible();
   await expectAtChartTop(followerPage, 'Verse 4 line 1');
+});
+
+test('a follower with an older chart reaches the same section', async ({
+  leader,
+  team,
+  leaderPage,
+  followerPage,
+}) => {
+  const [{ items }] = await listServices(leader, team);
+  const route = `/songs/${items[0].songId}`;
+  const song = await callApi<Song>(leader, 'GET', route);
+  await callApi(leader, 'PUT', route, {
+    ...song,
+    chartText: `{Intro}\n[G]\n${song.chartText}`,
+  });
+  await leaderPage.getByRole('button', { name: 'Chart updated' }).click();
+
+  await jumpToSection(leaderPage, 'Verse 3');
+
+  await expectAtChartTop(followerPage, 'Verse 3 line 1');
 });
