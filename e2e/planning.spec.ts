@@ -12,7 +12,6 @@ import {
 import { getButton, getVisibleText, openTab } from './support/controls';
 import {
   assignRole,
-  buildItem,
   chooseRowAction,
   createAwayPeriod,
   createService,

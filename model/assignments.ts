@@ -55,7 +55,7 @@ export function hasAssignment(
 }
 
 /** Returns the elements of `assignments` that are not in `excluded`. */
-export function subtractAssignments(
+function subtractAssignments(
   assignments: readonly Assignment[],
   excluded: readonly Assignment[],
 ): Assignment[] {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { ErrorText } from '../../../components/ErrorText';
 import { Header } from '../../../components/Header';
 import { HeaderButton } from '../../../components/HeaderButton';
-import { ScrollContent } from '../../../components/ScrollContent';
 import { TextField } from '../../../components/TextField';
 import { useDevice } from '../../../contexts';
 import { validateService } from '../../../model/serviceValidation';
@@ -16,11 +16,16 @@ import { useDraft } from '../../../store/drafts/useDraft';
 import { useAppSelector, useAsyncAction } from '../../../store/hooks';
 import { selectToday } from '../../../store/services/selectors';
 import { selectTimeZone } from '../../../store/teams/selectors';
-import { Secondary } from '../../../theme';
+import { contentContainerStyle, Secondary } from '../../../theme';
 import { AppScreen } from '../../shared/AppScreen';
 import { DateTimeField } from '../../shared/DateTimeField';
 import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
 import { useSaveService } from './useSaveService';
+
+const styles = StyleSheet.create({
+  content: { ...contentContainerStyle, gap: 16 },
+  notes: { maxHeight: 140 },
+});
 
 type Props = {
   /** Undefined for a new service. */
@@ -37,6 +42,8 @@ export function ServiceEditor({
   const device = useDevice();
   const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const notesRef = useRef<TextInput>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { draft, dispatchDraft, isDirty, isRestored, discardDraft } = useDraft(
     `service:${openedService?.id ?? 'new'}`,
@@ -66,6 +73,13 @@ export function ServiceEditor({
     });
   });
 
+  // iOS does not scroll a focused multiline input above the keyboard.
+  function revealFocusedNotes(): void {
+    if (notesRef.current?.isFocused()) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <AppScreen
       header={
@@ -82,7 +96,12 @@ export function ServiceEditor({
         </Header>
       }
     >
-      <ScrollContent>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLayout={revealFocusedNotes}
+      >
         <ErrorText message={saving.error?.message} />
         {isDeleted && (
           <Secondary $color="warning">
@@ -128,14 +147,17 @@ export function ServiceEditor({
           onChange={value => dispatchDraft({ field: 'time', value })}
         />
         <TextField
+          ref={notesRef}
           label="Notes"
+          style={styles.notes}
+          onFocus={revealFocusedNotes}
           placeholder="Sound check, theme, anything the team should know"
           value={draft.notes}
           error={errors.notes}
           multiline
           onChangeText={value => dispatchDraft({ field: 'notes', value })}
         />
-      </ScrollContent>
+      </ScrollView>
       {discardSheet}
     </AppScreen>
   );
