@@ -1,3 +1,4 @@
+import { sortByText } from '../model/text';
 import type { SongSummary } from '../model/types';
 import {
   callApi,
@@ -26,7 +27,7 @@ async function listSongs(user: TestUser, team: Team) {
     'GET',
     `/teams/${team.id}/sync`,
   );
-  return songs;
+  return sortByText(songs, song => song.title);
 }
 
 test('500 files are reviewed and imported in one go', async ({

@@ -4,7 +4,6 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 
 type Options = { isDirty: boolean; message: string; onDiscard?: () => void };
@@ -30,7 +29,6 @@ export function useDiscardPrompt({
     if (isExitAllowed.current) {
       navigation.dispatch(data.action);
     } else {
-      Keyboard.dismiss();
       setExitAction(data.action);
     }
   });

@@ -105,7 +105,11 @@ export function SectionOrderEditor({
     <Content $gap={8}>
       <Heading numberOfLines={2}>{songTitle}</Heading>
       <Card>
-        <Body $font="monoBold" $color="accentText" aria-live="polite">
+        <Body
+          $font="monoBold"
+          $color="accentText"
+          accessibilityLiveRegion="polite"
+        >
           {formatSectionOrder(order) || 'As written'}
         </Body>
       </Card>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
-import { DRAG_LIST_PROPS } from '../../../components/DragHandle';
+import { useDragListProps } from '../../../components/useDragListProps';
 import { metrics } from '../../../theme';
 import { StepRow } from './StepRow';
 import type { EditorStep, StepsAction } from './stepsReducer';
@@ -33,6 +33,7 @@ export function StepList({
   header,
   footer,
 }: Props): ReactElement {
+  const dragListProps = useDragListProps();
   const moveStep = (fromIndex: number, toIndex: number): void =>
     dispatchSteps({ type: 'move', fromIndex, toIndex });
 
@@ -59,7 +60,7 @@ export function StepList({
 
   return (
     <DraggableFlatList
-      {...DRAG_LIST_PROPS}
+      {...dragListProps}
       data={steps}
       keyExtractor={step => String(step.id)}
       renderItem={renderItem}
