@@ -19,7 +19,9 @@ export type SlotId = 'top' | 'bottom' | number;
 export type SlotMap<Value> = Partial<Record<SlotId, Value>>;
 
 type BlockContent =
-  { kind: 'heading'; section: LayoutSection } | { kind: 'row'; row: LayoutRow };
+  | { kind: 'heading'; section: LayoutSection }
+  | { kind: 'row'; row: LayoutRow }
+  | { kind: 'slot'; slotId: SlotId };
 
 export type ChartBlock = {
   content: BlockContent;
