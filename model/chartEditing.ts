@@ -55,27 +55,38 @@ export function getLineIndex(text: string, offset: number): number {
 /** Typing and autocorrection insert less than this at once. */
 const MIN_PASTE_LENGTH = 12;
 
+/** Returns the greatest length up to `maxLength` for which `isShared` holds, by binary search. */
+function findSharedLength(
+  maxLength: number,
+  isShared: (length: number) => boolean,
+): number {
+  let low = 0;
+  let high = maxLength;
+  while (low < high) {
+    const length = Math.ceil((low + high) / 2);
+    if (isShared(length)) {
+      low = length;
+    } else {
+      high = length - 1;
+    }
+  }
+  return low;
+}
+
 /** Returns the whole lines of `nextText` that one paste changed, or null if the edit was no paste. */
 export function findPastedLines(
   previousText: string,
   nextText: string,
 ): string | null {
   const maxSharedLength = Math.min(previousText.length, nextText.length);
-  let prefixLength = 0;
-  while (
-    prefixLength < maxSharedLength &&
-    previousText[prefixLength] === nextText[prefixLength]
-  ) {
-    prefixLength += 1;
-  }
-  let suffixLength = 0;
-  while (
-    prefixLength + suffixLength < maxSharedLength &&
-    previousText[previousText.length - 1 - suffixLength] ===
-      nextText[nextText.length - 1 - suffixLength]
-  ) {
-    suffixLength += 1;
-  }
+  const prefixLength = findSharedLength(
+    maxSharedLength,
+    length => previousText.slice(0, length) === nextText.slice(0, length),
+  );
+  const suffixLength = findSharedLength(
+    maxSharedLength - prefixLength,
+    length => previousText.slice(-length) === nextText.slice(-length),
+  );
   const endOffset = nextText.length - suffixLength;
   if (endOffset - prefixLength < MIN_PASTE_LENGTH) {
     return null;

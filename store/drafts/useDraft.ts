@@ -1,16 +1,17 @@
 import {
   type Dispatch,
-  useCallback,
   useEffect,
   useMemo,
   useReducer,
   useRef,
   useState,
 } from 'react';
-import { deleteRow, putRow } from '../../services/sync/tables';
 import { selectTables } from '../cache/selectors';
-import { applyLocalChange } from '../cache/thunks';
-import { useAppDispatch, useAppStore } from '../hooks';
+import { useAppStore } from '../hooks';
+import { useDraftStorage } from './useDraftStorage';
+
+/** Past this JSON length, a write on each keystroke would delay the next one. */
+const LONG_DRAFT_LENGTH = 3000;
 
 export interface DraftControls<Draft, Action> {
   draft: Draft;
@@ -33,7 +34,6 @@ export function useDraft<Draft, Action>(
   initialDraft: Draft,
 ): DraftControls<Draft, Action> {
   const store = useAppStore();
-  const dispatch = useAppDispatch();
   const [{ key, initialJson, storedDraft }] = useState(() => ({
     key: draftKey,
     initialJson: JSON.stringify(initialDraft),
@@ -44,31 +44,31 @@ export function useDraft<Draft, Action>(
     reducer,
     storedDraft ?? initialDraft,
   );
-  const isDirty = useMemo(
-    () => JSON.stringify(draft) !== initialJson,
-    [draft, initialJson],
-  );
+  const draftJson = useMemo(() => JSON.stringify(draft), [draft]);
+  const isDirty = draftJson !== initialJson;
+  const isLong = draftJson.length > LONG_DRAFT_LENGTH;
 
+  const { putDraft, deleteDraft, flushDraft } = useDraftStorage(key);
   const persistedDraftRef = useRef(draft);
   useEffect(() => {
     if (draft !== persistedDraftRef.current) {
       persistedDraftRef.current = draft;
-      const change = isDirty
-        ? putRow('drafts', key, draft)
-        : deleteRow('drafts', key);
-      dispatch(applyLocalChange(change));
+      if (isDirty) {
+        putDraft(draft);
+      } else {
+        deleteDraft();
+      }
+      if (!isLong) {
+        flushDraft();
+      }
     }
-  }, [dispatch, draft, isDirty, key]);
-
-  const discardDraft = useCallback(() => {
-    dispatch(applyLocalChange(deleteRow('drafts', key)));
-  }, [dispatch, key]);
+  }, [deleteDraft, draft, flushDraft, isDirty, isLong, putDraft]);
 
   return {
     draft,
     dispatchDraft,
     isDirty,
     isRestored: storedDraft !== undefined,
-    discardDraft,
+    discardDraft: deleteDraft,
   };
 }

@@ -1,0 +1,71 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useMemo } from 'react';
+import { type Change, deleteRow, putRow } from '../../services/sync/tables';
+import { applyLocalChange } from '../cache/thunks';
+import { useAppStore } from '../hooks';
+import type { AppStore, AppThunk } from '../types';
+
+/** The longest that a change waits for its write, and so the most that a crash loses. */
+export const DRAFT_WRITE_DELAY_MS = 500;
+
+interface DraftStorage {
+  /** Schedules a write, which replaces a pending one. */
+  putDraft: (draft: unknown) => void;
+  /** Deletes the stored draft and cancels a pending write. */
+  deleteDraft: () => void;
+  flushDraft: () => void;
+}
+
+function createDraftStorage(store: AppStore, key: string): DraftStorage {
+  const teamId = store.getState().session.activeTeamId;
+  let pendingChange: Change | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function flushDraft(): void {
+    const change = pendingChange;
+    pendingChange = null;
+    clearTimeout(timer);
+    timer = undefined;
+    // A team switch unmounts the editor, whose draft must not reach the new team.
+    if (change && store.getState().session.activeTeamId === teamId) {
+      store.dispatch(applyLocalChange(change));
+    }
+  }
+
+  function putDraft(draft: unknown): void {
+    pendingChange = putRow('drafts', key, draft);
+    timer ??= setTimeout(flushDraft, DRAFT_WRITE_DELAY_MS);
+  }
+
+  function deleteDraft(): void {
+    pendingChange = deleteRow('drafts', key);
+    flushDraft();
+  }
+
+  return { putDraft, deleteDraft, flushDraft };
+}
+
+function subscribeToLifecycle(listener: () => void): AppThunk<() => void> {
+  return (_dispatch, _getState, { device }) =>
+    device.appLifecycle.subscribe(listener);
+}
+
+/** Storage for the draft under `key`, flushed on background, screen blur and unmount. */
+export function useDraftStorage(key: string): DraftStorage {
+  const store = useAppStore();
+  const navigation = useContext(NavigationContext);
+  const storage = useMemo(() => createDraftStorage(store, key), [store, key]);
+  const { flushDraft } = storage;
+
+  useEffect(
+    () => store.dispatch(subscribeToLifecycle(flushDraft)),
+    [store, flushDraft],
+  );
+  useEffect(
+    () => navigation?.addListener('blur', flushDraft),
+    [navigation, flushDraft],
+  );
+  useEffect(() => flushDraft, [flushDraft]);
+
+  return storage;
+}
