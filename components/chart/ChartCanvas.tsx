@@ -7,6 +7,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { ChartHeading } from './ChartHeading';
+import { getChartMetrics } from './chartMetrics';
 import type { ChartBlock, ChartPage, SlotId } from './chartPage';
 import { ChartRow, createRowStyles } from './ChartRow';
 import { formatSectionTitle } from './sectionTitle';
@@ -35,7 +36,10 @@ export function ChartCanvas({
   onAddNote,
 }: Props): ReactElement {
   const theme = useTheme();
-  const { metrics, columnWidth } = page;
+  const { columnWidth } = page;
+  const { fontSize } = page.metrics;
+  // Each page has a new `metrics` object, which would render every memoized block again.
+  const metrics = useMemo(() => getChartMetrics(fontSize), [fontSize]);
   const rowStyles = useMemo(
     () => createRowStyles(metrics, columnWidth, theme),
     [metrics, columnWidth, theme],

@@ -47,7 +47,21 @@ type Props = {
   styles: RowStyles;
 };
 
-/** Chords above lyrics. The chart has its own font size, so the system font scale is off. */
+type LineProps = { text: string; style: TextStyle };
+
+/** Memoized, so that a key change skips the lyrics. The chart has its own font size, so the system font scale is off. */
+const ChartLine = memo(function ChartLineView({
+  text,
+  style,
+}: LineProps): ReactElement {
+  return (
+    <Text allowFontScaling={false} style={style}>
+      {text}
+    </Text>
+  );
+});
+
+/** Chords above lyrics. */
 export const ChartRow = memo(function ChartRowView({
   chords,
   lyrics,
@@ -57,16 +71,8 @@ export const ChartRow = memo(function ChartRowView({
 }: Props): ReactElement {
   return (
     <View style={[styles.row, { left, top }]}>
-      {chords !== '' && (
-        <Text allowFontScaling={false} style={styles.chords}>
-          {chords}
-        </Text>
-      )}
-      {lyrics !== '' && (
-        <Text allowFontScaling={false} style={styles.lyrics}>
-          {lyrics}
-        </Text>
-      )}
+      {chords !== '' && <ChartLine text={chords} style={styles.chords} />}
+      {lyrics !== '' && <ChartLine text={lyrics} style={styles.lyrics} />}
     </View>
   );
 });

@@ -68,14 +68,6 @@ export function ChartPlayer({
   });
   usePedal(direction => bodyRef.current?.scrollPage(direction));
 
-  const notesSwitch = (
-    <IconButton
-      icon="note-text-outline"
-      label="Notes"
-      isOn={notes.isVisible}
-      onPress={notes.toggle}
-    />
-  );
   const sectionBar = (
     <SectionBar
       sections={sections}
@@ -83,9 +75,8 @@ export function ChartPlayer({
       roleText={isNarrow ? null : row?.roleText}
       onSelect={currentSection.jumpTo}
       onAddNote={notes.addNote}
-    >
-      {isNarrow && notesSwitch}
-    </SectionBar>
+      hasNotesSwitch={isNarrow}
+    />
   );
 
   return (
@@ -135,9 +126,7 @@ export function ChartPlayer({
           chart={chart}
           keyControl={keyControl}
           autoScroll={autoScroll}
-        >
-          {!isNarrow && notesSwitch}
-        </ChartToolbar>
+        />
       </ChartFooter>
       {notes.editor}
     </Column>

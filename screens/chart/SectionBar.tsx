@@ -1,9 +1,10 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import type { ChartSection } from '../../music';
 import { Column, metrics, Row } from '../../theme';
+import { NotesSwitch } from './notes/NotesSwitch';
 import { SectionChips } from './SectionChips';
 
 const Container = styled(Row)`
@@ -26,8 +27,7 @@ type Props = {
   onSelect: (sectionIndex: number) => void;
   /** Offered when the chart has no headings to add a note from. */
   onAddNote: ((sectionLabel: null) => void) | undefined;
-  /** An icon button at the end. */
-  children?: ReactNode;
+  hasNotesSwitch: boolean;
 };
 
 /** The row under the header: the chart's sections and the player's role. */
@@ -37,7 +37,7 @@ export const SectionBar = memo(function SectionBarView({
   roleText,
   onSelect,
   onAddNote,
-  children,
+  hasNotesSwitch,
 }: Props): ReactElement {
   const hasHeadings = sections.some(section => section.label !== null);
   return (
@@ -66,7 +66,7 @@ export const SectionBar = memo(function SectionBarView({
           <Badge label={roleText} />
         </RoleCell>
       ) : null}
-      {children}
+      {hasNotesSwitch && <NotesSwitch />}
     </Container>
   );
 });

@@ -1,5 +1,5 @@
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { formatRepeatedLabel } from '../../components/chart/sectionTitle';
 import { Chip } from '../../components/Chip';
 import type { ChartSection } from '../../music';
@@ -11,18 +11,48 @@ const INITIAL_CHIP_COUNT = 6;
 const styles = StyleSheet.create({
   // The vertical padding keeps each chip's hitSlop inside the list.
   content: {
-    gap: 6,
     paddingVertical: 4,
     paddingHorizontal: metrics.gutter,
     alignItems: 'center',
   },
+  separator: { width: 6 },
 });
+
+/** Not `gap`: when the window's edge falls between two cells, the list mounts every later item. */
+function ChipSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
 
 type Props = {
   sections: ChartSection[];
   currentIndex: number;
   onSelect: (sectionIndex: number) => void;
 };
+
+type SectionChipProps = Pick<Props, 'onSelect'> & {
+  section: ChartSection;
+  sectionIndex: number;
+  isSelected: boolean;
+};
+
+/** Memoized, because the list renders every mounted item again when it adds one. */
+const SectionChip = memo(function SectionChipView({
+  section,
+  sectionIndex,
+  isSelected,
+  onSelect,
+}: SectionChipProps): ReactElement {
+  return (
+    <Chip
+      role="radio"
+      label={formatRepeatedLabel(section.shortLabel, section.repeatCount)}
+      aria-label={formatRepeatedLabel(section.label, section.repeatCount)}
+      color={section.isOutsideOrder ? 'textSecondary' : 'text'}
+      isSelected={isSelected}
+      onPress={() => onSelect(sectionIndex)}
+    />
+  );
+});
 
 /** The sections in playing order; a tap jumps to one. */
 export const SectionChips = memo(function SectionChipsView({
@@ -66,6 +96,7 @@ export const SectionChips = memo(function SectionChipsView({
       contentContainerStyle={styles.content}
       initialNumToRender={INITIAL_CHIP_COUNT}
       windowSize={5}
+      ItemSeparatorComponent={ChipSeparator}
       data={entries}
       extraData={currentIndex}
       keyExtractor={entry => String(entry.sectionIndex)}
@@ -73,13 +104,11 @@ export const SectionChips = memo(function SectionChipsView({
         listRef.current?.scrollToOffset({ offset: index * averageItemLength })
       }
       renderItem={({ item: { section, sectionIndex } }) => (
-        <Chip
-          role="radio"
-          label={formatRepeatedLabel(section.shortLabel, section.repeatCount)}
-          aria-label={formatRepeatedLabel(section.label, section.repeatCount)}
-          color={section.isOutsideOrder ? 'textSecondary' : 'text'}
+        <SectionChip
+          section={section}
+          sectionIndex={sectionIndex}
           isSelected={sectionIndex === currentIndex}
-          onPress={() => onSelect(sectionIndex)}
+          onSelect={onSelect}
         />
       )}
     />

@@ -38,7 +38,10 @@ export function useAutoScroll(songId: string): AutoScroll {
 
   return {
     status,
-    toggle: () => setStatus(status === 'off' ? 'running' : 'off'),
+    toggle: useCallback(
+      () => setStatus(current => (current === 'off' ? 'running' : 'off')),
+      [],
+    ),
     togglePause: () => setStatus(status === 'running' ? 'paused' : 'running'),
     scrollProps: {
       autoScrollSpeed: status === 'running' && isScreenActive ? speed : 0,

@@ -9,19 +9,16 @@ import { groupNotesBySection } from '../../../model/notes';
 import { toSectionLabel } from '../../../model/sectionReference';
 import type { PersonalNote } from '../../../model/types';
 import type { ChartSection } from '../../../music';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
 import { selectSongNotes } from '../../../store/notes/selectors';
 import type { NoteEdit } from '../../../store/notes/thunks';
 import { selectSettings } from '../../../store/preferences/selectors';
-import { updateSettings } from '../../../store/preferences/thunks';
 import { NoteCallout } from './NoteCallout';
 import { NoteEditor } from './NoteEditor';
 
 const NO_NOTES: PersonalNote[] = [];
 
 export type ChartNotes = {
-  isVisible: boolean;
-  toggle: () => void;
   /** Undefined while the layer is hidden. A null `sectionLabel` is the whole chart. */
   addNote: ((sectionLabel: string | null) => void) | undefined;
   topCallouts: ReactElement[];
@@ -36,7 +33,6 @@ export function useChartNotes(
   songId: string,
   sections: ChartSection[],
 ): ChartNotes {
-  const dispatch = useAppDispatch();
   const isVisible = useAppSelector(state => selectSettings(state).showNotes);
   const notes = useAppSelector(state =>
     isVisible ? selectSongNotes(state, songId) : NO_NOTES,
@@ -76,8 +72,6 @@ export function useChartNotes(
   }
 
   return {
-    isVisible,
-    toggle: () => dispatch(updateSettings({ showNotes: !isVisible })),
     addNote: isVisible ? addNote : undefined,
     topCallouts: renderCallouts(topNotes, true),
     sectionCallouts: sectionNotes.map(list => renderCallouts(list, false)),

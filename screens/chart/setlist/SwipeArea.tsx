@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -39,27 +39,33 @@ export function SwipeArea({
     transform: [{ translateX: translateX.value }],
   }));
 
-  const gesture = Gesture.Pan()
-    .enabled(Boolean(onPrevious ?? onNext))
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
-    .onUpdate(({ translationX }) => {
-      const handler = translationX < 0 ? onNext : onPrevious;
-      translateX.value = handler ? translationX : translationX * END_RESISTANCE;
-    })
-    .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const distance = translationX + velocityX * FLING_DURATION;
-      const handler = translationX < 0 ? onNext : onPrevious;
-      if (
-        isCompleted &&
-        handler &&
-        distance * Math.sign(translationX) > SWIPE_DISTANCE
-      ) {
-        scheduleOnRN(handler);
-      } else {
-        translateX.value = withTiming(0);
-      }
-    });
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .enabled(Boolean(onPrevious ?? onNext))
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
+        .onUpdate(({ translationX }) => {
+          const handler = translationX < 0 ? onNext : onPrevious;
+          translateX.value = handler
+            ? translationX
+            : translationX * END_RESISTANCE;
+        })
+        .onEnd(({ translationX, velocityX }, isCompleted) => {
+          const distance = translationX + velocityX * FLING_DURATION;
+          const handler = translationX < 0 ? onNext : onPrevious;
+          if (
+            isCompleted &&
+            handler &&
+            distance * Math.sign(translationX) > SWIPE_DISTANCE
+          ) {
+            scheduleOnRN(handler);
+          } else {
+            translateX.value = withTiming(0);
+          }
+        }),
+    [onNext, onPrevious, translateX],
+  );
 
   return (
     <View style={styles.clip}>

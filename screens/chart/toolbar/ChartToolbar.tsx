@@ -1,6 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { IconButton } from '../../../components/IconButton';
 import type { Song } from '../../../model/types';
 import type { Chart } from '../../../music';
 import { Row } from '../../../theme';
@@ -11,6 +10,7 @@ import { DisplaySheet } from '../sheets/DisplaySheet';
 import { KeySheet } from '../sheets/KeySheet';
 import { useStage } from '../stage/stageContext';
 import { KeyControls } from './KeyControls';
+import { ToolButtons } from './ToolButtons';
 
 const Bar = styled(Row)<{ $isNarrow: boolean; $isShort: boolean }>`
   padding: ${({ $isShort }) => ($isShort ? 2 : 8)}px
@@ -22,8 +22,6 @@ type Props = {
   chart: Chart;
   keyControl: KeyControl;
   autoScroll: AutoScroll;
-  /** An icon button at the end. */
-  children?: ReactNode;
 };
 
 export function ChartToolbar({
@@ -31,13 +29,12 @@ export function ChartToolbar({
   chart,
   keyControl,
   autoScroll,
-  children,
 }: Props): ReactElement {
   const { metronomeMode, setMetronomeMode } = useStage();
   const { isNarrow, isShort } = useCompactLayout();
   const [openSheet, setOpenSheet] = useState<'key' | 'display' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const isMetronomeOn = metronomeMode !== 'off';
+  const openDisplay = useCallback(() => setOpenSheet('display'), []);
   return (
     <>
       <Bar
@@ -53,26 +50,14 @@ export function ChartToolbar({
           onStepKey={keyControl.step}
           onOpenKeySheet={() => setOpenSheet('key')}
         />
-        <Row $gap={isNarrow ? 0 : 1}>
-          <IconButton
-            icon="format-size"
-            label="Display"
-            onPress={() => setOpenSheet('display')}
-          />
-          <IconButton
-            icon="arrow-down-bold-box-outline"
-            label="Auto-scroll"
-            isOn={autoScroll.status !== 'off'}
-            onPress={autoScroll.toggle}
-          />
-          <IconButton
-            icon="metronome"
-            label="Metronome"
-            isOn={isMetronomeOn}
-            onPress={() => setMetronomeMode(isMetronomeOn ? 'off' : 'silent')}
-          />
-          {children}
-        </Row>
+        <ToolButtons
+          isNarrow={isNarrow}
+          isAutoScrollOn={autoScroll.status !== 'off'}
+          isMetronomeOn={metronomeMode !== 'off'}
+          onOpenDisplay={openDisplay}
+          onToggleAutoScroll={autoScroll.toggle}
+          onMetronomeModeChange={setMetronomeMode}
+        />
       </Bar>
       {openSheet === 'key' && (
         <KeySheet song={song} keyControl={keyControl} onClose={closeSheet} />
