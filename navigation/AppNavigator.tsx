@@ -10,6 +10,8 @@ import {
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useDevice } from '../contexts';
+import { useChartPreload } from '../screens/chart/hooks/useChartPreload';
+import { LibraryQueryProvider } from '../screens/library/list/LibraryQueryProvider';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectOpenedServiceId } from '../store/notifications/selectors';
 import { openedServiceHandled } from '../store/notifications/slice';
@@ -42,6 +44,7 @@ export function AppNavigator(): ReactElement | null {
   const openedServiceId = useAppSelector(selectOpenedServiceId);
   const [readyTeamId, setReadyTeamId] = useState<string>();
   const [isModalOpen, setIsModalOpen] = useState(false);
+  useChartPreload(readyTeamId);
 
   // A tapped notification can switch teams, so its service opens once that team's stack is mounted.
   // It also waits for a modal to close: iOS presents any screen above a modal as a sheet.
@@ -76,13 +79,14 @@ export function AppNavigator(): ReactElement | null {
   }
   // The key resets the stack when the team changes: its routes name that team's records.
   return (
-    <Navigation
-      key={teamId}
-      ref={navigationRef}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      onReady={handleReady}
-      onStateChange={handleStateChange}
-    />
+    <LibraryQueryProvider key={teamId}>
+      <Navigation
+        ref={navigationRef}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+        onReady={handleReady}
+        onStateChange={handleStateChange}
+      />
+    </LibraryQueryProvider>
   );
 }

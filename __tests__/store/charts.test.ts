@@ -1,8 +1,14 @@
 import { dropRequest, limitFault } from '../../dev/fakeServer';
 import type { Song } from '../../model/types';
-import { selectIsChartOnDevice, selectSong } from '../../store/songs/selectors';
+import { preloadNextCharts } from '../../store/songs/preloadNextCharts';
+import {
+  selectChart,
+  selectIsChartOnDevice,
+  selectSong,
+} from '../../store/songs/selectors';
 import { loadChart } from '../../store/songs/thunks';
 import { selectHasStorageFailed } from '../../store/sync/selectors';
+import { buildSetlistItem } from '../support/factories';
 import { startStore, type TestStore } from '../support/startStore';
 import { TestTeam } from '../support/TestTeam';
 
@@ -77,4 +83,16 @@ it('shows a chart that storage refused without calling it stored', async () => {
 
   expect(store.select(selectIsChartOnDevice, song.id)).toBe(false);
   expect(store.select(selectHasStorageFailed)).toBe(true);
+});
+
+it("preloads the next service's first chart from storage", async () => {
+  team.addService({ status: 'published', items: [buildSetlistItem(song)] });
+  await store.sync();
+  await store.setConnected(false);
+  store = await store.restart();
+  expect(store.select(selectChart, song.id)).toBeUndefined();
+
+  await store.dispatch(preloadNextCharts());
+
+  expect(store.select(selectChart, song.id)).toEqual(song);
 });

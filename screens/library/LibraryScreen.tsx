@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/sheet/MenuSheet';
@@ -14,6 +14,7 @@ import { TabScreen } from '../shared/TabScreen';
 import { ExportLibrarySheet } from './export/ExportLibrarySheet';
 import { useFileImport } from './import/useFileImport';
 import { AddSongSheet } from './list/AddSongSheet';
+import { LibraryQueryContext } from './list/LibraryQueryProvider';
 import { SongRow } from './list/SongRow';
 import { useStartPdfImport } from './pdfImport/useStartPdfImport';
 
@@ -29,6 +30,7 @@ export function LibraryScreen(): ReactElement {
   const startPdfImport = useStartPdfImport();
   const { startFileImport, progressSheet } = useFileImport();
   const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
+  const queryRef = useContext(LibraryQueryContext);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -49,6 +51,7 @@ export function LibraryScreen(): ReactElement {
       }
     >
       <SongBrowser
+        queryRef={queryRef}
         renderSong={renderSong}
         onAddSong={() => setOpenSheet('add')}
         importButton={

@@ -77,6 +77,18 @@ test('a tag chip narrows the list', async () => {
   expect(getListedTitles()).toEqual(['Dawn', 'Noon']);
 });
 
+test('the search text and filters remain after a tab switch', async () => {
+  await openLibrary(createTeamWithSongs());
+  await enterText('Search songs', 'd');
+  await pressControl('checkbox', 'Hymn');
+
+  await openTab('Services');
+  await openTab('Library');
+
+  expect(screen.getByLabelText('Search songs')).toHaveDisplayValue('d');
+  expect(getListedTitles()).toEqual(['Dawn']);
+});
+
 test('the key filter narrows the list', async () => {
   await openLibrary(createTeamWithSongs());
   await pressButton('Filter by key');

@@ -9,7 +9,7 @@ import { Content, Row } from '../../../theme';
 import { EmptyLibrary } from './EmptyLibrary';
 import { SongFilterBar } from './SongFilterBar';
 import { SongList } from './SongList';
-import { useSongQuery } from './useSongQuery';
+import { useSongQuery, type SongQueryRef } from './useSongQuery';
 
 const MIN_WIDTH_FOR_IMPORT_BUTTON = 360;
 
@@ -20,6 +20,8 @@ type Props = {
   onAddSong: () => void;
   /** Shown beside the search box where it fits, and in an empty library. */
   importButton?: ReactElement;
+  /** Holds the search text and filters between mounts. */
+  queryRef?: SongQueryRef;
 };
 
 /** The team's songs with search and filters. */
@@ -27,10 +29,11 @@ export function SongBrowser({
   renderSong,
   onAddSong,
   importButton,
+  queryRef,
 }: Props): ReactElement {
   const hasSongs = useAppSelector(state => selectSongs(state).length > 0);
   const { width, fontScale } = useWindowDimensions();
-  const songQuery = useSongQuery();
+  const songQuery = useSongQuery(queryRef);
 
   if (!hasSongs) {
     return (

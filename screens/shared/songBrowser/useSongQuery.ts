@@ -1,4 +1,11 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type RefObject,
+} from 'react';
 import {
   filterSongs,
   NO_SONG_FILTERS,
@@ -7,6 +14,10 @@ import {
 import type { SongSummary } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSongSearch } from '../../../store/library/selectors';
+
+export const EMPTY_SONG_QUERY = { query: '', filters: NO_SONG_FILTERS };
+
+export type SongQueryRef = RefObject<typeof EMPTY_SONG_QUERY>;
 
 type SongQuery = {
   query: string;
@@ -20,10 +31,16 @@ type SongQuery = {
 };
 
 /** The state of a search over the library. `songs` lags `query`, so that it never delays a keystroke. */
-export function useSongQuery(): SongQuery {
+export function useSongQuery(queryRef?: SongQueryRef): SongQuery {
   const searchSongs = useAppSelector(selectSongSearch);
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(NO_SONG_FILTERS);
+  const initialQuery = queryRef?.current ?? EMPTY_SONG_QUERY;
+  const [query, setQuery] = useState(initialQuery.query);
+  const [filters, setFilters] = useState(initialQuery.filters);
+  useEffect(() => {
+    if (queryRef) {
+      queryRef.current = { query, filters };
+    }
+  }, [queryRef, query, filters]);
   const deferredQuery = useDeferredValue(query.trim());
   const songs = useMemo(
     () => filterSongs(searchSongs(deferredQuery), filters),
