@@ -1,4 +1,5 @@
 import { getAssignedMembers } from './assignments';
+import { getValues } from './byId';
 import { DAY_MS, formatInTimeZone, getLocalDate } from './dates';
 import { formatCount } from './formatCount';
 import { getFirstName } from './names';
@@ -61,12 +62,12 @@ export function getSongTitle(song: SongSummary | undefined): string {
 }
 
 /** Returns the first name of `member`, or the full name when a teammate shares it. */
-function getShortName(member: Member, membersById: ById<Member>): string {
+function getShortName(member: Member, teamMembers: readonly Member[]): string {
   const firstName = getFirstName(member.displayName);
-  const isShared = Object.values(membersById).some(
+  const isShared = teamMembers.some(
     other =>
       other !== member &&
-      other?.displayName.startsWith(firstName) &&
+      other.displayName.startsWith(firstName) &&
       getFirstName(other.displayName) === firstName,
   );
   return isShared ? member.displayName : firstName;
@@ -86,8 +87,9 @@ export function formatAssignedPeople(
   const players = getAssignedMembers(others, membersById).filter(
     member => !leads.includes(member),
   );
+  const teamMembers = getValues(membersById);
   const listNames = (members: Member[]): string =>
-    members.map(member => getShortName(member, membersById)).join(', ');
+    members.map(member => getShortName(member, teamMembers)).join(', ');
   const leadText =
     leads.length > 0
       ? `${listNames(leads)} ${leads.length === 1 ? 'leads' : 'lead'}`

@@ -66,6 +66,11 @@ function parseJson(json: string | null): unknown {
   }
 }
 
+/** Skips decodeURIComponent, which is slow, for an `id` with no escape, such as a UUID. */
+function decodeId(id: string): string {
+  return id.includes('%') ? decodeURIComponent(id) : id;
+}
+
 type MutableTables = Record<TableName, Record<string, unknown>>;
 
 function createTables(): MutableTables {
@@ -73,30 +78,34 @@ function createTables(): MutableTables {
   return Object.fromEntries(entries);
 }
 
-/** Builds each team's tables from stored rows whose keys start with `prefix`. */
-function parseTables(
-  prefix: string,
-  batches: Record<string, string | null>[],
-): TablesByTeam {
-  const tablesByTeam: Record<string, MutableTables> = {};
-  const corruptTeamIds = new Set<string>();
-  for (const batch of batches) {
-    for (const key of Object.keys(batch)) {
-      const [teamId, table, id] = key.slice(prefix.length).split('/');
-      const value = parseJson(batch[key]);
-      const tables = (tablesByTeam[teamId] ??= createTables());
-      if (value === undefined) {
-        corruptTeamIds.add(teamId);
-      } else if (value !== null) {
-        (tables[table as TableName] ??= {})[decodeURIComponent(id)] = value;
-      }
+/** Collects stored rows, whose keys start with `prefix`, into each team's tables. */
+class TablesBuilder {
+  private readonly tablesByTeam: Record<string, MutableTables> = {};
+  private readonly corruptTeamIds = new Set<string>();
+
+  constructor(private readonly prefix: string) {}
+
+  addRow(key: string, json: string | null): void {
+    const tableIndex = key.indexOf('/', this.prefix.length) + 1;
+    const idIndex = key.indexOf('/', tableIndex) + 1;
+    const teamId = key.slice(this.prefix.length, tableIndex - 1);
+    const table = key.slice(tableIndex, idIndex - 1) as TableName;
+    const tables = (this.tablesByTeam[teamId] ??= createTables());
+    const value = parseJson(json);
+    if (value === undefined) {
+      this.corruptTeamIds.add(teamId);
+    } else if (value !== null) {
+      (tables[table] ??= {})[decodeId(key.slice(idIndex))] = value;
     }
   }
-  for (const teamId of corruptTeamIds) {
-    // Without its cursor, the next sync downloads the team again.
-    tablesByTeam[teamId].syncStates = {};
+
+  buildTables(): TablesByTeam {
+    for (const teamId of this.corruptTeamIds) {
+      // Without its cursor, the next sync downloads the team again.
+      this.tablesByTeam[teamId].syncStates = {};
+    }
+    return this.tablesByTeam as TablesByTeam;
   }
-  return tablesByTeam as TablesByTeam;
 }
 
 /**
@@ -131,13 +140,17 @@ export class CacheStorage {
   async readTeams(userId: string): Promise<TablesByTeam> {
     const prefix = getTeamsPrefix(userId);
     const keys = (await this.getKeys(prefix)).filter(
-      key => !key.includes('/charts/'),
+      key => !key.includes('/charts/', prefix.length),
     );
-    const batches = await Promise.all(
-      toBatches(keys).map(batch => this.storage.getMany(batch)),
+    const builder = new TablesBuilder(prefix);
+    // Each batch is parsed while the storage thread reads the next ones.
+    await Promise.all(
+      toBatches(keys).map(async batch => {
+        const values = await this.storage.getMany(batch);
+        batch.forEach(key => builder.addRow(key, values[key]));
+      }),
     );
-
-    return parseTables(prefix, batches);
+    return builder.buildTables();
   }
 
   /**

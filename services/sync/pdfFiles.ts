@@ -65,10 +65,14 @@ export function getObsoleteUploads(tables: Tables): PdfUpload[] {
 
 /** Returns the keys of stored files that no song, edit or upload refers to. */
 export function getUnusedFileKeys(tables: Tables): string[] {
+  const storedKeys = Object.keys(tables.pdfFiles);
+  if (storedKeys.length === 0) {
+    return [];
+  }
   const songs = [...getValues(tables.songs), ...getQueuedSongs(tables)];
   const usedKeys = new Set([
     ...songs.map(song => song.pdfFileKey),
     ...getValues(tables.pdfUploads).map(upload => upload.fileKey),
   ]);
-  return Object.keys(tables.pdfFiles).filter(key => !usedKeys.has(key));
+  return storedKeys.filter(key => !usedKeys.has(key));
 }

@@ -21,6 +21,10 @@ import { EmptySchedule } from './EmptySchedule';
 import { NextServiceCard } from './NextServiceCard';
 import { ServiceRow } from './ServiceRow';
 
+/** The rows that fit on a phone, and how many of them the next service's card displaces. */
+const VISIBLE_ROW_COUNT = 8;
+const CARD_ROW_COUNT = 3;
+
 const MonthHeading = styled(Label)`
   padding: 16px 0 2px;
 `;
@@ -64,7 +68,9 @@ export function ServiceList({ isPast }: { isPast: boolean }): ReactElement {
     <FlatList
       data={listedServices}
       renderItem={renderItem}
-      initialNumToRender={8}
+      initialNumToRender={
+        nextService ? VISIBLE_ROW_COUNT - CARD_ROW_COUNT : VISIBLE_ROW_COUNT
+      }
       windowSize={7}
       contentContainerStyle={contentContainerStyle}
       ListHeaderComponent={
