@@ -8,7 +8,7 @@ declare const requestIdleCallback:
 
 /**
  * Metro evaluates a module at its first use, which for these would be the
- * first tap on a chart. They are the slowest of Chart view's modules.
+ * first tap on a chart, a service or a sheet. They are the slowest to evaluate.
  */
 const MODULE_LOADERS = [
   () => require('react-native-reanimated'),
@@ -17,6 +17,8 @@ const MODULE_LOADERS = [
   () => require('../body/ChartBody'),
   () => require('../../../components/chart/ChartCanvas'),
   () => require('../toolbar/ChartToolbar'),
+  () => require('react-native-draggable-flatlist'),
+  () => require('@gorhom/bottom-sheet'),
 ];
 
 /** Runs one of `tasks` per idle period, so that a touch waits for one at most. Returns the function that cancels. */
