@@ -32,7 +32,6 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    "core.middleware.force_sync_middleware",
 ]
 
 ROOT_URLCONF = "config.urls"

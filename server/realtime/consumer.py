@@ -9,6 +9,7 @@ from typing import Any
 from uuid import UUID
 from weakref import WeakSet
 
+from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.exceptions import StopConsumer
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
@@ -63,9 +64,12 @@ class DeviceConsumer(AsyncJsonWebsocketConsumer):
         self.message_times: deque[float] = deque(maxlen=MAX_MESSAGES_PER_WINDOW + 1)
 
     async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base method switches threads before every message to close old database connections.
+        # Here all queries run in database_sync_to_async, which closes them itself.
+        handler = getattr(self, get_handler_name(message))
         # An exception that escaped would skip `disconnect`, and leave followers waiting.
         try:
-            await super().dispatch(message)
+            await handler(message)
         except (OperationalError, InterfaceError, RedisError) as error:
             logger.warning("Handling %s failed with %s", message["type"], type(error).__name__)
             if message["type"] == "websocket.disconnect":

@@ -1,6 +1,7 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import Q
@@ -13,6 +14,16 @@ from sync.models import Change, Collection
 from teams.models import Membership
 
 PAGE_SIZE = 1000
+SONG_SUMMARY_COLUMNS = [
+    column.attname for column in Song._meta.fields if column.name != "chart_text"
+]
+
+
+class ChangeRow(NamedTuple):
+    revision: int
+    collection: str
+    record_id: UUID
+    is_deleted: bool
 
 
 @dataclass
@@ -21,7 +32,7 @@ class SyncPage:
     cursor: Cursor
     has_more: bool = False
     records: dict[str, Iterable[object]] = field(default_factory=lambda: defaultdict(list))
-    deletions: list[Change] = field(default_factory=list)
+    deletions: list[ChangeRow] = field(default_factory=list)
 
 
 def get_sync_page(*, membership: Membership, since: Cursor) -> SyncPage:
@@ -41,7 +52,8 @@ def get_sync_page(*, membership: Membership, since: Cursor) -> SyncPage:
         queryset = queryset.exclude(
             collection=Collection.NOTIFICATIONS, revision__lte=since.first_sync_revision
         )
-    changes = list(queryset.order_by("revision")[: PAGE_SIZE + 1])
+    rows = queryset.order_by("revision").values_list(*ChangeRow._fields)
+    changes = [ChangeRow(*row) for row in rows[: PAGE_SIZE + 1]]
     has_more = len(changes) > PAGE_SIZE
     changes = changes[:PAGE_SIZE]
     return SyncPage(
@@ -54,7 +66,7 @@ def get_sync_page(*, membership: Membership, since: Cursor) -> SyncPage:
 
 
 def _select_changed_records(
-    membership: Membership, changes: list[Change]
+    membership: Membership, changes: list[ChangeRow]
 ) -> dict[str, Iterable[object]]:
     record_ids: dict[str, list[UUID]] = defaultdict(list)
     for change in changes:
@@ -74,7 +86,8 @@ def _select_records(
         case Collection.MEMBERS:
             return team.memberships.filter(user_id__in=ids).select_related("user")
         case Collection.SONGS:
-            return Song.objects.filter(team=team, id__in=ids, is_deleted=False).defer("chart_text")
+            songs = Song.objects.filter(team=team, id__in=ids, is_deleted=False)
+            return list(songs.values(*SONG_SUMMARY_COLUMNS))
         case Collection.SERVICES:
             return select_service_values(team.services.filter(id__in=ids, is_deleted=False))
         case Collection.NOTES:
