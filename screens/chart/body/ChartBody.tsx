@@ -54,12 +54,17 @@ export function ChartBody({
     useAppSelector(selectSettings);
   const callouts = [
     roleText ? (
-      <Row>
+      <Row key="role">
         <Badge label={roleText} />
       </Row>
     ) : null,
     rowNote ? (
-      <Callout icon="account-group-outline" tone="accent" text={rowNote} />
+      <Callout
+        key="rowNote"
+        icon="account-group-outline"
+        tone="accent"
+        text={rowNote}
+      />
     ) : null,
     ...notes.topCallouts,
   ];
@@ -79,7 +84,7 @@ export function ChartBody({
   }
   const credits = formatCredits(song);
   const diagrams = showDiagrams && chartMode === 'chords' && (
-    <ChordDiagrams chart={chart} maxCount={MAX_DIAGRAM_COUNT} />
+    <ChordDiagrams key="diagrams" chart={chart} maxCount={MAX_DIAGRAM_COUNT} />
   );
   return (
     <TextChart
@@ -91,7 +96,7 @@ export function ChartBody({
       fontSize={fontSize}
       fitToScreen={fitToScreen}
       slots={createSlots([...callouts, diagrams], notes.sectionCallouts, [
-        credits ? <Credits>{credits}</Credits> : null,
+        credits ? <Credits key="credits">{credits}</Credits> : null,
       ])}
       onAddNote={notes.addNote}
     />
