@@ -1,4 +1,4 @@
-"""The production set-up on loopback: two API processes, Redis, a worker, beat and SMTP."""
+"""The production set-up on loopback: API processes, Redis, a worker, beat and SMTP."""
 
 import sys
 from email import message_from_bytes, policy
@@ -18,7 +18,7 @@ UVICORN_OPTIONS = "--lifespan off --no-access-log --ws-max-size 8192 --timeout-k
 
 
 class ProductionStack:
-    def __init__(self, *, database_url: str, directory: Path) -> None:
+    def __init__(self, *, database_url: str, directory: Path, api_count: int = 2) -> None:
         self.directory = directory
         self.emails: list[Message] = []
         self.smtp = Controller(self, hostname=HOST, port=find_free_port(), ready_timeout=30)
@@ -36,7 +36,7 @@ class ProductionStack:
         }
         redis_command = ["redis-server", "--bind", HOST, "--port", str(redis_port), "--save", ""]
         self.redis = ManagedProcess(redis_command, directory / "redis.log", redis_port)
-        self.apis = [self._build_api(), self._build_api()]
+        self.apis = [self._build_api() for _ in range(api_count)]
         self.worker = self._build_celery("worker", "--concurrency=2")
         self.beat = self._build_celery("beat", f"--schedule={directory / 'beat-schedule'}")
         self.processes = [self.redis, *self.apis, self.worker, self.beat]
