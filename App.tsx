@@ -8,8 +8,8 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ToastProvider } from './components/toast/ToastProvider';
 import { DeviceProvider } from './contexts';
 import { AppNavigator } from './navigation/AppNavigator';
-import { AppThemeProvider } from './screens/shared/AppThemeProvider';
-import { ErrorBoundary } from './screens/shared/ErrorBoundary';
+import { AppThemeProvider } from './screens/common/AppThemeProvider';
+import { ErrorBoundary } from './screens/common/ErrorBoundary';
 import { createAppStore, type AppStoreOptions } from './store';
 import { startApp } from './store/lifecycle';
 

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { StorageFailureBanner } from '../shared/StorageFailureBanner';
+import { StorageFailureBanner } from '../common/StorageFailureBanner';
 
 const Form = styled.View`
   width: 100%;

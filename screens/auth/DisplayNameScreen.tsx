@@ -6,7 +6,7 @@ import { updateProfile } from '../../store/session/thunks';
 import { Body, Column, Title } from '../../theme';
 import { DisplayNameField } from '../profile/DisplayNameField';
 import { SignOutButton } from '../profile/SignOutButton';
-import { useTextForm } from '../shared/useTextForm';
+import { useTextForm } from '../common/useTextForm';
 import { AuthLayout } from './AuthLayout';
 
 export function DisplayNameScreen(): ReactElement {

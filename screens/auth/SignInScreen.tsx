@@ -16,7 +16,7 @@ import {
   Secondary,
   Title,
 } from '../../theme';
-import { useTextForm } from '../shared/useTextForm';
+import { useTextForm } from '../common/useTextForm';
 import { AuthLayout } from './AuthLayout';
 
 /** Below this window height, the keyboard would cover the button. */

@@ -3,7 +3,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { ChartPane } from './ChartPane';
 import { Stage } from './stage/Stage';
 

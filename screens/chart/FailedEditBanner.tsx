@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectSyncState } from '../../store/sync/selectors';
-import { SyncBanner } from '../shared/SyncBanner';
+import { SyncBanner } from '../common/SyncBanner';
 
 /** Warns that this device shows its own rejected edit, which may differ from what the band plays. */
 export function FailedEditBanner({

@@ -5,7 +5,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectService } from '../../store/services/selectors';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { SetlistPane } from './SetlistPane';
 
 type Props = StaticScreenProps<{ serviceId: string; itemId?: string }>;

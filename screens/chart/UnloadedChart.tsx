@@ -3,7 +3,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSong } from '../../store/songs/selectors';
 import type { ChartStatus } from '../../store/songs/useChart';
 import { Column } from '../../theme';
-import { ChartUnavailable } from '../shared/ChartUnavailable';
+import { ChartUnavailable } from '../common/ChartUnavailable';
 import { ChartFooter } from './ChartFooter';
 import { ChartHeader } from './ChartHeader';
 import { useReportPosition } from './live/useLivePosition';

@@ -9,7 +9,7 @@ import { Header } from '../../components/Header';
 import { ScrollContent } from '../../components/ScrollContent';
 import { selectFailedEdit } from '../../store/conflicts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { DeletionConflict } from './DeletionConflict';
 import { RejectedEdit } from './RejectedEdit';
 import { ServiceConflict } from './ServiceConflict';

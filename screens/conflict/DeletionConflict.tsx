@@ -8,7 +8,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { Service, Song } from '../../model/types';
 import { discardMine, keepMine } from '../../store/conflicts/thunks';
 import { useAppDispatch, useAsyncAction } from '../../store/hooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { useOtherEditor } from './useOtherEditor';
 
 /** The user deleted a record that someone else has edited since. */

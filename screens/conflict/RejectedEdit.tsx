@@ -9,8 +9,8 @@ import type { FailedEdit } from '../../store/conflicts/selectors';
 import { discardMine, keepMine, saveAsNew } from '../../store/conflicts/thunks';
 import { useAppDispatch, useAsyncAction } from '../../store/hooks';
 import { Body } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
-import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
+import { AppScreen } from '../common/AppScreen';
+import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
 
 const RECORD_NOUNS: Record<FailedEdit['collection'], string> = {
   songs: 'song',

@@ -17,7 +17,7 @@ import {
 } from '../../store/hooks';
 import { selectTimeZone } from '../../store/teams/selectors';
 import { Body, Column, Row, Secondary } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { useOtherEditor } from './useOtherEditor';
 
 type Props = {

@@ -8,9 +8,9 @@ import { FooterBar } from '../../components/FooterBar';
 import { Header } from '../../components/Header';
 import { useAppSelector } from '../../store/hooks';
 import { selectSong } from '../../store/songs/selectors';
-import { AppScreen } from '../shared/AppScreen';
-import { ChartUnavailable } from '../shared/ChartUnavailable';
-import { SyncBanner } from '../shared/SyncBanner';
+import { AppScreen } from '../common/AppScreen';
+import { ChartUnavailable } from '../common/ChartUnavailable';
+import { SyncBanner } from '../common/SyncBanner';
 import { SongActions } from './detail/SongActions';
 import { SongOverview } from './detail/SongOverview';
 

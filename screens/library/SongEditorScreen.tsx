@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { Header } from '../../components/Header';
 import { createSongDraft, type SongDraft } from '../../store/drafts/songDraft';
 import { useChart } from '../../store/songs/useChart';
-import { AppScreen } from '../shared/AppScreen';
-import { ChartUnavailable } from '../shared/ChartUnavailable';
+import { AppScreen } from '../common/AppScreen';
+import { ChartUnavailable } from '../common/ChartUnavailable';
 import { createNewSongDraft, type NewSongSource } from './editor/newSongDraft';
 import { SongEditor } from './editor/SongEditor';
 

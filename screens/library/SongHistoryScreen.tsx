@@ -11,7 +11,7 @@ import { Header } from '../../components/Header';
 import { Skeleton } from '../../components/Skeleton';
 import type { AppError } from '../../model/errors';
 import { Column, contentContainerStyle } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { RevisionRow } from './history/RevisionRow';
 import { useSongHistory } from './history/useSongHistory';
 

@@ -18,10 +18,10 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { restoreSongRevision } from '../../store/songs/historyThunks';
 import { useChart } from '../../store/songs/useChart';
 import { Content, metrics, Secondary } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
-import { ChartUnavailable } from '../shared/ChartUnavailable';
-import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
-import { SyncBanner } from '../shared/SyncBanner';
+import { AppScreen } from '../common/AppScreen';
+import { ChartUnavailable } from '../common/ChartUnavailable';
+import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
+import { SyncBanner } from '../common/SyncBanner';
 import { RevisionChanges } from './history/RevisionChanges';
 import { useRevisionText } from './history/useRevisionText';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Header } from '../../components/Header';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { ProfileContent } from './ProfileContent';
 
 /** Profile for a user who has no active team, and so no tabs. */

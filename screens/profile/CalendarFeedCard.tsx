@@ -7,8 +7,8 @@ import { useShowToast } from '../../components/toast/ToastProvider';
 import { useDevice } from '../../contexts';
 import { useAsyncAction } from '../../store/hooks';
 import { Body, Caption, Card, Row, Secondary } from '../../theme';
-import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
-import { useShareText } from '../shared/useShareText';
+import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
+import { useShareText } from '../common/useShareText';
 import { useCalendarFeed } from './useCalendarFeed';
 
 type FeedAddressProps = { url: string; onRevoke: () => Promise<void> };

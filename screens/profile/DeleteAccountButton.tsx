@@ -8,8 +8,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { deleteAccount } from '../../store/session/thunks';
 import { selectAccountDeletionImpact } from '../../store/teams/accountDeletion';
 import { Body } from '../../theme';
-import { NoticeSheet } from '../shared/NoticeSheet';
-import { PromptSheet } from '../shared/PromptSheet';
+import { NoticeSheet } from '../common/NoticeSheet';
+import { PromptSheet } from '../common/PromptSheet';
 
 const CONFIRMATION_FIELD = {
   label: `Type ${DELETION_CONFIRMATION} to confirm`,

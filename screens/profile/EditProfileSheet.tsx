@@ -8,8 +8,8 @@ import type { Role, User } from '../../model/types';
 import { useAppDispatch } from '../../store/hooks';
 import { updateProfile } from '../../store/session/thunks';
 import { Row } from '../../theme';
-import { FormSheet } from '../shared/FormSheet';
-import { useTextForm } from '../shared/useTextForm';
+import { FormSheet } from '../common/FormSheet';
+import { useTextForm } from '../common/useTextForm';
 import { DisplayNameField } from './DisplayNameField';
 
 type Props = { user: User; onClose: () => void };

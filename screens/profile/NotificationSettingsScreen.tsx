@@ -13,8 +13,8 @@ import { reconcileReminders } from '../../store/notifications/reminders';
 import { selectSettings } from '../../store/preferences/selectors';
 import { updateSettings } from '../../store/preferences/thunks';
 import { Body, Card, Row, Secondary } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
-import { usePermission } from '../shared/usePermission';
+import { AppScreen } from '../common/AppScreen';
+import { usePermission } from '../common/usePermission';
 import { CalendarFeedCard } from './CalendarFeedCard';
 import { useProfileSetting } from './useProfileSetting';
 

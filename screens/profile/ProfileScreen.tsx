@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { ProfileContent } from './ProfileContent';
 
 export function ProfileScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { formatCount } from '../../model/formatCount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/session/thunks';
 import { selectUnsentCount } from '../../store/sync/selectors';
-import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
+import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
 
 type Props = Pick<ComponentProps<typeof Button>, 'variant' | 'fill'>;
 

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUnsentEdits } from '../../store/sync/unsentEdits';
 import { useRefresh } from '../../store/sync/useRefresh';
 import { Column, contentContainerStyle, Secondary } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { UnsentEditRow } from './UnsentEditRow';
 
 const SectionIntro = styled(Column)`

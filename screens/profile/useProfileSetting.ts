@@ -3,7 +3,7 @@ import type { User } from '../../model/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
 import { updateProfile } from '../../store/session/thunks';
-import { useErrorToast } from '../shared/useErrorToast';
+import { useErrorToast } from '../common/useErrorToast';
 
 type SettingName = 'accidentalPref' | 'emailNotifications';
 

@@ -4,7 +4,7 @@ import { getSongIds } from '../../model/services';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { addSongsToService } from '../../store/schedule/thunks';
 import { selectService } from '../../store/services/selectors';
-import { SongPicker } from '../shared/SongPicker';
+import { SongPicker } from '../common/SongPicker';
 
 export function AddSongsScreen({
   route,

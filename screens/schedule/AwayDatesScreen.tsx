@@ -9,7 +9,7 @@ import { selectOwnAwayPeriods } from '../../store/away/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/services/selectors';
 import { contentContainerStyle } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { AwayPeriodRow } from './away/AwayPeriodRow';
 
 /** The user's away periods that have not ended. */

@@ -16,9 +16,9 @@ import {
   useAsyncAction,
 } from '../../store/hooks';
 import { selectToday } from '../../store/services/selectors';
-import { AppScreen } from '../shared/AppScreen';
-import { DateTimeField } from '../shared/DateTimeField';
-import { useDiscardPrompt } from '../shared/useDiscardPrompt';
+import { AppScreen } from '../common/AppScreen';
+import { DateTimeField } from '../common/DateTimeField';
+import { useDiscardPrompt } from '../common/useDiscardPrompt';
 import { AssignedServicesNotice } from './away/AssignedServicesNotice';
 
 export function AwayEditorScreen({

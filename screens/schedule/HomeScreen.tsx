@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppSelector } from '../../store/hooks';
 import { selectCanManageServices } from '../../store/schedule/selectors';
 import { Content } from '../../theme';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { ServiceList } from './home/ServiceList';
 
 const TABS = [

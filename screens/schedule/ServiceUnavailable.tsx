@@ -11,7 +11,7 @@ import {
   selectIsOffline,
 } from '../../store/sync/selectors';
 import { useRefresh } from '../../store/sync/useRefresh';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 
 /** The screen of a service that is not on the device. */
 export function ServiceUnavailable(): ReactElement {

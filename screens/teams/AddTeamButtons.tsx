@@ -7,7 +7,7 @@ import {
 import type { Team } from '../../model/types';
 import { useAppDispatch } from '../../store/hooks';
 import { createTeam, joinTeam } from '../../store/teams/thunks';
-import { PromptSheet } from '../shared/PromptSheet';
+import { PromptSheet } from '../common/PromptSheet';
 import { TEAM_NAME_FIELD } from './teamNameField';
 
 const INVITE_CODE_FIELD = {

@@ -10,7 +10,7 @@ import {
   Row,
   Secondary,
 } from '../../theme';
-import { useShareText } from '../shared/useShareText';
+import { useShareText } from '../common/useShareText';
 
 const Code = styled(ListTitle)`
   font-size: 34px;

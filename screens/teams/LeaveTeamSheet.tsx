@@ -7,8 +7,8 @@ import { selectUser } from '../../store/session/selectors';
 import { selectTeamUnsentCount } from '../../store/sync/selectors';
 import { leaveTeam } from '../../store/teams/rosterThunks';
 import { selectMembers } from '../../store/teams/selectors';
-import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
-import { NoticeSheet } from '../shared/NoticeSheet';
+import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
+import { NoticeSheet } from '../common/NoticeSheet';
 
 type Props = { team: Team; onClose: () => void };
 

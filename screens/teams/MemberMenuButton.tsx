@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/session/selectors';
 import { removeMember, setMemberRole } from '../../store/teams/rosterThunks';
 import { selectMembers } from '../../store/teams/selectors';
-import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
+import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
 import { TEAM_ROLE_LABELS } from './teamRoleLabels';
 
 type OpenSheet = 'menu' | 'promote' | 'demote' | 'remove' | null;

@@ -16,8 +16,8 @@ import {
 import { selectToday } from '../../store/services/selectors';
 import { exportSongUsage } from '../../store/songs/usageThunks';
 import { Body, Column, Row } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
-import { DateTimeField } from '../shared/DateTimeField';
+import { AppScreen } from '../common/AppScreen';
+import { DateTimeField } from '../common/DateTimeField';
 
 export function SongUsageScreen(): ReactElement {
   const navigation = useNavigation();

@@ -14,8 +14,8 @@ import {
   updateTeam,
 } from '../../store/teams/rosterThunks';
 import { Body, Column, Row, Title } from '../../theme';
-import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
-import { PromptSheet } from '../shared/PromptSheet';
+import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
+import { PromptSheet } from '../common/PromptSheet';
 import { InviteCodeCard } from './InviteCodeCard';
 import { TEAM_NAME_FIELD } from './teamNameField';
 

@@ -16,8 +16,8 @@ import { refresh } from '../../store/sync/thunks';
 import { selectActiveTeam, selectTeams } from '../../store/teams/selectors';
 import { switchTeam } from '../../store/teams/thunks';
 import { Content, Row, Title } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
-import { RevocationNotice } from '../shared/RevocationNotice';
+import { AppScreen } from '../common/AppScreen';
+import { RevocationNotice } from '../common/RevocationNotice';
 import { AddTeamButtons } from './AddTeamButtons';
 import { TEAM_ROLE_LABELS } from './teamRoleLabels';
 

@@ -20,7 +20,7 @@ import { selectFirstSyncStatus } from '../../store/sync/selectors';
 import { useRefresh } from '../../store/sync/useRefresh';
 import { selectActiveTeam, selectMembers } from '../../store/teams/selectors';
 import { Column, contentContainerStyle } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../common/AppScreen';
 import { MemberMenuButton } from './MemberMenuButton';
 import { TeamDetails } from './TeamDetails';
 import { TEAM_ROLE_LABELS } from './teamRoleLabels';

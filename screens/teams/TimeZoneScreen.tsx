@@ -12,8 +12,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateTeam } from '../../store/teams/rosterThunks';
 import { selectTimeZone } from '../../store/teams/selectors';
 import { Content, contentContainerStyle } from '../../theme';
-import { AppScreen } from '../shared/AppScreen';
-import { ConfirmActionSheet } from '../shared/ConfirmActionSheet';
+import { AppScreen } from '../common/AppScreen';
+import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
 
 export function TimeZoneScreen(): ReactElement {
   const navigation = useNavigation();

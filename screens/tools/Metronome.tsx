@@ -19,7 +19,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/preferences/selectors';
 import { updateSettings } from '../../store/preferences/thunks';
 import { Column, Content, Row } from '../../theme';
-import { useMetronome } from '../shared/useMetronome';
+import { useMetronome } from '../common/useMetronome';
 import { TempoControl } from './TempoControl';
 import { useToolScale } from './useToolScale';
 

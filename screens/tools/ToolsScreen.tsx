@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/preferences/selectors';
 import { updateSettings } from '../../store/preferences/thunks';
 import { Content } from '../../theme';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 import { Metronome } from './Metronome';
 import { Tuner } from './Tuner';
 

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/preferences/selectors';
 import { updateSettings } from '../../store/preferences/thunks';
 import { Card } from '../../theme';
-import { usePermission } from '../shared/usePermission';
+import { usePermission } from '../common/usePermission';
 import { TunerDisplay } from './TunerDisplay';
 
 const ReferenceCard = styled(Card)`

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDevice } from '../../contexts';
 import { createPitchDetector, createPitchSmoother } from '../../music';
-import { useIsScreenActive } from '../shared/useIsScreenActive';
+import { useIsScreenActive } from '../common/useIsScreenActive';
 
 /** Listens while `isEnabled` and the screen is active. Returns Hz, or `null` without a clear pitch. */
 export function usePitch(isEnabled: boolean): number | null {

@@ -16,7 +16,7 @@ import type { PdfViewHandle } from '../../../services/device/pdf/types';
 import type { PedalDirection } from '../../../services/device/types';
 import { usePdfFile, type PdfFileStatus } from '../../../store/pdf/usePdfFile';
 import { Column, metrics } from '../../../theme';
-import { ChartUnavailable } from '../../shared/ChartUnavailable';
+import { ChartUnavailable } from '../../common/ChartUnavailable';
 import { stackElements } from './createSlots';
 import type { ScrollProps } from './types';
 

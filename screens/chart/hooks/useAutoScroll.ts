@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { getAutoScrollSpeed } from '../../../model/autoScroll';
 import { useAppSelector } from '../../../store/hooks';
 import { selectChartPrefs } from '../../../store/preferences/selectors';
-import { useIsScreenActive } from '../../shared/useIsScreenActive';
+import { useIsScreenActive } from '../../common/useIsScreenActive';
 import type { ScrollProps } from '../body/types';
 
 export type AutoScroll = {

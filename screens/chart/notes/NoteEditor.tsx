@@ -11,8 +11,8 @@ import {
   saveNote,
   type NoteEdit,
 } from '../../../store/notes/thunks';
-import { ConfirmActionSheet } from '../../shared/ConfirmActionSheet';
-import { useTextForm } from '../../shared/useTextForm';
+import { ConfirmActionSheet } from '../../common/ConfirmActionSheet';
+import { useTextForm } from '../../common/useTextForm';
 
 type Props = { note: NoteEdit; onClose: () => void };
 

@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import type { KeySetting } from '../../../model/chartKey';
 import type { Song } from '../../../model/types';
 import { formatChartAsText } from '../../../music';
-import { useShareText } from '../../shared/useShareText';
+import { useShareText } from '../../common/useShareText';
 import { useAccidentalPref } from '../hooks/useAccidentalPref';
 
 type Props = { song: Song; keySetting: KeySetting; onPress: () => void };

@@ -3,7 +3,7 @@ import { BeatIndicator } from '../../../components/BeatIndicator';
 import { IconButton } from '../../../components/IconButton';
 import type { Song } from '../../../model/types';
 import { getBeatsPerBar, MAX_BPM, MIN_BPM } from '../../../music';
-import { useMetronome, type MetronomeOptions } from '../../shared/useMetronome';
+import { useMetronome, type MetronomeOptions } from '../../common/useMetronome';
 import { useStage } from '../stage/stageContext';
 import { ControlBar } from './ControlBar';
 

@@ -6,8 +6,8 @@ import type { SongSummary } from '../../../model/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUpcomingUseCount } from '../../../store/services/selectors';
 import { deleteSong } from '../../../store/songs/thunks';
-import { ConfirmActionSheet } from '../../shared/ConfirmActionSheet';
-import { NoticeSheet } from '../../shared/NoticeSheet';
+import { ConfirmActionSheet } from '../../common/ConfirmActionSheet';
+import { NoticeSheet } from '../../common/NoticeSheet';
 
 type Props = { song: SongSummary; onClose: () => void };
 

@@ -10,7 +10,7 @@ import {
   selectTimeZone,
 } from '../../../store/teams/selectors';
 import { Body, Column, Row, Secondary, Title } from '../../../theme';
-import { PdfUploadStatus } from '../../shared/PdfUploadStatus';
+import { PdfUploadStatus } from '../../common/PdfUploadStatus';
 import { SongFacts } from './SongFacts';
 import { SongLinks } from './SongLinks';
 import { SongServices } from './SongServices';

@@ -15,9 +15,9 @@ import {
 import { selectPdfPath } from '../../../store/pdf/selectors';
 import { savePdfSong } from '../../../store/pdf/thunks';
 import { saveSong } from '../../../store/songs/thunks';
-import { AppScreen } from '../../shared/AppScreen';
-import { useCloseAfterSave } from '../../shared/useCloseAfterSave';
-import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
+import { AppScreen } from '../../common/AppScreen';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
+import { useDiscardPrompt } from '../../common/useDiscardPrompt';
 import { ChartTab } from './ChartTab';
 import { DetailsTab } from './DetailsTab';
 import { EditorHeader, type EditorTab } from './EditorHeader';

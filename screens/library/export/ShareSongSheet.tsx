@@ -7,7 +7,7 @@ import {
   exportSong,
   shareSongAsText,
 } from '../../../store/library/exportThunks';
-import { useErrorToast } from '../../shared/useErrorToast';
+import { useErrorToast } from '../../common/useErrorToast';
 
 type Props = { song: SongSummary; onClose: () => void };
 

@@ -17,7 +17,7 @@ import {
 import { useAppDispatch, useAsyncAction } from '../../../store/hooks';
 import { saveSongs } from '../../../store/songs/thunks';
 import { Body, Column, contentContainerStyle } from '../../../theme';
-import { AppScreen } from '../../shared/AppScreen';
+import { AppScreen } from '../../common/AppScreen';
 import { FailedEntryRow } from './FailedEntryRow';
 import { ImportedSongRow } from './ImportedSongRow';
 import { useImportSelection } from './useImportSelection';

@@ -16,7 +16,7 @@ import {
   type ImportProgress,
   type ImportSource,
 } from '../../../store/library/readImportSource';
-import { AppScreen } from '../../shared/AppScreen';
+import { AppScreen } from '../../common/AppScreen';
 import { ImportReview } from './ImportReview';
 
 const NO_PROGRESS: ImportProgress = {

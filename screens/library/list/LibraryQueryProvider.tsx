@@ -7,7 +7,7 @@ import {
 import {
   EMPTY_SONG_QUERY,
   type SongQueryRef,
-} from '../../shared/songBrowser/useSongQuery';
+} from '../../common/songBrowser/useSongQuery';
 
 export const LibraryQueryContext = createContext<SongQueryRef | undefined>(
   undefined,

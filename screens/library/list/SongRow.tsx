@@ -20,8 +20,8 @@ import { retryPdfUpload } from '../../../store/pdf/thunks';
 import { selectToday } from '../../../store/services/selectors';
 import { selectTimeZone } from '../../../store/teams/selectors';
 import { Caption, Row } from '../../../theme';
-import { SyncMark } from '../../shared/SyncMark';
-import { useErrorToast } from '../../shared/useErrorToast';
+import { SyncMark } from '../../common/SyncMark';
+import { useErrorToast } from '../../common/useErrorToast';
 
 const RetryButton = styled(Button)`
   margin-left: 12px;

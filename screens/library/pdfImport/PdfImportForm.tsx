@@ -16,7 +16,7 @@ import {
 import { extractPdfText } from '../../../store/pdf/thunks';
 import { selectIsOffline } from '../../../store/sync/selectors';
 import { Column, Secondary } from '../../../theme';
-import { AppScreen } from '../../shared/AppScreen';
+import { AppScreen } from '../../common/AppScreen';
 import { ImportOption } from './ImportOption';
 import { PdfPreview } from './PdfPreview';
 import { usePdfCheck } from './usePdfCheck';

@@ -12,7 +12,7 @@ import type { AwayPeriod } from '../../../model/types';
 import { deleteAwayPeriod, saveAwayPeriod } from '../../../store/away/thunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { Row } from '../../../theme';
-import { SyncMark } from '../../shared/SyncMark';
+import { SyncMark } from '../../common/SyncMark';
 
 export function AwayPeriodRow({
   period,

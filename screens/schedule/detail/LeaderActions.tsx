@@ -6,7 +6,7 @@ import { useShowToast } from '../../../components/toast/ToastProvider';
 import type { Service } from '../../../model/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { cancelService, deleteService } from '../../../store/services/thunks';
-import { ConfirmActionSheet } from '../../shared/ConfirmActionSheet';
+import { ConfirmActionSheet } from '../../common/ConfirmActionSheet';
 
 type Props = { service: Service; onPublish: () => void };
 

@@ -11,7 +11,7 @@ import {
 import { selectOwnReply } from '../../../store/schedule/selectors';
 import { replyToService } from '../../../store/services/thunks';
 import { Body, Card, Row } from '../../../theme';
-import { SyncMark } from '../../shared/SyncMark';
+import { SyncMark } from '../../common/SyncMark';
 
 const CHOICES = [
   { status: 'accepted', label: "I'm in" },

@@ -4,7 +4,7 @@ import { updateItem } from '../../../model/setlist';
 import type { Service, SetlistItem } from '../../../model/types';
 import { useAppDispatch } from '../../../store/hooks';
 import { updateService } from '../../../store/services/thunks';
-import { PromptSheet } from '../../shared/PromptSheet';
+import { PromptSheet } from '../../common/PromptSheet';
 
 type Props = {
   service: Service;

@@ -8,7 +8,7 @@ import {
   selectMembersById,
   selectTimeZone,
 } from '../../../store/teams/selectors';
-import { useShareText } from '../../shared/useShareText';
+import { useShareText } from '../../common/useShareText';
 
 export function ShareButton({ service }: { service: Service }): ReactElement {
   const shareText = useShareText();

@@ -29,8 +29,8 @@ import { createServiceCopies } from '../../../store/schedule/thunks';
 import { selectToday } from '../../../store/services/selectors';
 import { selectTimeZone } from '../../../store/teams/selectors';
 import { Column } from '../../../theme';
-import { AppScreen } from '../../shared/AppScreen';
-import { DateTimeField } from '../../shared/DateTimeField';
+import { AppScreen } from '../../common/AppScreen';
+import { DateTimeField } from '../../common/DateTimeField';
 import { DuplicatePreview } from './DuplicatePreview';
 
 export function DuplicateForm({ service }: { service: Service }): ReactElement {

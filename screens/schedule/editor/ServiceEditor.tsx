@@ -17,9 +17,9 @@ import { useAppSelector, useAsyncAction } from '../../../store/hooks';
 import { selectToday } from '../../../store/services/selectors';
 import { selectTimeZone } from '../../../store/teams/selectors';
 import { contentContainerStyle, Secondary } from '../../../theme';
-import { AppScreen } from '../../shared/AppScreen';
-import { DateTimeField } from '../../shared/DateTimeField';
-import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
+import { AppScreen } from '../../common/AppScreen';
+import { DateTimeField } from '../../common/DateTimeField';
+import { useDiscardPrompt } from '../../common/useDiscardPrompt';
 import { useSaveService } from './useSaveService';
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import { createServiceCopies } from '../../../store/schedule/thunks';
 import { selectService } from '../../../store/services/selectors';
 import { createService, updateService } from '../../../store/services/thunks';
 import { selectTimeZone } from '../../../store/teams/selectors';
-import { useCloseAfterSave } from '../../shared/useCloseAfterSave';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
 
 type ServiceSaver = {
   /** True when `openedService` was deleted during editing; a save then creates a new service. */

@@ -13,7 +13,7 @@ import {
   selectOwnReply,
   selectOwnUserId,
 } from '../../../store/schedule/selectors';
-import { SyncMark } from '../../shared/SyncMark';
+import { SyncMark } from '../../common/SyncMark';
 import { StatusBadge } from '../StatusBadge';
 
 /** The user's roles in `service`, its status and its replies. Place it in a wrapping `Row`. */

@@ -30,9 +30,9 @@ import {
   Row,
   Secondary,
 } from '../../../theme';
-import { AppScreen } from '../../shared/AppScreen';
-import { useCloseAfterSave } from '../../shared/useCloseAfterSave';
-import { useDiscardPrompt } from '../../shared/useDiscardPrompt';
+import { AppScreen } from '../../common/AppScreen';
+import { useCloseAfterSave } from '../../common/useCloseAfterSave';
+import { useDiscardPrompt } from '../../common/useDiscardPrompt';
 import { StepList } from './StepList';
 import { createSteps, stepsReducer } from './stepsReducer';
 

@@ -11,8 +11,8 @@ import { listSectionLabels, parseChart } from '../../../music';
 import { useAppSelector } from '../../../store/hooks';
 import { selectService } from '../../../store/services/selectors';
 import { useChart } from '../../../store/songs/useChart';
-import { AppScreen } from '../../shared/AppScreen';
-import { ChartUnavailable } from '../../shared/ChartUnavailable';
+import { AppScreen } from '../../common/AppScreen';
+import { ChartUnavailable } from '../../common/ChartUnavailable';
 import { SectionOrderEditor } from './SectionOrderEditor';
 
 export function SectionOrderScreen({

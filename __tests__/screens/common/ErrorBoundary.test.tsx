@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
-import { ErrorBoundary } from '../../../screens/shared/ErrorBoundary';
+import { ErrorBoundary } from '../../../screens/common/ErrorBoundary';
 import { themes } from '../../../theme';
 
 test('a render error shows a screen from which the app reopens', () => {

@@ -1,5 +1,5 @@
 import { FakeAudioPlayer } from '../../../dev/fakes/FakeAudioPlayer';
-import { startMetronome } from '../../../screens/shared/startMetronome';
+import { startMetronome } from '../../../screens/common/startMetronome';
 import type { AudioPlayer } from '../../../services/device/types';
 
 const METER = { bpm: 137, beatsPerBar: 4 };
