@@ -13,7 +13,7 @@ CHART = build_chart_pdf()
 
 
 @pytest.fixture
-def storage_obstacle(media_directory):
+def blocking_file(media_directory):
     """A file in place of the storage directory, which makes every write fail."""
     path = media_directory / "pdfs"
     path.touch()
@@ -47,7 +47,7 @@ def test_a_stored_file_can_be_downloaded(member, song):
     assert get_pdf(member, song).content == CHART
 
 
-def test_a_file_can_be_downloaded_while_storage_fails(member, song, storage_obstacle):
+def test_a_file_can_be_downloaded_while_storage_fails(member, song, blocking_file):
     post_pdf(member, song, CHART)
 
     store_received_files()
@@ -56,11 +56,11 @@ def test_a_file_can_be_downloaded_while_storage_fails(member, song, storage_obst
 
 
 def test_the_next_run_stores_a_file_whose_storage_failed(
-    member, song, media_directory, storage_obstacle
+    member, song, media_directory, blocking_file
 ):
     post_pdf(member, song, CHART)
     store_received_files()
-    storage_obstacle.unlink()
+    blocking_file.unlink()
 
     store_received_files()
 
