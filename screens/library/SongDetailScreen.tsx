@@ -33,7 +33,6 @@ export function SongDetailScreen({
       banner={<SyncBanner recordId={songId} />}
       header={
         <Header onBack={navigation.goBack}>
-          {' '}
           <SongActions song={song} />
         </Header>
       }

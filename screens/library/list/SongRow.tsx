@@ -108,7 +108,6 @@ export const SongRow = memo(function SongRowContent({
     >
       {pastUse && <Caption $font="regular">{pastUse}</Caption>}
       <Row>
-        {' '}
         {upload ? (
           <Badge label={describeUpload(upload)} tone="warning" />
         ) : (
