@@ -3,11 +3,12 @@ import styled from 'styled-components/native';
 import { Column, Content, metrics, Row, Secondary } from '../../theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { BottomBarHeightContext } from './BottomBar';
 import { CurrentToastContext, useShowToast } from './ToastProvider';
 
-const Anchor = styled(Content)`
+const Anchor = styled(Content)<{ $barHeight: number }>`
   position: absolute;
-  bottom: 12px;
+  bottom: ${({ $barHeight }) => $barHeight + 12}px;
 `;
 
 const Bubble = styled(Row)`
@@ -21,13 +22,14 @@ const Bubble = styled(Row)`
 
 export function ToastHost(): ReactElement | null {
   const toast = useContext(CurrentToastContext);
+  const barHeight = useContext(BottomBarHeightContext);
   const showToast = useShowToast();
   if (!toast) {
     return null;
   }
   const { message, isError, action } = toast;
   return (
-    <Anchor>
+    <Anchor $barHeight={barHeight}>
       <Bubble $gap={10}>
         {isError && <Icon name="alert-circle" size={20} color="error" />}
         <Column $fill>

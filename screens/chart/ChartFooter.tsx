@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { BottomBar } from '../../components/toast/BottomBar';
 import { useCompactLayout } from './hooks/useCompactLayout';
 
 const Container = styled.View<{ $isShort: boolean }>`
@@ -24,10 +25,12 @@ export function ChartFooter({
   const insets = useSafeAreaInsets();
   const { isShort } = useCompactLayout();
   return (
-    <Container $isShort={isShort} style={{ paddingBottom: insets.bottom }}>
-      {Children.map(children, bar =>
-        bar ? <Strip $isShort={isShort}>{bar}</Strip> : null,
-      )}
-    </Container>
+    <BottomBar>
+      <Container $isShort={isShort} style={{ paddingBottom: insets.bottom }}>
+        {Children.map(children, bar =>
+          bar ? <Strip $isShort={isShort}>{bar}</Strip> : null,
+        )}
+      </Container>
+    </BottomBar>
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Screen, type ScreenProps } from '../../components/Screen';
+import { BottomBarProvider } from '../../components/toast/BottomBar';
 import { ToastHost } from '../../components/toast/ToastHost';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/sync/selectors';
@@ -16,26 +17,28 @@ export function AppScreen({
   const isFocused = useIsFocused();
   const isOffline = useAppSelector(selectIsOffline);
   return (
-    <Screen
-      {...screenProps}
-      banner={
-        <>
-          {isOffline && (
-            <Banner
-              icon="cloud-off-outline"
-              message="Offline — showing saved charts"
-            />
-          )}
-          <StorageFailureBanner />
-          {banner}
-        </>
-      }
-      overlay={
-        <>
-          {overlay}
-          {isFocused && <ToastHost />}
-        </>
-      }
-    />
+    <BottomBarProvider>
+      <Screen
+        {...screenProps}
+        banner={
+          <>
+            {isOffline && (
+              <Banner
+                icon="cloud-off-outline"
+                message="Offline — showing saved charts"
+              />
+            )}
+            <StorageFailureBanner />
+            {banner}
+          </>
+        }
+        overlay={
+          <>
+            {overlay}
+            {isFocused && <ToastHost />}
+          </>
+        }
+      />
+    </BottomBarProvider>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Header } from '../../../components/Header';
+import { BottomBar } from '../../../components/toast/BottomBar';
 import type { Service } from '../../../model/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCanManageServices } from '../../../store/schedule/selectors';
@@ -80,7 +81,7 @@ export function ServiceDetail({ service }: { service: Service }): ReactElement {
               }
               onOpenItem={pane.openItem}
             />
-            {isSplit && footer}
+            {isSplit && <BottomBar>{footer}</BottomBar>}
           </ServicePane>
         )}
         {pane.layout !== 'service' && (
