@@ -68,18 +68,18 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
 async function scheduleReminders(reminders: Reminder[]): Promise<void> {
   const channelId = await notifee.createChannel(REMINDERS_CHANNEL);
   const scheduledIds = await notifee.getTriggerNotificationIds();
-  const nextReminders = reminders
-    .filter(({ fireAt }) => fireAt > Date.now())
-    .sort((first, second) => first.fireAt - second.fireAt)
-    .slice(0, MAX_REMINDER_COUNT)
-    // A moved reminder needs a new id, because taps are deduplicated by id.
-    .map(reminder => ({
-      ...reminder,
-      id: `${reminder.id}@${reminder.fireAt}`,
-    }));
-  const staleIds = scheduledIds.filter(
-    id => !nextReminders.some(reminder => reminder.id === id),
-  );
+  // A moved reminder needs a new id, because taps are deduplicated by id.
+  const sortedReminders = reminders
+    .map(reminder => ({ ...reminder, id: `${reminder.id}@${reminder.fireAt}` }))
+    .sort((first, second) => first.fireAt - second.fireAt);
+  const now = Date.now();
+  const nextReminders = sortedReminders
+    .filter(({ fireAt }) => fireAt > now)
+    .slice(0, MAX_REMINDER_COUNT);
+  // Android delivers an inexact alarm up to an hour late, so these may still be pending.
+  const dueReminders = sortedReminders.filter(({ fireAt }) => fireAt <= now);
+  const keptIds = [...dueReminders, ...nextReminders].map(({ id }) => id);
+  const staleIds = scheduledIds.filter(id => !keptIds.includes(id));
 
   await Promise.all(staleIds.map(id => notifee.cancelTriggerNotification(id)));
   await Promise.all(

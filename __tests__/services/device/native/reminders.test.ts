@@ -77,6 +77,26 @@ test('skips a reminder in the past', async () => {
   expect(getScheduledDelays()).toEqual([1000]);
 });
 
+test('keeps a due reminder that Android has not delivered yet', async () => {
+  const notifications = createNotifications();
+  await notifications.setReminders([createReminder('a', 1000)]);
+  jest.advanceTimersByTime(2000);
+
+  await notifications.setReminders([createReminder('a', 1000)]);
+
+  expect(getScheduledDelays()).toEqual([1000]);
+});
+
+test('cancels a due reminder that is no longer listed', async () => {
+  const notifications = createNotifications();
+  await notifications.setReminders([createReminder('a', 1000)]);
+  jest.advanceTimersByTime(2000);
+
+  await notifications.setReminders([]);
+
+  expect(getScheduledDelays()).toEqual([]);
+});
+
 test('schedules only the 50 earliest reminders', async () => {
   const latestFirst = Array.from({ length: 60 }, (_, index) =>
     createReminder(`r${index}`, 60 - index),
