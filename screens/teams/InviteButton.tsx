@@ -21,7 +21,12 @@ export function InviteButton(): ReactElement | null {
           subtitle="They sign in to Psalmkey, choose Join with code and enter this."
           onClose={() => setIsOpen(false)}
         >
-          <InviteCodeCard teamName={team.name} inviteCode={team.inviteCode} />
+          <InviteCodeCard
+            teamName={team.name}
+            inviteCode={team.inviteCode}
+            // On iOS, this sheet would cover the system's share sheet.
+            onShare={() => setIsOpen(false)}
+          />
         </Sheet>
       )}
     </>

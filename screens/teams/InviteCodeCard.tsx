@@ -21,6 +21,8 @@ const Code = styled(ListTitle)`
 type Props = {
   teamName: string;
   inviteCode: string;
+  /** Called before the system's share sheet opens. */
+  onShare?: () => void;
   /** A second `Button` with `fill`, beside Share. */
   children?: ReactNode;
 };
@@ -28,6 +30,7 @@ type Props = {
 export function InviteCodeCard({
   teamName,
   inviteCode,
+  onShare,
   children,
 }: Props): ReactElement {
   const shareText = useShareText();
@@ -49,7 +52,10 @@ export function InviteCodeCard({
           icon="share-variant"
           variant="filled"
           fill
-          onPress={() => shareText(formatInvitation(teamName, inviteCode))}
+          onPress={() => {
+            onShare?.();
+            shareText(formatInvitation(teamName, inviteCode));
+          }}
         />
         {children}
       </Row>

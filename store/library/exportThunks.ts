@@ -1,7 +1,6 @@
 import type { Song } from '../../model/types';
 import { exportChordPro, formatChartAsText } from '../../music';
 import { selectUser } from '../session/selectors';
-import { loadAllCharts } from '../songs/loadAllCharts';
 import { loadChart } from '../songs/thunks';
 import { selectActiveTeam } from '../teams/selectors';
 import type { AppThunk } from '../types';
@@ -33,10 +32,9 @@ export function exportSong(songId: string): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Exports every text chart of the active team, downloading those that are not on the device. */
-export function exportLibrary(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    const songs = await dispatch(loadAllCharts());
+/** Exports the text charts among `songs` in one file, named after the active team. */
+export function exportLibrary(songs: Song[]): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
     return dispatch(
       saveChordProFile(
         `${selectActiveTeam(getState())?.name ?? 'Team'} songs`,

@@ -57,6 +57,15 @@ test('the library export holds every text chart and says what it leaves out', as
   ]);
 });
 
+test('the export sheet is closed while the Save dialog is open', async () => {
+  const app = await openLibraryExport();
+  app.device.documentPicker.saveFile = () => new Promise(() => {});
+
+  await pressButton('Export');
+
+  expect(screen.queryByText('Export library')).toBeNull();
+});
+
 test('offline, no partial library is exported', async () => {
   const app = await openLibraryExport();
   await app.setConnected(false);

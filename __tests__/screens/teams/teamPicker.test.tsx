@@ -57,6 +57,16 @@ test('choosing the current team closes the picker', async () => {
   expect(screen.getByText('No services scheduled')).toBeOnTheScreen();
 });
 
+test('sharing the invite code closes its sheet', async () => {
+  const team = new TestTeam();
+  await renderApp(team, team.leader);
+  await pressButton('Invite your team');
+
+  await pressButton('Share');
+
+  expect(screen.queryByText('Invite code')).toBeNull();
+});
+
 test('a member is not offered the invite code', async () => {
   const team = new TestTeam();
 

@@ -5,6 +5,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { useShowToast } from '../../../components/toast/ToastProvider';
 import { formatCount } from '../../../model/formatCount';
+import type { Song } from '../../../model/types';
 import {
   useAppDispatch,
   useAppSelector,
@@ -12,8 +13,10 @@ import {
 } from '../../../store/hooks';
 import { exportLibrary } from '../../../store/library/exportThunks';
 import { selectLibraryDownload } from '../../../store/offline/selectors';
+import { loadAllCharts } from '../../../store/songs/loadAllCharts';
 import { selectSongs } from '../../../store/songs/selectors';
 import { Body, Secondary } from '../../../theme';
+import { useErrorToast } from '../../common/useErrorToast';
 
 export function ExportLibrarySheet({
   onClose,
@@ -22,16 +25,23 @@ export function ExportLibrarySheet({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const showError = useErrorToast();
   const songs = useAppSelector(selectSongs);
   const { storedCount, totalCount } = useAppSelector(selectLibraryDownload);
   const pdfCount = songs.filter(song => song.chartType === 'pdf').length;
   const songCountText = formatCount(songs.length - pdfCount, 'song');
 
-  const exporting = useAsyncAction(async () => {
-    if (await dispatch(exportLibrary())) {
+  async function saveFile(loadedSongs: Song[]): Promise<void> {
+    if (await dispatch(exportLibrary(loadedSongs))) {
       showToast({ message: `Exported ${songCountText}` });
-      onClose();
     }
+  }
+
+  const exporting = useAsyncAction(async () => {
+    const loadedSongs = await dispatch(loadAllCharts());
+    // On iOS, an open sheet would cover the Save dialog.
+    onClose();
+    await saveFile(loadedSongs).catch(showError);
   });
 
   return (
