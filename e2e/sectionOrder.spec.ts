@@ -1,6 +1,6 @@
 import { createSong, expect, test } from './support';
 import { getChart } from './support/chart';
-import { getButton } from './support/controls';
+import { dragRowOnto, getButton } from './support/controls';
 import {
   buildItem,
   chooseRowAction,
@@ -41,4 +41,22 @@ test("a member's chart follows the section order that a leader sets", async ({
     /Verse 2/,
     /Chorus.*×2/,
   ]);
+});
+
+test('dragging a section by its handle reorders it', async ({
+  openApp,
+  leader,
+  team,
+}) => {
+  const song = await createSong(leader, team, {
+    chartText: '{Verse 1}\n[G]one\n{Verse 2}\n[G]two\n{Chorus}\n[C]three',
+  });
+  await createService(leader, team, { items: [buildItem(song)] });
+  const page = await openApp(leader);
+  await openService(page);
+  await chooseRowAction(page, song.title, 'Section order');
+
+  await dragRowOnto(page, 'Chorus', 'Verse 1');
+
+  await expect(page.getByText('Ch V1 V2')).toBeVisible();
 });

@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 import { createSong, expect, getOutbox, sendRequest, test } from './support';
 import { expectChordAbove } from './support/chart';
-import { getButton, getSharedTexts, getVisibleText } from './support/controls';
+import {
+  dragRowOnto,
+  getButton,
+  getSharedTexts,
+  getVisibleText,
+} from './support/controls';
 import {
   assignRole,
   buildItem,
@@ -18,26 +23,6 @@ import {
 } from './support/services';
 
 const TITLES = ['Come Thou Fount', 'Amazing Grace', 'It Is Well'];
-
-async function dragRowOnto(
-  page: Page,
-  title: string,
-  targetTitle: string,
-): Promise<void> {
-  const handle = getButton(page, `Reorder ${title}`);
-  const target = (await getButton(
-    page,
-    `Reorder ${targetTitle}`,
-  ).boundingBox())!;
-  await handle.hover();
-  await page.mouse.down();
-  // The list disables pointer events on its rows once the drag has begun.
-  await expect(getSetlistRows(page, title)).toHaveCSS('pointer-events', 'none');
-  await page.mouse.move(target.x + target.width / 2, target.y + 10, {
-    steps: 30,
-  });
-  await page.mouse.up();
-}
 
 test('acceptance check 5: a member is notified and plays in the service key', async ({
   openApp,

@@ -131,6 +131,21 @@ export function createSong(
   });
 }
 
+/** Saves `song` with a new tempo until its version is `lastVersion`. */
+export async function saveSongVersions(
+  user: TestUser,
+  song: Song,
+  lastVersion: number,
+): Promise<void> {
+  for (let version = song.version; version < lastVersion; version++) {
+    await callApi(user, 'PUT', `/songs/${song.id}`, {
+      ...song,
+      version,
+      bpm: 60 + version,
+    });
+  }
+}
+
 /** Creates a private copy of the seeded team, with its hymns. Maya and Daniel are leaders. */
 export async function createDemoTeam(): Promise<DemoTeam> {
   const { emails } = await callApi<{ emails: Record<string, string> }>(
