@@ -1,6 +1,7 @@
 import {
   PDF_MIME_TYPE,
   PICKED_DIRECTORY,
+  type CopyProgressListener,
   type DocumentPicker,
   type PickedFile,
 } from '../../services/device/fileTypes';
@@ -21,24 +22,28 @@ function chooseFiles(options: InputOptions): Promise<File[]> {
   });
 }
 
-async function pickIntoStore(options: InputOptions): Promise<PickedFile[]> {
+async function pickIntoStore(
+  options: InputOptions,
+  onProgress?: CopyProgressListener,
+): Promise<PickedFile[]> {
   const chosenFiles = await chooseFiles(options);
   if (chosenFiles.length > 0) {
     await files.remove(PICKED_DIRECTORY);
   }
-  return Promise.all(
-    chosenFiles.map(async file => {
-      const path = `${PICKED_DIRECTORY}/${crypto.randomUUID()}`;
-      await writeBlob(path, file);
-      return { name: file.name, size: file.size, path };
-    }),
-  );
+  const pickedFiles: PickedFile[] = [];
+  for (const file of chosenFiles) {
+    onProgress?.(pickedFiles.length, chosenFiles.length);
+    const path = `${PICKED_DIRECTORY}/${crypto.randomUUID()}`;
+    await writeBlob(path, file);
+    pickedFiles.push({ name: file.name, size: file.size, path });
+  }
+  return pickedFiles;
 }
 
 export const documentPicker: DocumentPicker = {
   pickPdf: async () =>
     (await pickIntoStore({ accept: PDF_MIME_TYPE }))[0] ?? null,
-  pickFiles: () => pickIntoStore({ multiple: true }),
+  pickFiles: onProgress => pickIntoStore({ multiple: true }, onProgress),
   async saveFile({ name, mimeType, text }) {
     recordEvent({ type: 'saveFile', name, text });
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));

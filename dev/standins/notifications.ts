@@ -11,6 +11,8 @@ declare global {
   interface Window {
     /** The reminders that a phone would have scheduled. They never fire. */
     scheduledReminders?: Reminder[];
+    /** Lets an end-to-end test deny the permission. */
+    areNotificationsDenied?: boolean;
     /** Lets an end-to-end test tap a notification. */
     tapNotification?: (target: NotificationTarget) => void;
   }
@@ -19,8 +21,8 @@ declare global {
 const taps = createEmitter<NotificationTarget>();
 
 export const notifications: Notifications = {
-  hasPermission: async () => true,
-  requestPermission: async () => true,
+  hasPermission: async () => !window.areNotificationsDenied,
+  requestPermission: () => notifications.hasPermission(),
   async show(notification) {
     const { title, body, teamId, serviceId } = notification;
     recordEvent({ type: 'notification', notification });

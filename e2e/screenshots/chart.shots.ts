@@ -21,7 +21,13 @@ import {
 } from '../support/chart';
 import { createChartPdf } from '../support/pdfFiles';
 import { uploadPdf } from '../support/pdfUpload';
-import { buildItem, createService, saveService } from '../support/services';
+import {
+  buildItem,
+  createService,
+  openService,
+  saveService,
+} from '../support/services';
+import { suspendTimeouts } from '../support/timers';
 
 test('chart and its sheets', async ({ openApp, demo }) => {
   const page = await openApp(demo.maya);
@@ -101,6 +107,9 @@ test('personal notes', async ({ openApp, demo }) => {
 
   await page.getByRole('button', { name: /^Your note: Tacet/ }).click();
   await captureScreen(page, 'chart-note-editor');
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await captureScreen(page, 'chart-note-delete');
 });
 
 test('stage mode', async ({ openApp, demo }) => {
@@ -146,6 +155,25 @@ test('PDF chart', async ({ openApp, page: blankPage, leader, team }) => {
     page.frameLocator('iframe[title="PDF chart"]').locator('canvas').first(),
   ).toBeVisible();
   await captureScreen(page, 'chart-pdf');
+
+  await page.getByRole('button', { name: 'Display' }).click();
+  await captureScreen(page, 'chart-pdf-display');
+});
+
+test('PDF chart that another device is uploading', async ({
+  openApp,
+  leader,
+  team,
+}) => {
+  await createSong(leader, team, {
+    title: 'Blessed Assurance',
+    chartType: 'pdf',
+    chartText: '',
+  });
+  const page = await openApp(leader);
+  await openLibraryChart(page, 'Blessed Assurance');
+  await expect(page.getByText('This PDF is still uploading')).toBeVisible();
+  await captureScreen(page, 'chart-pdf-pending');
 });
 
 test('follow the leader', async ({ openApp, demo }) => {
@@ -162,6 +190,11 @@ test('follow the leader', async ({ openApp, demo }) => {
   await startFollowing(page);
   await chooseCapo(page, 3);
   await captureScreen(page, 'chart-live-following');
+  await captureScreen(leaderPage, 'chart-live-leading');
+
+  await goOffline(page);
+  await expect(page.getByText('Reconnecting')).toBeVisible();
+  await captureScreen(page, 'chart-live-reconnecting');
 });
 
 test('chart in a section order, changed while it is open', async ({
@@ -185,6 +218,26 @@ test('chart in a section order, changed while it is open', async ({
   await saveService(leader, { ...service, items: [{ ...item, key: 'A' }] });
   await expect(page.getByText('Chart updated')).toBeVisible();
   await captureScreen(page, 'chart-updated');
+
+  await saveService(leader, {
+    ...service,
+    version: service.version + 1,
+    items: [],
+  });
+  await expect(page.getByText('removed from the set')).toBeVisible();
+  await captureScreen(page, 'chart-removed');
+});
+
+test('chart under a toast', async ({ openApp, leader, team }) => {
+  const song = await createSong(leader, team, { chartText: buildVerses(3) });
+  await createService(leader, team, { items: [buildItem(song)] });
+  const page = await openApp(leader);
+  await openService(page);
+  await suspendTimeouts(page);
+  await page.getByRole('button', { name: 'Publish' }).click();
+  await page.getByRole('button', { name: 'Publish now' }).click();
+  await playSet(page);
+  await captureScreen(page, 'chart-toast');
 });
 
 test('chart at the largest text size', async ({ openApp, demo }) => {

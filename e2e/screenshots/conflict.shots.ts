@@ -8,6 +8,7 @@ import {
   goOffline,
   goOnline,
   holdRequests,
+  saveSongVersions,
   test,
 } from '../support';
 import { openSongDetail } from '../support/chart';
@@ -71,6 +72,9 @@ test('song conflict and history', async ({ openApp, leader, member, team }) => {
 
   await openTab(page, 'Chart');
   await captureScreen(page, 'history-chart');
+
+  await getButton(page, 'Restore this version').click();
+  await captureScreen(page, 'history-restore');
 });
 
 test('edit of a deleted song', async ({ openApp, leader, member, team }) => {
@@ -167,6 +171,9 @@ test('refused edit', async ({ openApp, leader, team }) => {
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Edit song')).toBeVisible();
   await captureScreen(page, 'conflict-refused');
+
+  await getButton(page, 'Discard my change').click();
+  await captureScreen(page, 'conflict-discard');
 });
 
 test('history that does not load', async ({ openApp, leader, team }) => {
@@ -182,4 +189,18 @@ test('history that does not load', async ({ openApp, leader, team }) => {
   await getButton(page, 'Try again').click();
   await expect(page.getByLabel('Loading history')).toBeVisible();
   await captureScreen(page, 'history-loading');
+});
+
+test('older history that does not load', async ({ openApp, leader, team }) => {
+  await saveSongVersions(leader, await createSong(leader, team), 51);
+  const page = await openApp(leader);
+  await openSongDetail(page, 'Test Song');
+  await getButton(page, 'History').click();
+  await getButton(page, 'Show older versions').waitFor();
+  await failRequests(page, '/songs/*/revisions*');
+  await getButton(page, 'Show older versions').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'history-older-error', {
+    scrollTarget: getButton(page, 'Show older versions'),
+  });
 });

@@ -1,4 +1,5 @@
 import {
+  callApi,
   captureScreen,
   createSong,
   expect,
@@ -7,7 +8,7 @@ import {
   signIn,
   test,
 } from '../support';
-import { openSongDetail } from '../support/chart';
+import { dismissSheet, openSongDetail } from '../support/chart';
 import { getButton, getVisibleText, openTab } from '../support/controls';
 import { getTextbox, openNewSong } from '../support/library';
 
@@ -19,6 +20,13 @@ test('library', async ({ openApp, demo }) => {
   await openTab(page, 'Library');
   await expect(getVisibleText(page, 'Amazing Grace')).toBeVisible();
   await captureScreen(page, 'library-full');
+
+  await getButton(page, 'Library options').click();
+  await captureScreen(page, 'library-menu');
+
+  await dismissSheet(page);
+  await page.getByLabel('Filter by key').selectOption('G');
+  await captureScreen(page, 'library-filtered');
 
   await getTextbox(page, 'Search songs').fill('xylophone');
   await captureScreen(page, 'library-no-matches');
@@ -50,11 +58,17 @@ test('song detail and editor', async ({ openApp, demo }) => {
   await getButton(page, 'Edit').click();
   await expect(getTextbox(page, 'Title')).toBeVisible();
   await captureScreen(page, 'song-editor-details');
+  await captureScreen(page, 'song-editor-details-end', {
+    scrollTarget: page.getByRole('textbox').last(),
+  });
 
   await openTab(page, 'Chart');
   await getTextbox(page, 'Chart text').press('Control+Home');
   await getTextbox(page, 'Chart text').pressSequentially('[G\n');
   await captureScreen(page, 'song-editor-chart');
+
+  await getButton(page, 'Section').click();
+  await captureScreen(page, 'song-editor-sections');
 });
 
 test('song with a long title', async ({ openApp, leader, team }) => {
@@ -112,4 +126,13 @@ test('song in upcoming services', async ({ openApp, demo }) => {
   await getButton(page, 'Delete song').click();
   await expect(getVisibleText(page, /^Used in/)).toBeVisible();
   await captureScreen(page, 'song-detail-in-use');
+});
+
+test('song deleted while it is open', async ({ openApp, leader, team }) => {
+  const song = await createSong(leader, team);
+  const page = await openApp(leader);
+  await openSongDetail(page, song.title);
+  await callApi(leader, 'DELETE', `/songs/${song.id}`);
+  await expect(getVisibleText(page, 'This song was deleted')).toBeVisible();
+  await captureScreen(page, 'song-detail-deleted');
 });

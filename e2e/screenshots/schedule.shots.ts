@@ -21,6 +21,7 @@ import {
   openService,
   publishService,
 } from '../support/services';
+import { suspendTimeouts } from '../support/timers';
 
 const LONG_TITLE =
   'Christmas Eve Candlelight Service of Lessons and Carols with the Combined Choirs';
@@ -49,6 +50,8 @@ test('a first service', async ({ openApp, leader }) => {
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Pick songs')).toBeVisible();
   await captureScreen(page, 'schedule-detail-empty');
+  await getButton(page, 'Pick songs').click();
+  await captureScreen(page, 'schedule-add-songs-empty');
 });
 
 test('Service detail as a leader', async ({ openApp, demo }) => {
@@ -60,6 +63,7 @@ test('Service detail as a leader', async ({ openApp, demo }) => {
   await getButton(page, 'Change key').click();
   await captureScreen(page, 'schedule-row-key');
   await dismissSheet(page);
+  await suspendTimeouts(page);
   await chooseRowAction(page, 'Amazing Grace', 'Remove from set');
   await captureScreen(page, 'schedule-row-removed');
 });
@@ -72,6 +76,59 @@ test('the sheets of a row', async ({ openApp, demo }) => {
   await getButton(page, 'Done').click();
   await chooseRowAction(page, 'Amazing Grace', '(Add|Edit) note');
   await captureScreen(page, 'schedule-row-note');
+});
+
+test('adding songs', async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await openService(page);
+  await getButton(page, 'Add song').click();
+  await page.getByRole('checkbox', { name: 'All Creatures' }).click();
+  await captureScreen(page, 'schedule-add-songs');
+});
+
+test('editing and deleting a draft', async ({ openApp, leader, team }) => {
+  await createService(leader, team, { notes: 'Sound check at 8:45.' });
+  const page = await openApp(leader);
+  await openService(page);
+  await getButton(page, 'Edit service').click();
+  await captureScreen(page, 'schedule-editor-existing');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'More').click();
+  await getButton(page, 'Delete draft').click();
+  await captureScreen(page, 'schedule-delete');
+});
+
+test('publishing offline', async ({ openApp, leader, team }) => {
+  const song = await createSong(leader, team, { title: 'Amazing Grace' });
+  await createService(leader, team, { items: [buildItem(song)] });
+  const page = await openApp(leader);
+  await openService(page);
+  await goOffline(page);
+  await getButton(page, 'Publish').click();
+  await getButton(page, 'Publish now').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'schedule-publish-offline');
+});
+
+test('a notification of a service that is not on the device', async ({
+  page,
+  leader,
+  team,
+}) => {
+  const service = await createService(leader, team);
+  const releaseRequests = await holdRequests(page, '/teams/*/sync*');
+  await signIn(page, leader.email);
+  await expect(page.getByLabel('Loading services')).toBeVisible();
+  await page.evaluate(target => window.tapNotification!(target), {
+    teamId: team.id,
+    serviceId: service.id,
+  });
+  await page.getByLabel('Loading service', { exact: true }).waitFor();
+  await captureScreen(page, 'schedule-detail-loading');
+  await goOffline(page);
+  releaseRequests();
+  await expect(getVisibleText(page, 'Not available offline')).toBeVisible();
+  await captureScreen(page, 'schedule-detail-not-cached');
 });
 
 test('Service detail as a member', async ({ openApp, demo }) => {
@@ -116,6 +173,7 @@ test('long titles, publishing and cancelling', async ({
   await getButton(page, 'More').click();
   await getButton(page, 'Cancel service').click();
   await captureScreen(page, 'schedule-cancel');
+  await suspendTimeouts(page);
   await getButton(page, 'Cancel service').click();
   await expect(getVisibleText(page, /^Cancelled$/)).toBeVisible();
   await captureScreen(page, 'schedule-detail-cancelled');

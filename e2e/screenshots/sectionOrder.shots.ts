@@ -5,6 +5,7 @@ import {
   chooseRowAction,
   createService,
   openService,
+  saveService,
 } from '../support/services';
 
 test('section order', async ({ openApp, leader, team }) => {
@@ -36,4 +37,23 @@ test('chart without sections', async ({ openApp, leader, team }) => {
   await chooseRowAction(page, song.title, 'Section order');
   await expect(getButton(page, 'Edit song')).toBeVisible();
   await captureScreen(page, 'section-order-no-sections');
+});
+
+test('song removed from the set meanwhile', async ({
+  openApp,
+  leader,
+  team,
+}) => {
+  const song = await createSong(leader, team, {
+    chartText: '{Verse 1}\n[G]Hello',
+  });
+  const service = await createService(leader, team, {
+    items: [buildItem(song)],
+  });
+  const page = await openApp(leader);
+  await openService(page);
+  await chooseRowAction(page, song.title, 'Section order');
+  await saveService(leader, { ...service, items: [] });
+  await expect(page.getByText('no longer in the set')).toBeVisible();
+  await captureScreen(page, 'section-order-removed');
 });

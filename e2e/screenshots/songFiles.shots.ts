@@ -8,6 +8,7 @@ import {
   openPdfSongEditor,
   pickSongFiles,
 } from '../support/library';
+import { suspendTimeouts } from '../support/timers';
 
 const UNKEYED_SONG =
   '{title: Abide with Me}\n{artist: Henry Lyte}\n[D]Abide [A]with [G]me [D]';
@@ -44,6 +45,10 @@ test('paste', async ({ openApp, leader }) => {
     'Verse 1\nG       C\nAmazing grace',
   );
   await captureScreen(page, 'files-paste');
+
+  await suspendTimeouts(page);
+  await getButton(page, 'Convert').click();
+  await captureScreen(page, 'files-paste-converted');
 });
 
 test('export and usage', async ({ openApp, demo }) => {

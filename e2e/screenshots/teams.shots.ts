@@ -9,6 +9,7 @@ import {
   signIn,
   test,
 } from '../support';
+import { dismissSheet } from '../support/chart';
 import { getButton, openTab } from '../support/controls';
 
 test('no team', async ({ openApp }) => {
@@ -68,6 +69,29 @@ test('team settings', async ({ openApp, demo }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Export song usage').click();
   await captureScreen(page, 'teams-song-usage');
+});
+
+test("a leader's changes to the team", async ({ openApp, demo }) => {
+  const page = await openApp(demo.maya);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Team settings').click();
+  await getButton(page, 'Rename team').click();
+  await captureScreen(page, 'teams-rename');
+
+  await dismissSheet(page);
+  await getButton(page, 'New code').click();
+  await captureScreen(page, 'teams-new-code');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Options for Anna Lind').click();
+  await getButton(page, 'Make leader').click();
+  await captureScreen(page, 'teams-make-leader');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /^Time zone/).click();
+  await page.getByLabel('Search time zones').fill('London');
+  await page.getByText('London', { exact: true }).click();
+  await captureScreen(page, 'teams-time-zone-confirm');
 });
 
 test('roster before the first sync', async ({ page, leader }) => {

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { BUILD_DIRECTORY } from '../../dev/scripts/paths';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
@@ -30,6 +30,12 @@ const AXE_RULES = [
   'link-name',
   'select-name',
 ];
+
+type CaptureOptions = {
+  sizes?: SizeName[];
+  /** Scrolled into view at each size. */
+  scrollTarget?: Locator;
+};
 
 const SETTLE_INTERVAL_MS = 120;
 const SETTLE_TIMEOUT_MS = 1500;
@@ -69,7 +75,7 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
 export async function captureScreen(
   page: Page,
   name: string,
-  { sizes = SIZE_NAMES }: { sizes?: SizeName[] } = {},
+  { sizes = SIZE_NAMES, scrollTarget }: CaptureOptions = {},
 ): Promise<void> {
   const initialViewport = page.viewportSize()!;
   const sizeNames = SIZE_NAMES.filter(sizeName => sizes.includes(sizeName));
@@ -81,6 +87,7 @@ export async function captureScreen(
     for (const themeName of THEME_NAMES) {
       await page.emulateMedia({ colorScheme: themeName });
       await waitForStableDom(page);
+      await scrollTarget?.scrollIntoViewIfNeeded();
       const fileName = `${name}.${sizeName}.${themeName}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       if (sizeName === checkedSize) {
