@@ -11,13 +11,13 @@ const Anchor = styled(Content)<{ $barHeight: number }>`
   bottom: ${({ $barHeight }) => $barHeight + 12}px;
 `;
 
-const Bubble = styled(Row)`
+const Bubble = styled(Row)<{ $isError: boolean }>`
   min-height: 52px;
-  padding: 4px 14px;
+  padding: 6px 14px;
   border-radius: ${metrics.cardRadius}px;
   border-width: 1px;
-  border-color: ${({ theme }) => theme.colors.border};
-  background-color: ${({ theme }) => theme.colors.panel};
+  border-color: ${({ theme, $isError }) => theme.colors[$isError ? 'error' : 'accent']};
+  background-color: ${({ theme, $isError }) => theme.colors[$isError ? 'errorBackground' : 'accentBackground']};
 `;
 
 export function ToastHost(): ReactElement | null {
@@ -27,11 +27,15 @@ export function ToastHost(): ReactElement | null {
   if (!toast) {
     return null;
   }
-  const { message, isError, action } = toast;
+  const { message, isError = false, action } = toast;
   return (
     <Anchor $barHeight={barHeight}>
-      <Bubble $gap={10}>
-        {isError && <Icon name="alert-circle" size={20} color="error" />}
+      <Bubble $gap={10} $isError={isError}>
+        <Icon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          size={20}
+          color={isError ? 'error' : 'accentText'}
+        />
         <Column $fill>
           <Secondary $color="text">{message}</Secondary>
         </Column>

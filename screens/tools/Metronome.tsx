@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
+import { BottomBar } from '../../components/toast/BottomBar';
 import { useDevice } from '../../contexts';
 import type { MetronomeSettings } from '../../model/settings';
 import {
@@ -120,23 +121,25 @@ export function Metronome(): ReactElement {
           />
         </View>
       </ScrollContent>
-      <Content>
-        <Actions>
-          <Button
-            label="Tap tempo"
-            icon="gesture-tap"
-            fill
-            onPress={tapTempo}
-          />
-          <Button
-            label={isRunning ? 'Stop' : 'Start'}
-            icon={isRunning ? 'stop' : 'play'}
-            variant="filled"
-            fill
-            onPress={() => setIsRunning(!isRunning)}
-          />
-        </Actions>
-      </Content>
+      <BottomBar>
+        <Content>
+          <Actions>
+            <Button
+              label="Tap tempo"
+              icon="gesture-tap"
+              fill
+              onPress={tapTempo}
+            />
+            <Button
+              label={isRunning ? 'Stop' : 'Start'}
+              icon={isRunning ? 'stop' : 'play'}
+              variant="filled"
+              fill
+              onPress={() => setIsRunning(!isRunning)}
+            />
+          </Actions>
+        </Content>
+      </BottomBar>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
+import { BottomBar } from '../../../components/toast/BottomBar';
 import { getDiatonicChords, isValidKey } from '../../../music';
 
 const DEFAULT_KEY = 'G';
@@ -27,33 +28,35 @@ export const ChartInsertBar = memo(function ChartInsertBarContent({
     isValidKey(originalKey) ? originalKey : DEFAULT_KEY,
   );
   return (
-    <ChipRow>
-      <Chip
-        label="Section"
-        aria-expanded={isChoosingSection}
-        trailingIcon={isChoosingSection ? 'close' : undefined}
-        onPress={onToggleSections}
-      />
-      {isChoosingSection
-        ? sectionLabels.map(label => (
-            <Chip
-              key={label}
-              label={label}
-              aria-label={`Insert ${label}`}
-              color="accentText"
-              onPress={() => onInsertSection(label)}
-            />
-          ))
-        : chords.map(chord => (
-            <Chip
-              key={chord}
-              label={chord}
-              aria-label={`Insert ${chord}`}
-              font="mono"
-              color="accentText"
-              onPress={() => onInsertChord(chord)}
-            />
-          ))}
-    </ChipRow>
+    <BottomBar>
+      <ChipRow>
+        <Chip
+          label="Section"
+          aria-expanded={isChoosingSection}
+          trailingIcon={isChoosingSection ? 'close' : undefined}
+          onPress={onToggleSections}
+        />
+        {isChoosingSection
+          ? sectionLabels.map(label => (
+              <Chip
+                key={label}
+                label={label}
+                aria-label={`Insert ${label}`}
+                color="accentText"
+                onPress={() => onInsertSection(label)}
+              />
+            ))
+          : chords.map(chord => (
+              <Chip
+                key={chord}
+                label={chord}
+                aria-label={`Insert ${chord}`}
+                font="mono"
+                color="accentText"
+                onPress={() => onInsertChord(chord)}
+              />
+            ))}
+      </ChipRow>
+    </BottomBar>
   );
 });
