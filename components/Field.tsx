@@ -30,6 +30,8 @@ export type FieldProps = {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string | null;
+  /** Outlines the control as `error` does, for a message that is shown elsewhere. */
+  isInvalid?: boolean;
   /** Shares the width of a `Row` equally with its siblings. */
   fill?: boolean;
 };

@@ -19,7 +19,9 @@ export function SelectField({
         value={value}
         onChange={onChange}
       >
-        <FieldFrame $hasError={Boolean(fieldProps.error)}>
+        <FieldFrame
+          $hasError={fieldProps.isInvalid || Boolean(fieldProps.error)}
+        >
           <Column $fill>
             <Body numberOfLines={1}>{selectedOption?.label ?? value}</Body>
           </Column>

@@ -34,6 +34,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isInvalid,
   fill,
   icon,
   font,
@@ -52,7 +53,10 @@ export function TextField({
       error={error}
       fill={fill}
     >
-      <FieldFrame $isFocused={isFocused} $hasError={Boolean(error)}>
+      <FieldFrame
+        $isFocused={isFocused}
+        $hasError={isInvalid || Boolean(error)}
+      >
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
         <BareInput
           aria-label={label}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useViewSize } from '../../../components/chart/useViewSize';
-import { metrics } from '../../../theme';
+import { Column, Label, metrics } from '../../../theme';
 import { ChartInput } from './ChartInput';
 import { PreviewPane } from './PreviewPane';
 import type { SongForm } from './useSongForm';
@@ -25,7 +25,10 @@ export function ChartTab({ form }: { form: SongForm }): ReactElement {
 
   return (
     <Panes $isSideBySide={isSideBySide} {...viewProps}>
-      <ChartInput form={form} onCursorLineChange={setCursorLineIndex} />
+      <Column $fill $gap={8}>
+        {isSideBySide && <Label role="heading">Lyrics and chords</Label>}
+        <ChartInput form={form} onCursorLineChange={setCursorLineIndex} />
+      </Column>
       {hasPreview && (
         <PreviewPane
           chartText={form.checkedChartText}

@@ -83,6 +83,7 @@ export function DetailsTab({ form, isNewSong, notices }: Props): ReactElement {
             label="Original key"
             options={getKeyOptions(originalKey)}
             value={originalKey}
+            isInvalid={Boolean(errors.originalKey)}
             onChange={key => form.setText('originalKey', key)}
             fill={!isStacked}
           />
@@ -92,12 +93,14 @@ export function DetailsTab({ form, isNewSong, notices }: Props): ReactElement {
             maxLength={3}
             {...getInputProps('bpm')}
             error={undefined}
+            isInvalid={Boolean(errors.bpm)}
             fill={!isStacked}
           />
           <SelectField
             label="Time"
             options={getTimeSignatureOptions(draft.timeSig)}
             value={draft.timeSig}
+            isInvalid={Boolean(errors.timeSig)}
             onChange={timeSig => form.setText('timeSig', timeSig)}
             fill={!isStacked}
           />
@@ -126,11 +129,7 @@ export function DetailsTab({ form, isNewSong, notices }: Props): ReactElement {
         {...LINK_INPUT_PROPS}
         {...getInputProps('spotifyUrl')}
       />
-      <TextField
-        label="Copyright"
-
-        {...getInputProps('copyright')}
-      />
+      <TextField label="Copyright" {...getInputProps('copyright')} />
       <TextField
         label="CCLI song number"
         inputMode="numeric"
