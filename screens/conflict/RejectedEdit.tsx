@@ -8,7 +8,6 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { FailedEdit } from '../../store/conflicts/selectors';
 import { discardMine, keepMine, saveAsNew } from '../../store/conflicts/thunks';
 import { useAppDispatch, useAsyncAction } from '../../store/hooks';
-import { Body } from '../../theme';
 import { AppScreen } from '../common/AppScreen';
 import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
 
@@ -22,11 +21,11 @@ const RECORD_NOUNS: Record<FailedEdit['collection'], string> = {
 };
 
 /** Returns the words by which the user recognizes the edit, if its record has any. */
-function getEditText({ mine }: FailedEdit): string | null {
+function getEditText({ mine }: FailedEdit): string | undefined {
   if ('title' in mine) {
     return mine.title;
   }
-  return 'text' in mine ? mine.text : null;
+  return 'text' in mine ? mine.text : undefined;
 }
 
 function getHeadline({ kind, action, collection }: FailedEdit): string {
@@ -45,7 +44,6 @@ export function RejectedEdit({ edit }: { edit: FailedEdit }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const editText = getEditText(edit);
   const isDeleted = kind === 'deleted';
 
   const retrying = useAsyncAction(async () => {
@@ -78,15 +76,11 @@ export function RejectedEdit({ edit }: { edit: FailedEdit }): ReactElement {
         <EmptyState
           icon={isDeleted ? 'trash-can-outline' : 'alert-circle-outline'}
           title={getHeadline(edit)}
+          subject={getEditText(edit)}
           message={
             isDeleted ? 'Your change is still on this device.' : edit.message
           }
         >
-          {editText ? (
-            <Body $font="semiBold" $centered>
-              “{editText}”
-            </Body>
-          ) : null}
           <ErrorText message={(retrying.error ?? copying.error)?.message} />
           {isDeleted && action === 'save' && (
             <Button

@@ -15,7 +15,7 @@ import {
 } from '../../../store/hooks';
 import { extractPdfText } from '../../../store/pdf/thunks';
 import { selectIsOffline } from '../../../store/sync/selectors';
-import { Column, Secondary } from '../../../theme';
+import { Column } from '../../../theme';
 import { AppScreen } from '../../common/AppScreen';
 import { ImportOption } from './ImportOption';
 import { PdfPreview } from './PdfPreview';
@@ -58,6 +58,7 @@ export function PdfImportForm({ file, onPickAnother }: Props): ReactElement {
           <EmptyState
             icon="file-alert-outline"
             title="Can't import this file"
+            subject={file.name}
             message={refusal}
           >
             <Button
@@ -65,7 +66,6 @@ export function PdfImportForm({ file, onPickAnother }: Props): ReactElement {
               variant="filled"
               onPress={onPickAnother}
             />
-            <Secondary $centered>{file.name}</Secondary>
           </EmptyState>
         </ScrollContent>
       </AppScreen>
