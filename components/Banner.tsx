@@ -12,6 +12,8 @@ const Strip = styled.View<{ $background: ColorName; $minHeight: number }>`
   gap: 6px;
   min-height: ${({ $minHeight }) => $minHeight}px;
   padding: 4px ${metrics.gutter}px;
+  border-bottom-width: 1px;
+  border-color: ${({ theme }) => theme.colors.background};
   background-color: ${({ theme, $background }) => theme.colors[$background]};
 `;
 

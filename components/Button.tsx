@@ -22,6 +22,13 @@ const VARIANT_COLORS: Record<ButtonVariant, VariantColors> = {
   text: { text: 'accentText' },
 };
 
+/** Dimmed, the filled colors would leave the label unreadable. */
+const DISABLED_FILLED_COLORS: VariantColors = {
+  text: 'text',
+  border: 'border',
+  background: 'border',
+};
+
 type Props = Omit<TouchableProps, 'children'> & {
   label: string;
   variant?: ButtonVariant;
@@ -58,7 +65,10 @@ export function Button({
   ...props
 }: Props): ReactElement {
   const theme = useTheme();
-  const colors = VARIANT_COLORS[variant];
+  const colors =
+    variant === 'filled' && disabled && !isBusy
+      ? DISABLED_FILLED_COLORS
+      : VARIANT_COLORS[variant];
   return (
     <Container
       aria-label={label}

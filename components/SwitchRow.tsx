@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { WHITE } from '../theme';
 import { ListRow } from './ListRow';
@@ -11,11 +11,11 @@ const Track = styled.View<{ $isOn: boolean }>`
   background-color: ${({ theme, $isOn }) => theme.colors[$isOn ? 'accent' : 'border']};
 `;
 
-const Thumb = styled.View`
+const Thumb = styled.View<{ $isOn: boolean }>`
   width: 24px;
   height: 24px;
   border-radius: 12px;
-  background-color: ${WHITE};
+  background-color: ${({ theme, $isOn }) => ($isOn ? WHITE : theme.colors.textSecondary)};
 `;
 
 type Props = {
@@ -24,6 +24,8 @@ type Props = {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** Further lines under the description. */
+  children?: ReactNode;
 };
 
 /** A setting whose whole row is the switch. */
@@ -33,6 +35,7 @@ export function SwitchRow({
   value,
   onChange,
   disabled,
+  children,
 }: Props): ReactElement {
   return (
     <ListRow
@@ -45,9 +48,11 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       trailing={
         <Track $isOn={value}>
-          <Thumb />
+          <Thumb $isOn={value} />
         </Track>
       }
-    />
+    >
+      {children}
+    </ListRow>
   );
 }
