@@ -18,12 +18,13 @@ type Props = Omit<TouchableProps, 'children'> & {
   /** Controls at the end of the row, outside the pressable area. */
   actions?: ReactNode;
   hasChevron?: boolean;
+  hasDivider?: boolean;
 };
 
-const Container = styled.View`
+const Container = styled.View<{ $hasDivider: boolean }>`
   flex-direction: row;
   align-items: center;
-  border-bottom-width: 1px;
+  border-bottom-width: ${({ $hasDivider }) => ($hasDivider ? 1 : 0)}px;
   border-color: ${({ theme }) => theme.colors.divider};
 `;
 
@@ -49,6 +50,7 @@ export function ListRow({
   trailing,
   actions,
   hasChevron = false,
+  hasDivider = true,
   ...pressableProps
 }: Props): ReactElement {
   const isSetting = size === 'setting';
@@ -78,7 +80,7 @@ export function ListRow({
     </Cells>
   );
   return (
-    <Container>
+    <Container $hasDivider={hasDivider}>
       {pressableProps.onPress ? (
         <PressableArea {...pressableProps}>{cells}</PressableArea>
       ) : (

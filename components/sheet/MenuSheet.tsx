@@ -28,40 +28,31 @@ export function MenuSheet({
   actions,
   onClose,
 }: Props): ReactElement {
+  const visibleActions = actions.filter(action => action !== false);
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <View>
-        {actions
-          .filter(action => action !== false)
-          .map(
-            ({
-              label,
-              icon,
-              description,
-              isDestructive,
-              disabled,
-              onPress,
-            }) => (
-              <ListRow
-                key={label}
-                size="setting"
-                title={label}
-                titleColor={isDestructive ? 'error' : 'text'}
-                subtitle={description}
-                leading={
-                  <Icon
-                    name={icon}
-                    color={isDestructive ? 'error' : 'accentText'}
-                  />
-                }
-                disabled={disabled}
-                onPress={() => {
-                  onClose();
-                  onPress();
-                }}
+        {visibleActions.map((action, index) => (
+          <ListRow
+            key={action.label}
+            size="setting"
+            title={action.label}
+            titleColor={action.isDestructive ? 'error' : 'text'}
+            subtitle={action.description}
+            leading={
+              <Icon
+                name={action.icon}
+                color={action.isDestructive ? 'error' : 'accentText'}
               />
-            ),
-          )}
+            }
+            hasDivider={index < visibleActions.length - 1}
+            disabled={action.disabled}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
+        ))}
       </View>
     </Sheet>
   );

@@ -13,7 +13,6 @@ import {
 } from './SheetParts';
 import { SheetWindow } from './SheetWindow';
 
-const MAX_SHEET_WIDTH = 560;
 const MIN_BACKDROP_HEIGHT = metrics.touchTarget;
 const ANIMATION_CONFIG = { duration: 220 };
 
@@ -45,7 +44,7 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
   const sheetStyle = {
-    marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2),
+    marginHorizontal: Math.max(0, (width - metrics.maxContentWidth) / 2),
   };
   const contentStyle = {
     paddingHorizontal: metrics.gutter,
