@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorText } from '../../components/ErrorText';
@@ -14,6 +15,10 @@ import { Column, contentContainerStyle } from '../../theme';
 import { AppScreen } from '../common/AppScreen';
 import { RevisionRow } from './history/RevisionRow';
 import { useSongHistory } from './history/useSongHistory';
+
+const Footer = styled(Column)`
+  padding-top: 16px;
+`;
 
 type HistoryErrorProps = { error: AppError; onRetry: () => void };
 
@@ -65,15 +70,15 @@ export function SongHistoryScreen({
         }
         ListFooterComponent={
           hasMore ? (
-            <Column $gap={4}>
+            <Footer $gap={8}>
+              <ErrorText message={error?.message} />
               <Button
                 label="Show older versions"
-                variant="text"
+                variant="neutral"
                 isBusy={isLoading}
                 onPress={loadMore}
               />
-              <ErrorText message={error?.message} />
-            </Column>
+            </Footer>
           ) : null
         }
       />

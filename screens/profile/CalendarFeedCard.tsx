@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
@@ -6,10 +7,16 @@ import { Skeleton } from '../../components/Skeleton';
 import { useShowToast } from '../../components/toast/ToastProvider';
 import { useDevice } from '../../contexts';
 import { useAsyncAction } from '../../store/hooks';
-import { Body, Caption, Card, Row, Secondary } from '../../theme';
+import { Body, Caption, Card, metrics, Row, Secondary } from '../../theme';
 import { ConfirmActionSheet } from '../common/ConfirmActionSheet';
 import { useShareText } from '../common/useShareText';
 import { useCalendarFeed } from './useCalendarFeed';
+
+const AddressBox = styled.View`
+  padding: 10px 12px;
+  border-radius: ${metrics.controlRadius}px;
+  background-color: ${({ theme }) => theme.colors.accentBackground};
+`;
 
 type FeedAddressProps = { url: string; onRevoke: () => Promise<void> };
 
@@ -32,9 +39,11 @@ function FeedAddress({ url, onRevoke }: FeedAddressProps): ReactElement {
 
   return (
     <>
-      <Caption selectable $font="mono" $color="accentText">
-        {url}
-      </Caption>
+      <AddressBox>
+        <Caption $font="mono" $color="accentText" numberOfLines={1}>
+          {url}
+        </Caption>
+      </AddressBox>
       <Secondary>Anyone with this link can see your schedule.</Secondary>
       <Button
         label="Add to calendar"

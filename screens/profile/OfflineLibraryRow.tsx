@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SwitchRow } from '../../components/SwitchRow';
 import { formatCount } from '../../model/formatCount';
@@ -10,6 +11,10 @@ import {
 import { selectSettings } from '../../store/preferences/selectors';
 import { updateSettings } from '../../store/preferences/thunks';
 import { selectIsOffline } from '../../store/sync/selectors';
+
+const ProgressLine = styled.View`
+  padding: 6px 0 2px;
+`;
 
 function describeDownload(
   { storedCount, totalCount }: DownloadProgress,
@@ -40,21 +45,22 @@ export function OfflineLibraryRow(): ReactElement {
   const download = useAppSelector(selectLibraryDownload);
   const { storedCount, totalCount } = download;
   return (
-    <>
-      <SwitchRow
-        label="Keep whole library offline"
-        description={describeDownload(download, isOn, isOffline)}
-        value={isOn}
-        onChange={keepLibraryOffline =>
-          dispatch(updateSettings({ keepLibraryOffline }))
-        }
-      />
+    <SwitchRow
+      label="Keep whole library offline"
+      description={describeDownload(download, isOn, isOffline)}
+      value={isOn}
+      onChange={keepLibraryOffline =>
+        dispatch(updateSettings({ keepLibraryOffline }))
+      }
+    >
       {isOn && storedCount < totalCount && (
-        <ProgressBar
-          label="Library download"
-          progress={storedCount / totalCount}
-        />
+        <ProgressLine>
+          <ProgressBar
+            label="Library download"
+            progress={storedCount / totalCount}
+          />
+        </ProgressLine>
       )}
-    </>
+    </SwitchRow>
   );
 }

@@ -44,7 +44,8 @@ function getSubtitle(
   timeZone: string,
 ): string | null {
   if (nextStartsAt) {
-    const date = formatShortDate(nextStartsAt, timeZone);
+    // A no-break space keeps the month and the day on one line.
+    const date = formatShortDate(nextStartsAt, timeZone).replace(' ', '\u00A0');
     return author ? `${author} · next on ${date}` : `Next on ${date}`;
   }
   if (sungDates.length === 0) {

@@ -14,8 +14,9 @@ import { Body, Card, Row } from '../../../theme';
 import { SyncMark } from '../../common/SyncMark';
 
 const CHOICES = [
-  { status: 'accepted', label: "I'm in" },
-  { status: 'declined', label: "Can't make it" },
+  { status: 'accepted', label: "I'm in", minWidth: 0 },
+  // minWidth keeps the label and its check mark on one line on a small phone.
+  { status: 'declined', label: "Can't make it", minWidth: 152 },
 ] as const;
 
 /** Renders nothing unless the user is asked to reply to `service`. */
@@ -40,7 +41,7 @@ export function ReplyCard({
         <SyncMark recordId={getRsvpId(service.id)} />
       </Row>
       <Row role="radiogroup" aria-label="Your reply">
-        {CHOICES.map(({ status, label }) => (
+        {CHOICES.map(({ status, label, minWidth }) => (
           <Button
             key={status}
             role="radio"
@@ -49,6 +50,7 @@ export function ReplyCard({
             icon={status === reply ? 'check' : undefined}
             variant={status === reply ? 'outlined' : 'neutral'}
             fill
+            style={{ minWidth }}
             onPress={() => status !== reply && replying.run(status)}
           />
         ))}

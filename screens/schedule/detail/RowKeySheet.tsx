@@ -22,7 +22,7 @@ export function RowKeySheet({ service, item, onClose }: Props): ReactElement {
   );
   const captions: KeyCaption[] = [
     ...(song ? [{ key: song.originalKey, caption: 'original' }] : []),
-    ...(lastUsedKey ? [{ key: lastUsedKey, caption: 'last used' }] : []),
+    ...(lastUsedKey ? [{ key: lastUsedKey, caption: 'recent' }] : []),
   ];
 
   function chooseKey(key: string): void {
