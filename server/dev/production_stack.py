@@ -20,6 +20,7 @@ UVICORN_OPTIONS = "--lifespan off --no-access-log --ws-max-size 8192 --timeout-k
 class ProductionStack:
     def __init__(self, *, database_url: str, directory: Path, api_count: int = 2) -> None:
         self.directory = directory
+        self.media_root = directory / "media"
         self.emails: list[Message] = []
         self.smtp = Controller(self, hostname=HOST, port=find_free_port(), ready_timeout=30)
         redis_port = find_free_port()
@@ -32,7 +33,7 @@ class ProductionStack:
             "REDIS_URL": f"redis://{HOST}:{redis_port}/0",
             "EMAIL_URL": f"smtp://{HOST}:{self.smtp.port}",
             "DEFAULT_FROM_EMAIL": "psalmkey@example.org",
-            "MEDIA_ROOT": str(directory / "media"),
+            "MEDIA_ROOT": str(self.media_root),
         }
         redis_command = ["redis-server", "--bind", HOST, "--port", str(redis_port), "--save", ""]
         self.redis = ManagedProcess(redis_command, directory / "redis.log", redis_port)
