@@ -71,6 +71,21 @@ export type ImportGroups = {
   failed: FailedEntry[];
 };
 
+/** Returns `groups` with the entries of `entryIds` moved to `inLibrary`. */
+export function moveToLibrary(
+  { found, inLibrary, repeated, failed }: ImportGroups,
+  entryIds: readonly number[],
+): ImportGroups {
+  const movedIds = new Set(entryIds);
+  const isMoved = ({ id }: ValidEntry): boolean => movedIds.has(id);
+  return {
+    found: found.filter(entry => !isMoved(entry)),
+    inLibrary: [...inLibrary, ...[...found, ...repeated].filter(isMoved)],
+    repeated: repeated.filter(entry => !isMoved(entry)),
+    failed,
+  };
+}
+
 export function groupImportEntries(
   entries: ImportEntry[],
   librarySongs: SongIdentity[],

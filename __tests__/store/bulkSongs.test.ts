@@ -3,7 +3,9 @@ import { loadAllCharts } from '../../store/songs/loadAllCharts';
 import { selectSongs } from '../../store/songs/selectors';
 import { saveSongs } from '../../store/songs/thunks';
 import { exportSongUsage } from '../../store/songs/usageThunks';
+import { switchTeam } from '../../store/teams/thunks';
 import { buildSongFields } from '../support/factories';
+import { failWritesContaining } from '../support/storageFaults';
 import { startStore, type TestStore } from '../support/startStore';
 import { TestTeam } from '../support/TestTeam';
 
@@ -35,6 +37,38 @@ describe('saveSongs', () => {
 
     await expect(store.dispatch(saveSongs(fieldsList))).rejects.toThrow();
 
+    expect(store.select(selectSongs)).toEqual([]);
+  });
+});
+
+describe('saveSongs with more songs than one transaction holds', () => {
+  const fieldsList = Array.from({ length: 1200 }, (_, index) =>
+    buildSongFields({ title: `Song ${index}` }),
+  );
+
+  it('reports how many songs a storage failure left saved', async () => {
+    await store.setConnected(false);
+    failWritesContaining(store.device.storage, 'Song 1100');
+
+    const error = await store
+      .dispatch(saveSongs(fieldsList))
+      .catch(caughtError => caughtError);
+    store = await store.restart();
+
+    expect(error).toMatchObject({ code: 'storage_failed', savedCount: 1000 });
+    expect(store.select(selectSongs)).toHaveLength(1000);
+  });
+
+  it('queues none in another team after a team switch', async () => {
+    const otherTeam = new TestTeam({}, team.server);
+    team.db.putMember(otherTeam.id, team.leader.id);
+    await store.sync();
+    await store.setConnected(false);
+
+    const saving = store.dispatch(saveSongs(fieldsList));
+    store.dispatch(switchTeam(otherTeam.id));
+
+    await expect(saving).rejects.toMatchObject({ savedCount: 500 });
     expect(store.select(selectSongs)).toEqual([]);
   });
 });

@@ -1,4 +1,9 @@
-import { AppError, createLocalError, hasErrorCode } from '../../model/errors';
+import {
+  AppError,
+  createLocalError,
+  hasErrorCode,
+  toAppError,
+} from '../../model/errors';
 import { describeUpcomingUse } from '../../model/services';
 import type { Song, SongFields } from '../../model/types';
 import { getSong } from '../../services/api/songs';
@@ -13,6 +18,20 @@ import { storageFailed } from '../sync/slice';
 import { queueEdits } from '../sync/thunks';
 import type { AppThunk } from '../types';
 import { selectChart, selectSong } from './selectors';
+
+/** The most rows that CacheStorage writes atomically. */
+const MAX_SONGS_PER_TRANSACTION = 500;
+
+/** `saveSongs` failed after it had persisted the first `savedCount` songs. */
+export class PartialSaveError extends AppError {
+  constructor(
+    readonly savedCount: number,
+    totalCount: number,
+    { code, message }: AppError,
+  ) {
+    super(code, `Imported ${savedCount} of ${totalCount} songs. ${message}`);
+  }
+}
 
 export interface SongEdit {
   /** Omitted for a new song. */
@@ -33,9 +52,12 @@ export function createSongRecord(edit: SongEdit): AppThunk<Song> {
   });
 }
 
-function queueSongEdits(edits: SongEdit[]): AppThunk<Promise<string[]>> {
-  return async dispatch => {
-    const records = edits.map(edit => dispatch(createSongRecord(edit)));
+function queueSongs(records: Song[]): AppThunk {
+  return async (dispatch, getState) => {
+    // A notification tap can switch the team between two batches of an import.
+    if (records[0].teamId !== requireTeamId(getState())) {
+      throw createLocalError('session_changed');
+    }
     await dispatch(
       queueEdits(() =>
         records.map(record => ({
@@ -45,20 +67,40 @@ function queueSongEdits(edits: SongEdit[]): AppThunk<Promise<string[]>> {
         })),
       ),
     );
-    return records.map(record => record.id);
   };
 }
 
 /** Resolves with the song's id once the edit is persisted on the device. */
 export function saveSong(edit: SongEdit): AppThunk<Promise<string>> {
-  return async dispatch => (await dispatch(queueSongEdits([edit])))[0];
+  return async dispatch => {
+    const record = dispatch(createSongRecord(edit));
+    await dispatch(queueSongs([record]));
+    return record.id;
+  };
 }
 
-/** Creates songs in one transaction and resolves with their ids. */
-export function saveSongs(
-  fieldsList: readonly SongFields[],
-): AppThunk<Promise<string[]>> {
-  return queueSongEdits(fieldsList.map(fields => ({ version: 0, fields })));
+/** Creates songs in order. Rejects with a PartialSaveError if only some were persisted. */
+export function saveSongs(fieldsList: readonly SongFields[]): AppThunk {
+  return async dispatch => {
+    const records = fieldsList.map(fields =>
+      dispatch(createSongRecord({ version: 0, fields })),
+    );
+    let savedCount = 0;
+    try {
+      while (savedCount < records.length) {
+        const batch = records.slice(
+          savedCount,
+          savedCount + MAX_SONGS_PER_TRANSACTION,
+        );
+        await dispatch(queueSongs(batch));
+        savedCount += batch.length;
+      }
+    } catch (error) {
+      throw savedCount === 0
+        ? error
+        : new PartialSaveError(savedCount, records.length, toAppError(error));
+    }
+  };
 }
 
 export function deleteSong(songId: string): AppThunk {

@@ -6,6 +6,7 @@ import {
   pressControl,
 } from '../../support/controls';
 import { actAndFlush, renderApp } from '../../support/renderApp';
+import { failWritesContaining } from '../../support/storageFaults';
 import { TestTeam } from '../../support/TestTeam';
 
 const DAWN = {
@@ -31,6 +32,7 @@ async function importFiles(team: TestTeam, files) {
   await screen.findByRole('button', {
     name: /^(Import \d+ songs?|Done|Save)$/,
   });
+  return app;
 }
 
 function getTitles(team: TestTeam) {
@@ -127,6 +129,40 @@ test('an invalid song keeps its reason when the library has its title', async ()
   await importFiles(team, [DAWN, TOO_FAST]);
 
   expect(screen.getByText('Use a tempo from 30 to 250.')).toBeOnTheScreen();
+});
+
+describe('a storage failure after the first 500 songs', () => {
+  const songTexts = Array.from(
+    { length: 502 },
+    (_, index) => `{title: Song ${index}}\n{key: G}\n[G]Morning`,
+  );
+  const file = { name: 'all.cho', content: songTexts.join('\n{new_song}\n') };
+
+  async function importUntilFailure(team: TestTeam) {
+    const app = await importFiles(team, [file]);
+    const fault = failWritesContaining(app.device.storage, 'Song 501');
+    await pressButton('Import 502 songs');
+    fault.mockRestore();
+  }
+
+  test('says how many were imported', async () => {
+    await importUntilFailure(new TestTeam());
+
+    expect(
+      screen.getByText(/^Imported 500 of 502 songs\. Couldn’t save/),
+    ).toBeOnTheScreen();
+  });
+
+  test('is retried without duplicates', async () => {
+    const team = new TestTeam();
+    await importUntilFailure(team);
+
+    await pressButton('Import 2 songs');
+
+    expect(getTitles(team)).toEqual(
+      songTexts.map((_, index) => `Song ${index}`),
+    );
+  });
 });
 
 test('the copying of picked files shows progress', async () => {

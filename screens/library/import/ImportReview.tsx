@@ -15,7 +15,7 @@ import {
   type ImportGroups,
 } from '../../../model/songImport';
 import { useAppDispatch, useAsyncAction } from '../../../store/hooks';
-import { saveSongs } from '../../../store/songs/thunks';
+import { PartialSaveError, saveSongs } from '../../../store/songs/thunks';
 import { Body, Column, contentContainerStyle } from '../../../theme';
 import { AppScreen } from '../../common/AppScreen';
 import { FailedEntryRow } from './FailedEntryRow';
@@ -70,8 +70,14 @@ export function ImportReview({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const { groups, selectedIds, selectedEntries, setSelection, setKey } =
-    useImportSelection(entries);
+  const {
+    groups,
+    selectedIds,
+    selectedEntries,
+    setSelection,
+    setKey,
+    markSaved,
+  } = useImportSelection(entries);
   const songCountText = formatCount(selectedEntries.length, 'song');
   const setEntrySelection = useCallback(
     (entryId: number, isSelected: boolean) =>
@@ -80,9 +86,18 @@ export function ImportReview({
   );
 
   const saving = useAsyncAction(async () => {
-    await dispatch(
-      saveSongs(selectedEntries.map(({ song }) => getImportedFields(song))),
-    );
+    try {
+      await dispatch(
+        saveSongs(selectedEntries.map(({ song }) => getImportedFields(song))),
+      );
+    } catch (error) {
+      if (error instanceof PartialSaveError) {
+        markSaved(
+          selectedEntries.slice(0, error.savedCount).map(({ id }) => id),
+        );
+      }
+      throw error;
+    }
     showToast({ message: `Imported ${songCountText}` });
     navigation.goBack();
   });

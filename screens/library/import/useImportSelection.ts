@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import {
   groupImportEntries,
+  moveToLibrary,
   type ImportEntry,
   type ImportGroups,
   type ValidEntry,
@@ -14,6 +15,8 @@ type ImportSelection = {
   selectedEntries: ValidEntry[];
   setSelection: (entryIds: number[], isSelected: boolean) => void;
   setKey: (entryId: number, key: string) => void;
+  /** Deselects entries that were saved, and lists them as in the library. */
+  markSaved: (entryIds: number[]) => void;
 };
 
 /** The user's choices in the review. New songs start selected, and duplicates do not. */
@@ -54,6 +57,11 @@ export function useImportSelection(entries: ImportEntry[]): ImportSelection {
     }));
   }, []);
 
+  function markSaved(entryIds: number[]): void {
+    setSelection(entryIds, false);
+    setGroups(currentGroups => moveToLibrary(currentGroups, entryIds));
+  }
+
   const selectedEntries = useMemo(
     () =>
       [...groups.found, ...groups.inLibrary, ...groups.repeated].filter(
@@ -62,5 +70,12 @@ export function useImportSelection(entries: ImportEntry[]): ImportSelection {
     [groups, selectedIds],
   );
 
-  return { groups, selectedIds, selectedEntries, setSelection, setKey };
+  return {
+    groups,
+    selectedIds,
+    selectedEntries,
+    setSelection,
+    setKey,
+    markSaved,
+  };
 }
