@@ -1,8 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useMemo } from 'react';
 import { type Change, deleteRow, putRow } from '../../services/sync/tables';
-import { applyLocalChange } from '../cache/thunks';
+import { applyLocalChange, commitChanges } from '../cache/thunks';
 import { useAppStore } from '../hooks';
+import { reportStorageFailure } from '../sync/thunks';
 import type { AppStore, AppThunk } from '../types';
 
 /** The longest that a change waits for its write, and so the most that a crash loses. */
@@ -16,6 +17,16 @@ interface DraftStorage {
   flushDraft: () => void;
 }
 
+/** A team switch unmounts the editor, so its last write can be for a team that is not active. */
+function writeDraftChange(teamId: string, change: Change): AppThunk {
+  return (dispatch, getState) =>
+    getState().session.activeTeamId === teamId
+      ? dispatch(applyLocalChange(change))
+      : dispatch(commitChanges(teamId, () => [change])).catch(error =>
+          dispatch(reportStorageFailure(error)),
+        );
+}
+
 function createDraftStorage(store: AppStore, key: string): DraftStorage {
   const teamId = store.getState().session.activeTeamId;
   let pendingChange: Change | null = null;
@@ -26,9 +37,8 @@ function createDraftStorage(store: AppStore, key: string): DraftStorage {
     pendingChange = null;
     clearTimeout(timer);
     timer = undefined;
-    // A team switch unmounts the editor, whose draft must not reach the new team.
-    if (change && store.getState().session.activeTeamId === teamId) {
-      store.dispatch(applyLocalChange(change));
+    if (change && teamId) {
+      store.dispatch(writeDraftChange(teamId, change));
     }
   }
 
