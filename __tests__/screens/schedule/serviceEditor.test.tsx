@@ -127,6 +127,19 @@ it('saves as a new draft when the service was deleted during editing', async () 
   expect(getRowTitles()).toEqual(['1. Dawn']);
 });
 
+it('keeps the typed text and explains when a deletion syncs', async () => {
+  const { id } = team.addService({ status: 'draft' });
+  const app = await renderServiceDetail(team, team.leader);
+  await pressButton('Edit service');
+  await enterText('Notes', 'Acoustic set');
+  team.db.deleteRecord('services', team.id, id);
+
+  await app.sync();
+
+  expect(screen.getByText(/Save keeps it as a new draft/)).toBeVisible();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Acoustic set');
+});
+
 it('closes without a question while a stored save waits for the server', async () => {
   team.addService();
   const app = await renderServiceDetail(team, team.leader);
