@@ -22,6 +22,10 @@ export function createServiceRoutes(db: FakeDatabase): Routes {
   function createStatusRoute(status: Service['status']): Routes[string] {
     return ({ user, ids: [id], body }: RouteContext<{ version: number }>) => {
       const service = getEditableService(id, body.version, user);
+      if (service.status === 'draft' && status === 'cancelled') {
+        const message = "A draft can't be cancelled. Delete it instead.";
+        throw new HttpError(409, 'service_not_published', message);
+      }
       return db.putRecord('services', service.teamId, { ...service, status });
     };
   }

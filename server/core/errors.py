@@ -22,6 +22,10 @@ class ErrorCode(models.TextChoices):
     LAST_LEADER = "last_leader", "The team needs a leader. Promote someone else first."
     SONG_IN_USE = "song_in_use", "Used in an upcoming service"
     SERVICE_PUBLISHED = "service_published", "Cancel this service before you delete it."
+    SERVICE_NOT_PUBLISHED = (
+        "service_not_published",
+        "A draft can't be cancelled. Delete it instead.",
+    )
     RECORD_DELETED = "record_deleted", "Someone deleted this while you were editing."
     BODY_TOO_LARGE = "body_too_large", "That's too large to send."
     UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type", "That request couldn't be read."
@@ -64,6 +68,7 @@ STATUS_BY_CODE = {
     ErrorCode.LAST_LEADER: HTTPStatus.CONFLICT,
     ErrorCode.SONG_IN_USE: HTTPStatus.CONFLICT,
     ErrorCode.SERVICE_PUBLISHED: HTTPStatus.CONFLICT,
+    ErrorCode.SERVICE_NOT_PUBLISHED: HTTPStatus.CONFLICT,
     ErrorCode.RECORD_DELETED: HTTPStatus.GONE,
     ErrorCode.BODY_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.UNSUPPORTED_MEDIA_TYPE: HTTPStatus.UNSUPPORTED_MEDIA_TYPE,

@@ -71,6 +71,9 @@ def change_service_status(
     check_base_version(service, version)
     if service.status == status:
         return service
+    if service.status == ServiceStatus.DRAFT and status == ServiceStatus.CANCELLED:
+        # Its members were never told of it, so no notification or calendar event may name it.
+        raise ApiError(ErrorCode.SERVICE_NOT_PUBLISHED)
     service.save_next_version(updated_by=user, status=status)
     require_playable_songs(service)
     record_changes(team, Collection.SERVICES, [service.id])

@@ -23,6 +23,7 @@ from tests.api import (
     build_service_body,
     build_song_body,
     create_client,
+    post_service_action,
     put_away_period,
     put_note,
     put_service,
@@ -57,6 +58,11 @@ def build_download_query(records):
         user=records.member, song_id=records.song_id, content=build_chart_pdf(), file_key=None
     )
     return {}
+
+
+def build_cancel_body(records):
+    draft = {"id": records.service_id, "version": 1}
+    return {"version": post_service_action(records.leader, draft, "publish").json()["version"]}
 
 
 ROUTES = {
@@ -98,7 +104,7 @@ ROUTES = {
     "PUT /services/{service_id}": Route(LEADERS, lambda r: build_service_body(r.team, version=1)),
     "DELETE /services/{service_id}": Route(LEADERS),
     "POST /services/{service_id}/publish": Route(LEADERS, lambda r: {"version": 1}),
-    "POST /services/{service_id}/cancel": Route(LEADERS, lambda r: {"version": 1}),
+    "POST /services/{service_id}/cancel": Route(LEADERS, build_cancel_body),
     "PUT /services/{service_id}/rsvp": Route(MEMBERS, lambda r: {"status": "accepted"}),
     "PUT /away-periods/{period_id}": Route(
         OWNER, lambda r: build_away_period_body(r.team, version=1)

@@ -1,7 +1,7 @@
 import pytest
 from django.core import mail
 
-from tests.api import get_synced_service, post_service_action
+from tests.api import get_error, get_synced_service, post_service_action
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -25,3 +25,17 @@ def test_a_cancelled_service_can_be_published_again(leader, published):
     cancelled = post_service_action(leader, published, "cancel").json()
 
     assert post_service_action(leader, cancelled, "publish").json()["status"] == "published"
+
+
+def test_cancel_service_returns_409_for_a_draft(team, leader, draft):
+    response = post_service_action(leader, draft, "cancel")
+
+    assert get_error(response) == (409, "service_not_published")
+    assert get_synced_service(leader, team) == draft
+
+
+def test_cancel_service_notifies_nobody_about_a_draft(leader, draft, pushes):
+    post_service_action(leader, draft, "cancel")
+
+    assert not pushes
+    assert not mail.outbox
