@@ -7,6 +7,7 @@ function isLeader(team: Team | null): boolean {
 export const canDeleteSongs = isLeader;
 export const canManageServices = isLeader;
 export const canManageTeam = isLeader;
+export const canSeeTeamAwayPeriods = isLeader;
 
 export function isLastLeader(
   members: readonly Member[],

@@ -2604,6 +2604,7 @@ components:
       - last_leader
       - song_in_use
       - service_published
+      - service_not_published
       - record_deleted
       - body_too_large
       - unsupported_media_type
@@ -3479,6 +3480,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AwayPeriod'
+          description: The whole team's for a leader, and otherwise the caller's.
         notifications:
           type: array
           items:

@@ -92,6 +92,13 @@ export class FakeDatabase {
     this.removeMember(teamId, userId);
     const joinedAt = new Date().toISOString();
     this.memberships.push({ teamId, userId, role, joinedAt });
+    if (role === 'leader') {
+      [...this.records.awayPeriods.values()]
+        .filter(period => period.teamId === teamId)
+        .forEach(({ id }) =>
+          this.logChange({ teamId, collection: 'awayPeriods', id }),
+        );
+    }
   }
 
   removeMember(teamId: string, userId: string): void {

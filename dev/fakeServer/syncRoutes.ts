@@ -40,15 +40,18 @@ export function createSyncRoutes(db: FakeDatabase): Routes {
       }
 
       const { songs, services, notes, awayPeriods } = db.records;
+      const team = db.getTeam(teamId, user.id);
       return {
         cursor: String(end),
         hasMore: end < teamLog.length,
-        team: db.getTeam(teamId, user.id),
+        team,
         members: collect('members', id => db.findMember(teamId, id)),
         songs: collect('songs', id => songs.get(id)).map(getSongSummary),
         services: collect('services', id => services.get(id)),
         notes: collect('notes', id => notes.get(id)),
-        awayPeriods: collect('awayPeriods', id => awayPeriods.get(id)),
+        awayPeriods: collect('awayPeriods', id => awayPeriods.get(id)).filter(
+          ({ userId }) => team.role === 'leader' || userId === user.id,
+        ),
         notifications: changes
           .flatMap(({ id }) => db.notifications.get(id) ?? [])
           .filter(({ userId }) => userId === user.id),

@@ -52,6 +52,12 @@ def delete_member_away_periods(*, team: Team, user: User) -> None:
     record_changes(team, Collection.AWAY_PERIODS, period_ids, is_deleted=True)
 
 
+def resend_away_periods(*, team: Team) -> None:
+    """Moves each period past every cursor, for a new leader. The caller holds the team's lock."""
+    period_ids = team.away_periods.filter(is_deleted=False).values_list("id", flat=True)
+    record_changes(team, Collection.AWAY_PERIODS, period_ids)
+
+
 def _build_period(*, team: Team, user: User, period_id: UUID) -> AwayPeriod:
     if team.away_periods.filter(user=user, is_deleted=False).count() >= MAX_AWAY_PERIODS_PER_MEMBER:
         raise ApiError(

@@ -95,7 +95,8 @@ def _select_records(
                 user_id=membership.user_id, id__in=ids, is_deleted=False
             )
         case Collection.AWAY_PERIODS:
-            return team.away_periods.filter(id__in=ids, is_deleted=False)
+            periods = team.away_periods.filter(id__in=ids, is_deleted=False)
+            return periods if membership.is_leader else periods.filter(user_id=membership.user_id)
         case Collection.NOTIFICATIONS:
             notifications = team.notifications.filter(user_id=membership.user_id, id__in=ids)
             return notifications.order_by("created_at")

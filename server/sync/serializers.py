@@ -35,7 +35,11 @@ class SyncPageSerializer(ApiSerializer):
     songs = SongSummarySerializer(source="records.songs", many=True)
     services = ServiceSerializer(source="records.services", many=True)
     notes = PersonalNoteSerializer(source="records.notes", many=True, help_text="The caller's.")
-    away_periods = AwayPeriodSerializer(source="records.awayPeriods", many=True)
+    away_periods = AwayPeriodSerializer(
+        source="records.awayPeriods",
+        many=True,
+        help_text="The whole team's for a leader, and otherwise the caller's.",
+    )
     notifications = NotificationSerializer(
         source="records.notifications",
         many=True,

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
-from availability.operations import delete_member_away_periods
+from availability.operations import delete_member_away_periods, resend_away_periods
 from core.errors import ApiError, ErrorCode
 from realtime.events import signal_access_changed
 from schedule.operations import unassign_from_upcoming_services
@@ -22,6 +22,8 @@ def change_member_role(*, user: User, team_id: UUID, user_id: UUID, role: str) -
     membership = get_object_or_404(team.memberships, user_id=user_id)
     if role != TeamRole.LEADER:
         _require_another_leader(team=team, user_id=user_id)
+    elif not membership.is_leader:
+        resend_away_periods(team=team)
     membership.role = role
     membership.save(update_fields=["role"])
     record_changes(team, Collection.MEMBERS, [user_id])

@@ -118,6 +118,10 @@ def put_rsvp(user, service, status):
     return create_client(user).put(f"/services/{service['id']}/rsvp", {"status": status})
 
 
+def patch_role(caller, team, user, role):
+    return create_client(caller).patch(f"/teams/{team.id}/members/{user.id}", {"role": role})
+
+
 def delete_member(caller, team, user):
     return create_client(caller).delete(f"/teams/{team.id}/members/{user.id}")
 

@@ -1,3 +1,5 @@
+import { getValues } from '../../model/byId';
+import { canSeeTeamAwayPeriods } from '../../model/permissions';
 import type { Collection } from '../../model/types';
 import type { SyncPage } from '../api/teams';
 import { storeNotifications } from './notifications';
@@ -27,12 +29,20 @@ function storeCollection(
     .map(record => putRow(collection, record.id, record));
 }
 
+/** Leaves no tombstones, since a promotion makes the server send the periods again. */
+function deleteOthersAwayPeriods(tables: Tables, userId: string): Change[] {
+  return getValues(tables.awayPeriods)
+    .filter(period => period.userId !== userId)
+    .map(({ id }) => deleteRow('awayPeriods', id));
+}
+
 /** Returns the changes that store `page`. The cursor is last, so it never leads the rows. */
 export function applySyncPage(
   tables: Tables,
-  teamId: string,
+  userId: string,
   page: SyncPage,
 ): Change[] {
+  const teamId = page.team.id;
   const hasCompleted = tables.syncStates[teamId]?.hasCompleted || !page.hasMore;
   return [
     ...putRowIfChanged(tables, 'teams', teamId, page.team),
@@ -46,6 +56,9 @@ export function applySyncPage(
         ? [deleteRow(collection, id)]
         : deleteServerRecord(collection, id),
     ),
+    ...(canSeeTeamAwayPeriods(page.team)
+      ? []
+      : deleteOthersAwayPeriods(tables, userId)),
     ...storeNotifications(tables, page.notifications),
     ...putRowIfChanged(tables, 'syncStates', teamId, {
       cursor: page.cursor,

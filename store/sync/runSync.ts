@@ -8,6 +8,7 @@ import {
   requestNotificationPermission,
   showNotifications,
 } from '../notifications/thunks';
+import { requireUserId } from '../session/selectors';
 import { revokeTeam } from '../teams/thunks';
 import type { AppThunk } from '../types';
 import { sendQueue } from './sendQueue';
@@ -21,7 +22,9 @@ function pullChanges(teamId: string): AppThunk {
       const { syncStates } = selectTeamTables(getState(), teamId);
       const page = await getSyncPage(api, teamId, syncStates[teamId]?.cursor);
       await dispatch(
-        commitChanges(teamId, tables => applySyncPage(tables, teamId, page)),
+        commitChanges(teamId, tables =>
+          applySyncPage(tables, requireUserId(getState()), page),
+        ),
       );
       hasMore = page.hasMore;
     }

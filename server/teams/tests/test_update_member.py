@@ -2,13 +2,9 @@ from functools import partial
 
 import pytest
 
-from tests.api import create_client, get_error, get_sync_page
+from tests.api import get_error, get_sync_page, patch_role
 from tests.concurrency import run_concurrently
 from tests.factories import MembershipFactory
-
-
-def patch_role(caller, team, user, role):
-    return create_client(caller).patch(f"/teams/{team.id}/members/{user.id}", {"role": role})
 
 
 def test_update_member_promotes_a_member(team, leader, member):
