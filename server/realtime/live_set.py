@@ -88,7 +88,7 @@ class LiveSet:
             return
         leader_event = self.leader_event
         match event["name"]:
-            case "moved" | "resumed" | "reported" if _replaces(event, leader_event):
+            case "moved" | "resumed" | "reported" if _replaces_leader(event, leader_event):
                 await self._set_leader_event(event)
             case "ended" if leader_event and leader_event["sender"] == event["sender"]:
                 await self._set_leader_event(None)
@@ -115,7 +115,7 @@ class LiveSet:
         }
 
 
-def _replaces(event: Event, leader_event: Event | None) -> bool:
+def _replaces_leader(event: Event, leader_event: Event | None) -> bool:
     """Whether the position in `event` takes over from the one in `leader_event`."""
     if leader_event is None or event["name"] == "moved":
         return True

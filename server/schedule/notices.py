@@ -23,7 +23,7 @@ UPDATE_MERGE_WINDOW = timedelta(minutes=2)
 def notify_status_change(*, team: Team, service: Service) -> None:
     title = "You're scheduled" if service.status == ServiceStatus.PUBLISHED else "Service cancelled"
     user_ids = {*service.get_assigned_user_ids(), *service.unnotified_user_ids}
-    _notify(team=team, service=service, title=title, user_ids=user_ids)
+    _notify_users(team=team, service=service, title=title, user_ids=user_ids)
     Service.objects.filter(id=service.id).update(update_notified_at=None, unnotified_user_ids=[])
 
 
@@ -35,7 +35,7 @@ def notify_update(*, team: Team, service: Service, user_ids: Iterable[UUID] = ()
     if service.update_notified_at and now < service.update_notified_at + UPDATE_MERGE_WINDOW:
         row.update(unnotified_user_ids=list(pending_ids))
     else:
-        _notify(team=team, service=service, title="Setlist updated", user_ids=pending_ids)
+        _notify_users(team=team, service=service, title="Setlist updated", user_ids=pending_ids)
         row.update(update_notified_at=now, unnotified_user_ids=[])
 
 
@@ -68,7 +68,7 @@ def _filter_due(services: QuerySet[Service]) -> QuerySet[Service]:
     return services.exclude(unnotified_user_ids=[]).filter(update_notified_at__lte=window_start)
 
 
-def _notify(*, team: Team, service: Service, title: str, user_ids: set[UUID]) -> None:
+def _notify_users(*, team: Team, service: Service, title: str, user_ids: set[UUID]) -> None:
     prefetch_related_objects([service], "items__song")
     heading = format_heading(service)
     is_cancelled = service.status == ServiceStatus.CANCELLED

@@ -22,23 +22,25 @@ def select_service_values(services: QuerySet[Service]) -> Iterable[Mapping[str, 
     A full sync page has over 20,000 child rows, which take seconds to load as model instances.
     """
     service_id = OuterRef("id")
-    items = _aggregate(
+    items = _aggregate_rows(
         SetlistItem.objects.filter(service=service_id),
         "public_id",
         "song_id",
         "key",
         "notes",
         "section_order",
-        assignments=_aggregate(Assignment.objects.filter(item=OuterRef("id")), "user_id", "role"),
+        assignments=_aggregate_rows(
+            Assignment.objects.filter(item=OuterRef("id")), "user_id", "role"
+        ),
     )
-    band = _aggregate(BandAssignment.objects.filter(service=service_id), "user_id", "role")
-    rsvps = _aggregate(Rsvp.objects.filter(service=service_id), "user_id", "status")
+    band = _aggregate_rows(BandAssignment.objects.filter(service=service_id), "user_id", "role")
+    rsvps = _aggregate_rows(Rsvp.objects.filter(service=service_id), "user_id", "status")
     # An annotation cannot have the name of a relation, so the children share one JSON object.
     children = JSONObject(items=items, band_assignments=band, rsvps=rsvps)
     return [{**row, **row["children"]} for row in services.annotate(children=children).values()]
 
 
-def _aggregate(rows: QuerySet[Any], *names: str, **arrays: ArraySubquery) -> ArraySubquery:
+def _aggregate_rows(rows: QuerySet[Any], *names: str, **arrays: ArraySubquery) -> ArraySubquery:
     """Returns `rows` as an array of JSON objects, in their model's default order."""
     json_object = JSONObject(**{name: name for name in names}, **arrays)
     return ArraySubquery(rows.order_by(*rows.model._meta.ordering).values(json=json_object))

@@ -21,10 +21,10 @@ def test_unreadable_json_returns_400(user, body):
 
 
 def test_a_database_failure_returns_503(user, monkeypatch):
-    def fail(**kwargs):
+    def raise_database_error(**kwargs):
         raise OperationalError
 
-    monkeypatch.setattr("teams.operations.create_team", fail)
+    monkeypatch.setattr("teams.operations.create_team", raise_database_error)
 
     assert get_error(create_client(user).post("/teams", {"name": "Band"})) == (503, "unavailable")
 

@@ -180,14 +180,14 @@ def test_a_joiner_does_not_return_to_an_older_position(leader, member, service, 
 def test_a_database_failure_closes_the_socket_and_ends_the_lead(
     leader, member, service, watch, monkeypatch
 ):
-    def fail(*args, **kwargs):
+    def raise_database_error(*args, **kwargs):
         raise OperationalError
 
     leading = watch(leader)
     lead(leading, service)
     follower = watch(member)
     receive_position(follower)
-    monkeypatch.setattr("realtime.live_set.check_can_lead", fail)
+    monkeypatch.setattr("realtime.live_set.check_can_lead", raise_database_error)
 
     send_lead(leading, service)
 
