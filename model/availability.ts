@@ -2,10 +2,7 @@ import { getServiceAssignments } from './assignments';
 import { formatInTimeZone } from './dates';
 import { getReply } from './replies';
 import { getStartTime } from './services';
-import type { AwayPeriod, ById, Service } from './types';
-
-/** Both "yyyy-MM-dd" dates are included. */
-type DateRange = Pick<AwayPeriod, 'startDate' | 'endDate'>;
+import type { AwayPeriod, ById, DateRange, Service } from './types';
 
 export function findAwayPeriod(
   periods: readonly AwayPeriod[] | undefined,

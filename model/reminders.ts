@@ -1,5 +1,6 @@
 import { formatOwnRoles, getServiceAssignments } from './assignments';
 import { addLocalDays, formatTime, getLocalDate, toInstant } from './dates';
+import { getReply } from './replies';
 import type { Service } from './types';
 
 /** The local time, on the day before a service, at which its reminder fires. */
@@ -19,9 +20,7 @@ export function getServiceReminder(
   timeZone: string,
 ): ServiceReminder | null {
   const ownRoles = formatOwnRoles(getServiceAssignments(service), userId);
-  const hasDeclined = service.rsvps.some(
-    rsvp => rsvp.userId === userId && rsvp.status === 'declined',
-  );
+  const hasDeclined = getReply(service, userId) === 'declined';
   if (service.status !== 'published' || !ownRoles || hasDeclined) {
     return null;
   }

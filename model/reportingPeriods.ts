@@ -1,12 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
+import type { DateRange } from './types';
 
-export interface ReportingPeriod {
+export interface ReportingPeriod extends DateRange {
   label: string;
-  /** "yyyy-MM-dd"; both dates are included. */
-  startDate: string;
-  endDate: string;
 }
 
 /** Returns the usual periods of a licence report on the local date `today`. */

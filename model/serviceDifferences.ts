@@ -2,21 +2,8 @@ import { getUserRoles } from './assignments';
 import { formatInTimeZone } from './dates';
 import { diffList, diffText, type Difference } from './differences';
 import { formatRoles } from './roles';
-import { getSongTitle } from './serviceText';
-import type {
-  Assignment,
-  ById,
-  Member,
-  Service,
-  SetlistItem,
-  SongSummary,
-} from './types';
-
-export type ServiceContext = {
-  timeZone: string;
-  songsById: ById<SongSummary>;
-  membersById: ById<Member>;
-};
+import { getSongTitle, type ServiceContext } from './serviceText';
+import type { Assignment, Service, SetlistItem } from './types';
 
 /** Returns one "Name: Roles" line for each assigned person. */
 function listAssignments(

@@ -97,7 +97,7 @@ export function formatAssignedPeople(
   return [leadText, listNames(players)].filter(Boolean).join(' · ');
 }
 
-type SetlistTextContext = {
+export type ServiceContext = {
   timeZone: string;
   songsById: ById<SongSummary>;
   membersById: ById<Member>;
@@ -106,7 +106,7 @@ type SetlistTextContext = {
 /** Returns the service as plain text for a message. */
 export function formatSetlistText(
   service: Service,
-  { timeZone, songsById, membersById }: SetlistTextContext,
+  { timeZone, songsById, membersById }: ServiceContext,
 ): string {
   const heading = [
     service.status === 'cancelled'

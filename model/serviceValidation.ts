@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { createTextSchema } from './textValidation';
+import type { DateRange } from './types';
 
 /** These limits mirror server/schedule, so that a service saved offline is not refused later. */
 export const SERVICE_LIMITS = {
@@ -9,13 +10,6 @@ export const SERVICE_LIMITS = {
   minYear: 2000,
   maxYear: 2100,
 } as const;
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use ${maxLength} characters or fewer.`);
-}
 
 export const itemNotesSchema = createTextSchema(SERVICE_LIMITS.itemNotesLength);
 
@@ -51,10 +45,8 @@ export function validateService({
   };
 }
 
-type AwayDates = Record<'startDate' | 'endDate', string>;
-
 function getEndDateError(
-  { startDate, endDate }: AwayDates,
+  { startDate, endDate }: DateRange,
   today: string,
 ): string | undefined {
   if (endDate < startDate) {
@@ -66,9 +58,9 @@ function getEndDateError(
 }
 
 export function validateAwayPeriod(
-  period: AwayDates,
+  period: DateRange,
   today: string,
-): Partial<AwayDates> {
+): Partial<DateRange> {
   return {
     startDate: getDateError(period.startDate),
     endDate: getEndDateError(period, today),

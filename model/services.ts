@@ -1,3 +1,4 @@
+import { formatCount } from './formatCount';
 import type { Service } from './types';
 
 export function getStartTime(service: Service): number {
@@ -20,6 +21,5 @@ export function getSongIds(services: readonly Service[]): string[] {
 }
 
 export function describeUpcomingUse(serviceCount: number): string {
-  const noun = serviceCount === 1 ? 'service' : 'services';
-  return `Used in ${serviceCount} upcoming ${noun}`;
+  return `Used in ${formatCount(serviceCount, 'upcoming service')}`;
 }

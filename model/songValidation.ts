@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { findChartProblems, KEY_PATTERN, MAX_BPM, MIN_BPM } from '../music';
+import { createTextSchema } from './textValidation';
 import type { SongFields } from './types';
 
 /** These rules mirror server/songs/serializers.py, so that a song saved offline is not refused later. */
@@ -30,10 +31,6 @@ const BPM_MESSAGE = `Use a tempo from ${MIN_BPM} to ${MAX_BPM}.`;
 /** Includes any user name or port in the result, so neither passes for a bare host. */
 function getAuthority(url: string): string {
   return /^https:\/\/([^/?#]+)\S*$/i.exec(url)?.[1].toLowerCase() ?? '';
-}
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().max(maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
 function createLinkSchema(hosts: string[], hostMessage: string): z.ZodType {

@@ -30,6 +30,12 @@ export type ServiceFields = Omit<
 export type RsvpStatus = Schemas['RsvpStatus'];
 export type AwayPeriod = Schemas['AwayPeriod'];
 
+/** Both "yyyy-MM-dd" dates are included. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
 /** A point in a set, with the key in which it is played. */
 export interface SetPosition {
   itemId: string;

@@ -10,7 +10,7 @@ const DOUBLE_WIDTH_CHARACTER =
  */
 export type Cells = string | string[];
 
-export function isSingleWidth(text: string): boolean {
+function isSingleWidth(text: string): boolean {
   return SINGLE_WIDTH_TEXT.test(text);
 }
 

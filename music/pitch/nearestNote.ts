@@ -1,5 +1,5 @@
 import type { AccidentalPref } from '../theory/keys';
-import { FLAT_NAMES, SHARP_NAMES } from '../theory/notes';
+import { FLAT_NAMES, SEMITONES_PER_OCTAVE, SHARP_NAMES } from '../theory/notes';
 
 export const MIN_REFERENCE_HZ = 430;
 export const MAX_REFERENCE_HZ = 450;
@@ -22,12 +22,13 @@ export function getNearestNote(
   accidentalPref: AccidentalPref = 'auto',
 ): NoteReading {
   const exactMidiNumber =
-    A4_MIDI_NUMBER + 12 * Math.log2(frequencyHz / referenceHz);
+    A4_MIDI_NUMBER +
+    SEMITONES_PER_OCTAVE * Math.log2(frequencyHz / referenceHz);
   const midiNumber = Math.round(exactMidiNumber);
   const names = accidentalPref === 'flat' ? FLAT_NAMES : SHARP_NAMES;
   return {
-    name: names[midiNumber % 12],
-    octave: Math.floor(midiNumber / 12) - 1,
+    name: names[midiNumber % SEMITONES_PER_OCTAVE],
+    octave: Math.floor(midiNumber / SEMITONES_PER_OCTAVE) - 1,
     cents: 100 * (exactMidiNumber - midiNumber),
   };
 }

@@ -6,7 +6,7 @@ export const SHARP_NAMES = 'C C# D D# E F F# G G# A A# B'.split(' ');
 export const FLAT_NAMES = 'C Db D Eb E F Gb G Ab A Bb B'.split(' ');
 
 /** Semitones from the tonic to each degree of the major scale. */
-export const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
+const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
 
 const ACCIDENTAL_OFFSETS: Record<string, number | undefined> = {
   '#': 1,

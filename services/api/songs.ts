@@ -1,4 +1,4 @@
-import type { Schemas, Song } from '../../model/types';
+import type { DateRange, Schemas, Song } from '../../model/types';
 import type { ApiClient } from './ApiClient';
 
 export const MAX_CHART_BATCH_SIZE = 50;
@@ -29,12 +29,6 @@ export function listSongRevisions(
     params: { before },
     expectedProperty: 'revisions',
   });
-}
-
-/** Both "yyyy-MM-dd" dates are included. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
 }
 
 export function getSongUsageCsv(

@@ -42,17 +42,19 @@ export function queueUploadForNewSong(
     : [];
 }
 
-function getQueuedSongs(
+/** Returns the server's songs and those of queued edits. */
+function listKnownSongs(
   tables: Tables,
 ): { id: string; pdfFileKey: string | null }[] {
-  return getValues(tables.mutations).flatMap(({ collection, record }) =>
-    collection === 'songs' ? [record] : [],
+  const queuedSongs = getValues(tables.mutations).flatMap(
+    ({ collection, record }) => (collection === 'songs' ? [record] : []),
   );
+  return [...getValues(tables.songs), ...queuedSongs];
 }
 
 /** Returns the uploads whose song is gone, or that were refused and replaced. */
 export function getObsoleteUploads(tables: Tables): PdfUpload[] {
-  const songs = [...getValues(tables.songs), ...getQueuedSongs(tables)];
+  const songs = listKnownSongs(tables);
   return getValues(tables.pdfUploads).filter(
     ({ songId, fileKey, failure }) =>
       !songs.some(
@@ -69,7 +71,7 @@ export function getUnusedFileKeys(tables: Tables): string[] {
   if (storedKeys.length === 0) {
     return [];
   }
-  const songs = [...getValues(tables.songs), ...getQueuedSongs(tables)];
+  const songs = listKnownSongs(tables);
   const usedKeys = new Set([
     ...songs.map(song => song.pdfFileKey),
     ...getValues(tables.pdfUploads).map(upload => upload.fileKey),

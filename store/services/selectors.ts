@@ -63,7 +63,7 @@ export const selectPastServices = createSelector(
 export const selectNextService = (state: RootState): Service | undefined =>
   selectUpcomingServices(state).find(({ status }) => status !== 'cancelled');
 
-export const selectServicesBySongId = createSelector(
+const selectServicesBySongId = createSelector(
   [selectServices],
   (services): ById<Service[]> => {
     const servicesBySongId: Record<string, Service[]> = {};

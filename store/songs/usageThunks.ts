@@ -1,4 +1,5 @@
-import { type DateRange, getSongUsageCsv } from '../../services/api/songs';
+import type { DateRange } from '../../model/types';
+import { getSongUsageCsv } from '../../services/api/songs';
 import { requireTeamId } from '../session/selectors';
 import type { AppThunk } from '../types';
 

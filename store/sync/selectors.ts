@@ -6,8 +6,6 @@ import type { Tables } from '../../services/sync/tables';
 import { selectMutationsByRecord, selectTables } from '../cache/selectors';
 import type { RootState } from '../types';
 
-export type { SyncState };
-
 export const selectIsOffline = (state: RootState): boolean =>
   state.sync.isOffline;
 
