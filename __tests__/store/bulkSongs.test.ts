@@ -55,8 +55,8 @@ describe('saveSongs with more songs than one transaction holds', () => {
       .catch(caughtError => caughtError);
     store = await store.restart();
 
-    expect(error).toMatchObject({ code: 'storage_failed', savedCount: 1000 });
-    expect(store.select(selectSongs)).toHaveLength(1000);
+    expect(error).toMatchObject({ code: 'storage_failed', savedCount: 800 });
+    expect(store.select(selectSongs)).toHaveLength(800);
   });
 
   it('queues none in another team after a team switch', async () => {
@@ -68,7 +68,7 @@ describe('saveSongs with more songs than one transaction holds', () => {
     const saving = store.dispatch(saveSongs(fieldsList));
     store.dispatch(switchTeam(otherTeam.id));
 
-    await expect(saving).rejects.toMatchObject({ savedCount: 500 });
+    await expect(saving).rejects.toMatchObject({ savedCount: 400 });
     expect(store.select(selectSongs)).toEqual([]);
   });
 });

@@ -19,8 +19,8 @@ import { queueEdits } from '../sync/thunks';
 import type { AppThunk } from '../types';
 import { selectChart, selectSong } from './selectors';
 
-/** The most rows that CacheStorage writes atomically. */
-const MAX_SONGS_PER_TRANSACTION = 500;
+/** CacheStorage writes up to 500 rows atomically, including any that the commit adds. */
+const MAX_SONGS_PER_TRANSACTION = 400;
 
 /** `saveSongs` failed after it had persisted the first `savedCount` songs. */
 export class PartialSaveError extends AppError {

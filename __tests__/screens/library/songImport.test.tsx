@@ -131,17 +131,17 @@ test('an invalid song keeps its reason when the library has its title', async ()
   expect(screen.getByText('Use a tempo from 30 to 250.')).toBeOnTheScreen();
 });
 
-describe('a storage failure after the first 500 songs', () => {
+describe('a storage failure after the first 400 songs', () => {
   const songTexts = Array.from(
-    { length: 502 },
+    { length: 402 },
     (_, index) => `{title: Song ${index}}\n{key: G}\n[G]Morning`,
   );
   const file = { name: 'all.cho', content: songTexts.join('\n{new_song}\n') };
 
   async function importUntilFailure(team: TestTeam) {
     const app = await importFiles(team, [file]);
-    const fault = failWritesContaining(app.device.storage, 'Song 501');
-    await pressButton('Import 502 songs');
+    const fault = failWritesContaining(app.device.storage, 'Song 401');
+    await pressButton('Import 402 songs');
     fault.mockRestore();
   }
 
@@ -149,7 +149,7 @@ describe('a storage failure after the first 500 songs', () => {
     await importUntilFailure(new TestTeam());
 
     expect(
-      screen.getByText(/^Imported 500 of 502 songs\. Couldn’t save/),
+      screen.getByText(/^Imported 400 of 402 songs\. Couldn’t save/),
     ).toBeOnTheScreen();
   });
 
