@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../model/dates';
 import { clockTicked } from './clock';
 import { socketStatusChanged } from './liveSet/slice';
 import { openNotification } from './notifications/thunks';
-import { restoreSession } from './session/thunks';
+import { restoreSession } from './session/restoreSession';
 import { connectionChanged } from './sync/slice';
 import { refresh } from './sync/thunks';
 import type { AppThunk } from './types';
@@ -22,9 +22,14 @@ function handleNetworkChange(isConnected: boolean): AppThunk<void> {
 /** Restores the session and starts syncing. Returns the function that stops. */
 export function startApp(): AppThunk<() => void> {
   return (dispatch, _getState, { device, socket, tasks }) => {
-    Object.values(tasks).forEach(task => task.start());
-    const sessionRestored = dispatch(restoreSession());
-    sessionRestored.then(() => dispatch(refresh()));
+    let isStopped = false;
+    // The tasks start on the whole cache: they would take a missing row for a deleted one.
+    const sessionRestored = dispatch(restoreSession()).then(() => {
+      if (!isStopped) {
+        Object.values(tasks).forEach(task => task.start());
+        dispatch(refresh());
+      }
+    });
 
     const clockTimer = setInterval(
       () => dispatch(clockTicked(Date.now())),
@@ -46,6 +51,7 @@ export function startApp(): AppThunk<() => void> {
     ];
 
     return () => {
+      isStopped = true;
       clearInterval(clockTimer);
       subscriptions.forEach(unsubscribe => unsubscribe());
       Object.values(tasks).forEach(task => task.stop());

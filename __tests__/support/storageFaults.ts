@@ -10,3 +10,14 @@ export function failWritesContaining(storage: FakeStorage, text: string) {
     await setMany(entries);
   });
 }
+
+/** Delays `getAllKeys`, and so the load of the whole cache, until the returned function is called. */
+export function pauseKeyListing(storage: FakeStorage) {
+  const getAllKeys = storage.getAllKeys.bind(storage);
+  let resume = () => {};
+  const resumed = new Promise<void>(resolve => (resume = resolve));
+  jest
+    .spyOn(storage, 'getAllKeys')
+    .mockImplementation(() => resumed.then(getAllKeys));
+  return resume;
+}

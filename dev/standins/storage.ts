@@ -3,6 +3,8 @@ import type { KeyValueStorage } from '../../services/device/types';
 
 const DATABASE_NAME = 'psalmkey-preview';
 const STORE_NAME = 'entries';
+/** Fewer keys than this are read one by one, since their range can span a whole table. */
+const MIN_RANGE_KEY_COUNT = 100;
 
 function waitForResult<Result>(request: IDBRequest<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
@@ -32,11 +34,19 @@ async function write(change: (store: IDBObjectStore) => void): Promise<void> {
   });
 }
 
+type Entry = [key: string, value: string | null];
+
+function readKeys(store: IDBObjectStore, keys: string[]): Promise<Entry[]> {
+  return Promise.all(
+    keys.map(async key => (await waitForResult(store.get(key))) ?? [key, null]),
+  );
+}
+
 /** Reads `keys` with one range query. */
 async function readRange(
   store: IDBObjectStore,
   keys: string[],
-): Promise<[string, string | null][]> {
+): Promise<Entry[]> {
   const sortedKeys = [...keys].sort();
   const range = IDBKeyRange.bound(sortedKeys[0], sortedKeys[keys.length - 1]);
   const entries = new Map<string, string>(
@@ -56,7 +66,11 @@ export const storage: KeyValueStorage = {
       key.slice(0, key.lastIndexOf('/')),
     );
     const ranges = await Promise.all(
-      getValues(keysByPrefix).map(group => readRange(store, group)),
+      getValues(keysByPrefix).map(group =>
+        group.length < MIN_RANGE_KEY_COUNT
+          ? readKeys(store, group)
+          : readRange(store, group),
+      ),
     );
     return Object.fromEntries(ranges.flat());
   },

@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '../device/types';
 import {
   type Change,
   EMPTY_TABLES,
+  type RowIds,
   type TableName,
   type Tables,
 } from './tables';
@@ -47,7 +48,8 @@ const getRowKey = (
   teamId: string,
   table: TableName,
   id: string,
-): string => `${getTeamsPrefix(userId)}${teamId}/${table}/${id}`;
+): string =>
+  `${getTeamsPrefix(userId)}${teamId}/${table}/${encodeURIComponent(id)}`;
 
 function toBatches<Item>(items: readonly Item[]): Item[][] {
   const batches: Item[][] = [];
@@ -142,15 +144,18 @@ export class CacheStorage {
     const keys = (await this.getKeys(prefix)).filter(
       key => !key.includes('/charts/', prefix.length),
     );
-    const builder = new TablesBuilder(prefix);
-    // Each batch is parsed while the storage thread reads the next ones.
-    await Promise.all(
-      toBatches(keys).map(async batch => {
-        const values = await this.storage.getMany(batch);
-        batch.forEach(key => builder.addRow(key, values[key]));
-      }),
+    return this.readRows(userId, keys);
+  }
+
+  /** Reads only the rows in the home index of `teamId`: none if it has no index. */
+  async readHomeRows(userId: string, teamId: string): Promise<TablesByTeam> {
+    const homeIndex = await this.readValue<RowIds>(
+      getRowKey(userId, teamId, 'homeIndexes', teamId),
     );
-    return builder.buildTables();
+    const keys = Object.entries(homeIndex ?? {}).flatMap(([table, ids]) =>
+      ids.map(id => getRowKey(userId, teamId, table as TableName, id)),
+    );
+    return this.readRows(userId, keys);
   }
 
   /**
@@ -165,7 +170,7 @@ export class CacheStorage {
   ): Promise<void> {
     const entries: Record<string, string> = {};
     for (const { table, id, value } of changes) {
-      const key = getRowKey(userId, teamId, table, encodeURIComponent(id));
+      const key = getRowKey(userId, teamId, table, id);
       entries[key] = JSON.stringify(value);
     }
     for (const batch of toBatches(Object.entries(entries))) {
@@ -185,6 +190,21 @@ export class CacheStorage {
 
   removeUser(userId: string): Promise<void> {
     return this.removePrefix(getUserPrefix(userId));
+  }
+
+  private async readRows(
+    userId: string,
+    keys: string[],
+  ): Promise<TablesByTeam> {
+    const builder = new TablesBuilder(getTeamsPrefix(userId));
+    // Each batch is parsed while the storage thread reads the next ones.
+    await Promise.all(
+      toBatches(keys).map(async batch => {
+        const values = await this.storage.getMany(batch);
+        batch.forEach(key => builder.addRow(key, values[key]));
+      }),
+    );
+    return builder.buildTables();
   }
 
   private async getKeys(prefix: string): Promise<string[]> {

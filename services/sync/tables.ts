@@ -32,9 +32,13 @@ export interface TableRows extends SyncedRecords {
   notifications: StoredNotification;
   chartPrefs: ChartPrefs;
   drafts: unknown;
+  /** One row, keyed by the team's id: the rows to read first at start. */
+  homeIndexes: RowIds;
 }
 
 export type TableName = keyof TableRows;
+
+export type RowIds = { [Name in TableName]?: string[] };
 
 export type Tables = { readonly [Name in TableName]: ById<TableRows[Name]> };
 
@@ -63,6 +67,7 @@ export const EMPTY_TABLES: Tables = {
   notifications: {},
   chartPrefs: {},
   drafts: {},
+  homeIndexes: {},
 };
 
 export function putRow<Name extends TableName>(

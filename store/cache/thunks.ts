@@ -1,7 +1,9 @@
 import { createLocalError } from '../../model/errors';
 import type { Team } from '../../model/types';
+import { updateHomeIndex } from '../../services/sync/homeIndex';
 import {
   type Change,
+  combineTransactions,
   putRowIfChanged,
   type Transaction,
 } from '../../services/sync/tables';
@@ -35,7 +37,11 @@ export function commitChanges(
       if (!tables) {
         throw createLocalError('session_changed');
       }
-      await dispatch(writeThenDispatch(teamId, getChanges(tables)));
+      const transaction = combineTransactions([
+        getChanges,
+        changedTables => updateHomeIndex(changedTables, teamId, Date.now()),
+      ]);
+      await dispatch(writeThenDispatch(teamId, transaction(tables)));
     });
 }
 

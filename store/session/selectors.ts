@@ -6,6 +6,9 @@ import type { SessionStatus } from './slice';
 export const selectSessionStatus = (state: RootState): SessionStatus =>
   state.session.status;
 
+export const selectIsCachePartial = (state: RootState): boolean =>
+  state.session.isCachePartial;
+
 export const selectUser = (state: RootState): User | null => state.session.user;
 
 export const selectExpiredEmail = (state: RootState): string | null =>

@@ -12,6 +12,8 @@ interface SessionState {
   expiredEmail: string | null;
   /** When this process last renewed the token, in epoch milliseconds. */
   tokenRenewedAt: number;
+  /** Set at start, while the cache holds only the rows that Home shows first. */
+  isCachePartial: boolean;
 }
 
 const initialState: SessionState = {
@@ -20,18 +22,26 @@ const initialState: SessionState = {
   activeTeamId: null,
   expiredEmail: null,
   tokenRenewedAt: 0,
+  isCachePartial: false,
 };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted: (_state, { payload }: PayloadAction<AccountRecord>) => ({
+    sessionStarted: (
+      _state,
+      { payload }: PayloadAction<AccountRecord & { isCachePartial?: boolean }>,
+    ) => ({
       ...initialState,
       status: 'signedIn' as const,
       user: payload.user,
       activeTeamId: payload.activeTeamId,
+      isCachePartial: payload.isCachePartial ?? false,
     }),
+    cacheCompleted(state) {
+      state.isCachePartial = false;
+    },
     sessionEnded: (
       _state,
       { payload }: PayloadAction<{ expiredEmail: string | null }>,
@@ -50,6 +60,7 @@ export const sessionSlice = createSlice({
 
 export const {
   sessionStarted,
+  cacheCompleted,
   sessionEnded,
   userUpdated,
   teamActivated,

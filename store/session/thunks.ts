@@ -10,44 +10,12 @@ import {
   persistDevice,
   writeInBackground,
 } from '../cache/thunks';
-import { themeChanged } from '../preferences/slice';
-import { storageFailed } from '../sync/slice';
 import { refresh } from '../sync/thunks';
 import type { AppThunk } from '../types';
 import { requireUserId } from './selectors';
 import { sessionEnded, sessionStarted, userUpdated } from './slice';
 
 export const TOKEN_KEY = 'token';
-
-/** Loads the signed-in user's cache. Awaits no request and never rejects. */
-export function restoreSession(): AppThunk {
-  return async (dispatch, _getState, { api, cacheStorage, device }) => {
-    try {
-      const deviceRecord = await cacheStorage.readDevice();
-      if (deviceRecord) {
-        dispatch(themeChanged(deviceRecord.themeName));
-      }
-      // The iOS keychain outlives an uninstall, so a token alone is no session.
-      if (deviceRecord?.userId) {
-        const [token, account, tablesByTeam] = await Promise.all([
-          device.keychain.getSecret(TOKEN_KEY),
-          cacheStorage.readAccount(deviceRecord.userId),
-          cacheStorage.readTeams(deviceRecord.userId),
-        ]);
-        if (token && account) {
-          api.startSession(token);
-          dispatch(cacheLoaded(tablesByTeam));
-          dispatch(sessionStarted(account));
-          return;
-        }
-      }
-      dispatch(sessionEnded({ expiredEmail: null }));
-    } catch {
-      dispatch(sessionEnded({ expiredEmail: null }));
-      dispatch(storageFailed());
-    }
-  };
-}
 
 export function requestCode(email: string): AppThunk {
   return (_dispatch, _getState, { api }) => accountApi.requestCode(api, email);

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectIsCachePartial } from '../../../store/session/selectors';
 import { preloadNextCharts } from '../../../store/songs/preloadNextCharts';
 
 // React Native has this global, and its type definitions omit it.
@@ -15,6 +16,7 @@ const MODULE_LOADERS = [
   () => require('../setlist/SwipeArea'),
   () => require('../../../music'),
   () => require('../body/ChartBody'),
+  () => require('../body/TextChart'),
   () => require('../../../components/chart/ChartCanvas'),
   () => require('../toolbar/ChartToolbar'),
   () => require('react-native-draggable-flatlist'),
@@ -45,11 +47,12 @@ function runWhenIdle(tasks: (() => unknown)[]): () => void {
 /** Prepares the first chart of the next service once the screens of `teamId` are shown. */
 export function useChartPreload(teamId: string | undefined): void {
   const dispatch = useAppDispatch();
+  const isCachePartial = useAppSelector(selectIsCachePartial);
   useEffect(
     () =>
-      teamId
+      teamId && !isCachePartial
         ? runWhenIdle([() => dispatch(preloadNextCharts()), ...MODULE_LOADERS])
         : undefined,
-    [dispatch, teamId],
+    [dispatch, isCachePartial, teamId],
   );
 }

@@ -5,6 +5,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Skeleton } from '../../../components/Skeleton';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCanManageServices } from '../../../store/schedule/selectors';
+import { selectIsCachePartial } from '../../../store/session/selectors';
 import { selectFirstSyncStatus } from '../../../store/sync/selectors';
 import { useRefresh } from '../../../store/sync/useRefresh';
 import { InviteButton } from '../../teams/InviteButton';
@@ -13,10 +14,11 @@ import { InviteButton } from '../../teams/InviteButton';
 export function EmptySchedule({ isPast }: { isPast: boolean }): ReactElement {
   const navigation = useNavigation();
   const firstSyncStatus = useAppSelector(selectFirstSyncStatus);
+  const isCachePartial = useAppSelector(selectIsCachePartial);
   const canManage = useAppSelector(selectCanManageServices);
   const { isRefreshing, refresh } = useRefresh();
 
-  if (firstSyncStatus === 'loading') {
+  if (isCachePartial || firstSyncStatus === 'loading') {
     return <Skeleton label="Loading services" />;
   }
   if (firstSyncStatus === 'failed') {

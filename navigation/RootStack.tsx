@@ -13,6 +13,7 @@ import { scheduleModals, scheduleScreens } from '../screens/schedule/routes';
 import { teamScreens } from '../screens/teams/routes';
 import { TeamPickerScreen } from '../screens/teams/TeamPickerScreen';
 import { toolScreens } from '../screens/tools/routes';
+import { CacheGate } from './CacheGate';
 import { isTabRoute } from './tabs';
 import { useAccountStage } from './useAccountStage';
 
@@ -41,6 +42,9 @@ export const RootStack = createNativeStackNavigator({
     fullScreenGestureEnabled: false,
     ...(isTabRoute(route.name) && TAB_OPTIONS),
   }),
+  screenLayout: ({ route, children }) => (
+    <CacheGate routeName={route.name}>{children}</CacheGate>
+  ),
   groups: {
     SignedOut: { if: useIsSignedOut, screens: authScreens },
     NeedsName: {
