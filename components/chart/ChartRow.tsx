@@ -18,7 +18,6 @@ export function createRowStyles(
 ): RowStyles {
   const text: TextStyle = {
     fontSize: metrics.fontSize,
-
     includeFontPadding: false,
   };
   return {

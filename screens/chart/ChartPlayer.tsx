@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { IconButton } from '../../components/IconButton';
 import type { Song } from '../../model/types';
-import { Column } from '../../theme';
+import { Column, metrics } from '../../theme';
 import { ChartBody } from './body/ChartBody';
 import type { ChartBodyHandle } from './body/types';
 import { ChartFooter } from './ChartFooter';
@@ -17,6 +17,7 @@ import { useChartNotes } from './notes/useChartNotes';
 import { SectionBar } from './SectionBar';
 import { changeSong } from './setlist/changeSong';
 import { SwipeArea } from './setlist/SwipeArea';
+import { DeferredControls } from './stage/DeferredControls';
 import { usePedal, useStage } from './stage/stageContext';
 import { AutoScrollBar } from './toolbar/AutoScrollBar';
 import { ChartToolbar } from './toolbar/ChartToolbar';
@@ -69,14 +70,16 @@ export function ChartPlayer({
   usePedal(direction => bodyRef.current?.scrollPage(direction));
 
   const sectionBar = (
-    <SectionBar
-      sections={sections}
-      currentIndex={currentSection.index}
-      roleText={isNarrow ? null : row?.roleText}
-      onSelect={currentSection.jumpTo}
-      onAddNote={notes.addNote}
-      hasNotesSwitch={isNarrow}
-    />
+    <DeferredControls height={metrics.touchTarget}>
+      <SectionBar
+        sections={sections}
+        currentIndex={currentSection.index}
+        roleText={isNarrow ? null : row?.roleText}
+        onSelect={currentSection.jumpTo}
+        onAddNote={notes.addNote}
+        hasNotesSwitch={isNarrow}
+      />
+    </DeferredControls>
   );
 
   return (

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectService } from '../../store/services/selectors';
 import { selectUser } from '../../store/session/selectors';
 import { useChart } from '../../store/songs/useChart';
-import { Column } from '../../theme';
+import { Column, metrics } from '../../theme';
 import { ChartHeader } from './ChartHeader';
 import { ChartPane } from './ChartPane';
 import { FailedEditBanner } from './FailedEditBanner';
@@ -18,6 +18,7 @@ import { useLiveSet } from './live/useLiveSet';
 import { SetlistBar } from './setlist/SetlistBar';
 import type { SetlistRow } from './setlist/types';
 import { useSetlistPosition } from './setlist/useSetlistPosition';
+import { DeferredControls } from './stage/DeferredControls';
 import { Stage } from './stage/Stage';
 
 const NO_ITEMS: SetlistItem[] = [];
@@ -92,12 +93,14 @@ export function SetlistPane({
         songId={item.songId}
         row={row}
         setlistBar={
-          <SetlistBar
-            positionText={`${isRemoved ? '–' : index + 1}/${items.length}`}
-            nextItem={nextItem}
-            onPrevious={row.onPrevious}
-            onNext={row.onNext}
-          />
+          <DeferredControls height={metrics.touchTarget}>
+            <SetlistBar
+              positionText={`${isRemoved ? '–' : index + 1}/${items.length}`}
+              nextItem={nextItem}
+              onPrevious={row.onPrevious}
+              onNext={row.onNext}
+            />
+          </DeferredControls>
         }
         headerActions={
           <>

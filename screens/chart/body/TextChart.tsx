@@ -75,7 +75,6 @@ export function TextChart({
           tabIndex={-1}
           android_disableSound
           style={styles.touchArea}
-
           onPress={scrollOptions.onTap}
         >
           <ChartCanvas

@@ -1,6 +1,7 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import {
   useCallback,
+  useDeferredValue,
   useMemo,
   useRef,
   useState,
@@ -36,15 +37,17 @@ export function Stage({ onPedalPress, children }: Props): ReactElement {
   const pedalHandlerRef = useRef<PedalHandler>(null);
   const [metronomeMode, setMetronomeMode] = useState<MetronomeMode>('off');
   const [keySettings, setKeySettings] = useState({});
+  const isFirstRender = useDeferredValue(false, true);
   const context = useMemo(
     () => ({
+      isFirstRender,
       pedalHandlerRef,
       metronomeMode,
       setMetronomeMode,
       keySettings,
       setKeySettings,
     }),
-    [metronomeMode, keySettings],
+    [isFirstRender, metronomeMode, keySettings],
   );
   useFocusEffect(useCallback(() => keepAwake.acquire(), [keepAwake]));
 

@@ -14,6 +14,7 @@ export type MetronomeMode = 'off' | 'silent' | 'audible';
 export type ChosenKeySetting = KeySetting & { isLiveKey: boolean };
 
 type StageState = {
+  isFirstRender: boolean;
   pedalHandlerRef: RefObject<PedalHandler | null>;
   metronomeMode: MetronomeMode;
   setMetronomeMode: (mode: MetronomeMode) => void;

@@ -2,12 +2,13 @@ import { useCallback, useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import type { Song } from '../../../model/types';
 import type { Chart } from '../../../music';
-import { Row } from '../../../theme';
+import { metrics, Row } from '../../../theme';
 import type { AutoScroll } from '../hooks/useAutoScroll';
 import { useCompactLayout } from '../hooks/useCompactLayout';
 import type { KeyControl } from '../hooks/useKeySetting';
 import { DisplaySheet } from '../sheets/DisplaySheet';
 import { KeySheet } from '../sheets/KeySheet';
+import { DeferredControls } from '../stage/DeferredControls';
 import { useStage } from '../stage/stageContext';
 import { KeyControls } from './KeyControls';
 import { ToolButtons } from './ToolButtons';
@@ -44,20 +45,22 @@ export function ChartToolbar({
         $isNarrow={isNarrow}
         $isShort={isShort}
       >
-        <KeyControls
-          keySetting={keyControl.setting}
-          disabled={keyControl.isFixed}
-          onStepKey={keyControl.step}
-          onOpenKeySheet={() => setOpenSheet('key')}
-        />
-        <ToolButtons
-          isNarrow={isNarrow}
-          isAutoScrollOn={autoScroll.status !== 'off'}
-          isMetronomeOn={metronomeMode !== 'off'}
-          onOpenDisplay={openDisplay}
-          onToggleAutoScroll={autoScroll.toggle}
-          onMetronomeModeChange={setMetronomeMode}
-        />
+        <DeferredControls height={metrics.controlHeight}>
+          <KeyControls
+            keySetting={keyControl.setting}
+            disabled={keyControl.isFixed}
+            onStepKey={keyControl.step}
+            onOpenKeySheet={() => setOpenSheet('key')}
+          />
+          <ToolButtons
+            isNarrow={isNarrow}
+            isAutoScrollOn={autoScroll.status !== 'off'}
+            isMetronomeOn={metronomeMode !== 'off'}
+            onOpenDisplay={openDisplay}
+            onToggleAutoScroll={autoScroll.toggle}
+            onMetronomeModeChange={setMetronomeMode}
+          />
+        </DeferredControls>
       </Bar>
       {openSheet === 'key' && (
         <KeySheet song={song} keyControl={keyControl} onClose={closeSheet} />
