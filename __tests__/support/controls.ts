@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { assertNoRawText } from './assertNoRawText';
 import { actAndFlush } from './renderApp';
 
 type Role = Parameters<typeof screen.getByRole>[0];
 
 /** Presses the last control with `name`, which is the one in a sheet if a sheet is open. */
 export function pressControl(role: Role, name: string | RegExp): Promise<void> {
+  assertNoRawText(screen.UNSAFE_root);
   const control = screen.getAllByRole(role, { name }).at(-1)!;
   return actAndFlush(() => fireEvent.press(control));
 }
