@@ -42,7 +42,7 @@ export function AwayDatesScreen(): ReactElement {
           <EmptyState
             icon="bag-suitcase-outline"
             title="No away dates"
-            message="Add the days you can't serve. They're shared with your team, so leaders can plan around them."
+            message="Add the days you can't serve. Only you and your team's leaders see them."
           />
         }
       />
