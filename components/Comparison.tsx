@@ -18,7 +18,6 @@ const ValueCard = styled(Card)`
 const ValueText = styled(Secondary)`
   font-size: 14px;
   line-height: 21px;
-  font-variant: no-contextual;
 `;
 
 /** Underlined as well, so that color is not the only signal. */
