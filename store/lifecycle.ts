@@ -4,13 +4,13 @@ import { socketStatusChanged } from './liveSet/slice';
 import { openNotification } from './notifications/thunks';
 import { restoreSession } from './session/restoreSession';
 import { connectionChanged } from './sync/slice';
-import { refresh } from './sync/thunks';
+import { syncAll } from './sync/thunks';
 import type { AppThunk } from './types';
 
 function handleNetworkChange(isConnected: boolean): AppThunk<void> {
   return (dispatch, _getState, { socket }) => {
     if (isConnected) {
-      dispatch(refresh());
+      dispatch(syncAll());
     } else {
       socket.disconnect();
       dispatch(socketStatusChanged(false));
@@ -27,7 +27,7 @@ export function startApp(): AppThunk<() => void> {
     const sessionRestored = dispatch(restoreSession()).then(() => {
       if (!isStopped) {
         Object.values(tasks).forEach(task => task.start());
-        dispatch(refresh());
+        dispatch(syncAll());
       }
     });
 
@@ -42,7 +42,7 @@ export function startApp(): AppThunk<() => void> {
       device.appLifecycle.subscribe(isForeground => {
         if (isForeground) {
           dispatch(clockTicked(Date.now()));
-          dispatch(refresh());
+          dispatch(syncAll());
         }
       }),
       device.notifications.subscribeToTaps(target => {

@@ -4,7 +4,11 @@ import {
   selectIsLiveConnected,
   selectLivePosition,
 } from '../../store/liveSet/selectors';
-import { lead, stopLeading, watchService } from '../../store/liveSet/thunks';
+import {
+  sendLeadPosition,
+  stopLeading,
+  watchService,
+} from '../../store/liveSet/thunks';
 import { startStore, type TestStore } from '../support/startStore';
 import { flushPromises } from '../support/TestDevice';
 import { TestTeam } from '../support/TestTeam';
@@ -24,7 +28,7 @@ beforeEach(async () => {
   leader = await startStore(team, team.leader);
   follower = await startStore(team, team.member);
   leader.dispatch(watchService(serviceId));
-  leader.dispatch(lead(VERSE));
+  leader.dispatch(sendLeadPosition(VERSE));
   follower.dispatch(watchService(serviceId));
   await flushPromises();
 });
@@ -37,7 +41,7 @@ it('gives a late joiner the position at once', () => {
 });
 
 it('moves the follower without saving the live key', async () => {
-  leader.dispatch(lead(CHORUS));
+  leader.dispatch(sendLeadPosition(CHORUS));
   await flushPromises();
 
   expect(follower.select(selectLivePosition)).toMatchObject(CHORUS);
@@ -54,7 +58,7 @@ it('clears the position when the leader stops', async () => {
 it('catches up after the follower’s connection returns', async () => {
   await follower.setConnected(false);
   expect(follower.select(selectIsLiveConnected)).toBe(false);
-  leader.dispatch(lead(CHORUS));
+  leader.dispatch(sendLeadPosition(CHORUS));
 
   await follower.setConnected(true);
 
@@ -63,7 +67,7 @@ it('catches up after the follower’s connection returns', async () => {
 
 it('resumes leading after the server restarts', async () => {
   team.server.sockets.closeAll();
-  leader.dispatch(lead(CHORUS));
+  leader.dispatch(sendLeadPosition(CHORUS));
 
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
@@ -71,7 +75,7 @@ it('resumes leading after the server restarts', async () => {
 });
 
 it('stops leading when someone takes over', async () => {
-  follower.dispatch(lead(CHORUS));
+  follower.dispatch(sendLeadPosition(CHORUS));
   await flushPromises();
 
   expect(leader.select(selectIsLeading)).toBe(false);
@@ -79,8 +83,8 @@ it('stops leading when someone takes over', async () => {
 });
 
 it('leaves exactly one leader when two move at the same time', async () => {
-  leader.dispatch(lead(CHORUS));
-  follower.dispatch(lead(VERSE));
+  leader.dispatch(sendLeadPosition(CHORUS));
+  follower.dispatch(sendLeadPosition(VERSE));
   await flushPromises();
 
   expect(leader.select(selectIsLeading)).toBe(false);
@@ -89,7 +93,7 @@ it('leaves exactly one leader when two move at the same time', async () => {
 
 it('does not take the lead back from someone who took over during an outage', async () => {
   await leader.setConnected(false);
-  follower.dispatch(lead(CHORUS));
+  follower.dispatch(sendLeadPosition(CHORUS));
 
   await leader.setConnected(true);
 
@@ -112,7 +116,7 @@ describe('a second device of the leader', () => {
   });
 
   it('takes over from the first', async () => {
-    tablet.dispatch(lead(VERSE));
+    tablet.dispatch(sendLeadPosition(VERSE));
     await flushPromises();
 
     expect(tablet.select(selectIsLeading)).toBe(true);

@@ -7,7 +7,7 @@ import {
   type RootState,
 } from '../../store';
 import { startApp } from '../../store/lifecycle';
-import { refresh } from '../../store/sync/thunks';
+import { syncAll } from '../../store/sync/thunks';
 import {
   API_URL,
   createTestDevice,
@@ -58,7 +58,7 @@ export async function startStoreOn(testDevice: TestDevice): Promise<TestStore> {
     stop,
     select: (selector, ...args) => selector(getState(), ...args),
     async sync() {
-      await dispatch(refresh());
+      await dispatch(syncAll());
       await flushPromises();
     },
     async setConnected(isConnected) {

@@ -12,7 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { Team } from '../../model/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { refresh } from '../../store/sync/thunks';
+import { syncAll } from '../../store/sync/thunks';
 import { selectActiveTeam, selectTeams } from '../../store/teams/selectors';
 import { switchTeam } from '../../store/teams/thunks';
 import { Content, Row, Title } from '../../theme';
@@ -33,7 +33,7 @@ export function TeamPickerScreen(): ReactElement {
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(refresh());
+      dispatch(syncAll());
     }, [dispatch]),
   );
 

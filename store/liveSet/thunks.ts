@@ -36,7 +36,7 @@ export function watchService(serviceId: string): AppThunk<() => void> {
 }
 
 /** Starts leading the watched service, or moves its followers. */
-export function lead(position: SetPosition): AppThunk<void> {
+export function sendLeadPosition(position: SetPosition): AppThunk<void> {
   return (dispatch, getState, { socket }) => {
     const { serviceId, ownPosition, isWatchRefused } = getState().liveSet;
     if (!serviceId || shallowEqual(position, ownPosition)) {

@@ -10,7 +10,7 @@ import {
   persistDevice,
   writeInBackground,
 } from '../cache/thunks';
-import { refresh } from '../sync/thunks';
+import { syncAll } from '../sync/thunks';
 import type { AppThunk } from '../types';
 import { requireUserId } from './selectors';
 import { sessionEnded, sessionStarted, userUpdated } from './slice';
@@ -55,7 +55,7 @@ export function verifyCode(credentials: {
     });
     await dispatch(persistAccount());
     await dispatch(persistDevice());
-    dispatch(refresh());
+    dispatch(syncAll());
   };
 }
 

@@ -8,7 +8,7 @@ import type { AppThunk, RootState } from '../types';
 import { connectionChanged, storageFailed } from './slice';
 
 /** Syncs the account and every team now, ending any backoff. Never rejects. */
-export function refresh(): AppThunk {
+export function syncAll(): AppThunk {
   return async (_dispatch, _getState, { tasks }) => {
     tasks.downloads.run();
     tasks.uploads.run();

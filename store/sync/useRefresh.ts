@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useAppDispatch, useAsyncAction } from '../hooks';
-import { refresh } from './thunks';
+import { syncAll } from './thunks';
 
 export interface RefreshControls {
   /** True only during a refresh that `refresh` started. */
@@ -11,7 +11,7 @@ export interface RefreshControls {
 export function useRefresh(): RefreshControls {
   const dispatch = useAppDispatch();
   const { run, isPending } = useAsyncAction(
-    useCallback(() => dispatch(refresh()), [dispatch]),
+    useCallback(() => dispatch(syncAll()), [dispatch]),
   );
   return { isRefreshing: isPending, refresh: run };
 }

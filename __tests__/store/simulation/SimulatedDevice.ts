@@ -19,7 +19,7 @@ import {
 } from '../../../store/services/thunks';
 import { selectSongsById } from '../../../store/songs/selectors';
 import { deleteSong, saveSong } from '../../../store/songs/thunks';
-import { refresh } from '../../../store/sync/thunks';
+import { syncAll } from '../../../store/sync/thunks';
 import { buildServiceFields, buildSongFields } from '../../support/factories';
 import { startStoreOn, type TestStore } from '../../support/startStore';
 import { createTestDevice, seedSession } from '../../support/TestDevice';
@@ -96,7 +96,7 @@ export class SimulatedDevice {
   }
 
   sync(): void {
-    this.store.dispatch(refresh());
+    this.store.dispatch(syncAll());
   }
 
   /** Opens an editor on a record, or saves the editor that is open. */

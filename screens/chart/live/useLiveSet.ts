@@ -16,7 +16,11 @@ import {
   selectIsLeading,
   selectLivePosition,
 } from '../../../store/liveSet/selectors';
-import { lead, stopLeading, watchService } from '../../../store/liveSet/thunks';
+import {
+  sendLeadPosition,
+  stopLeading,
+  watchService,
+} from '../../../store/liveSet/thunks';
 
 export type LiveSet = {
   /** `optedOut` is `idle` after the player has stopped following, and is no longer invited. */
@@ -71,7 +75,7 @@ export function useLiveSet({
     startLeading() {
       setChoice('idle');
       if (ownPositionRef.current) {
-        dispatch(lead(ownPositionRef.current));
+        dispatch(sendLeadPosition(ownPositionRef.current));
       }
     },
     startFollowing() {
@@ -87,7 +91,7 @@ export function useLiveSet({
     reportPosition(position) {
       ownPositionRef.current = position;
       if (isLeading) {
-        dispatch(lead(position));
+        dispatch(sendLeadPosition(position));
       }
     },
   };
