@@ -25,6 +25,9 @@ import { MetronomeBar } from './toolbar/MetronomeBar';
 import { PdfNotice } from './toolbar/PdfNotice';
 import type { ChartFrameProps } from './types';
 
+/** A longer role would wrap beside the section chips, so it goes above the chart. */
+const MAX_BAR_ROLE_LENGTH = 21;
+
 const InlineSectionBar = styled.View`
   flex: 1.6;
 `;
@@ -69,12 +72,14 @@ export function ChartPlayer({
   });
   usePedal(direction => bodyRef.current?.scrollPage(direction));
 
+  const roleText = row?.roleText ?? '';
+  const isRoleInBar = !isNarrow && roleText.length <= MAX_BAR_ROLE_LENGTH;
   const sectionBar = (
     <DeferredControls height={metrics.touchTarget}>
       <SectionBar
         sections={sections}
         currentIndex={currentSection.index}
-        roleText={isNarrow ? null : row?.roleText}
+        roleText={isRoleInBar ? roleText : null}
         onSelect={currentSection.jumpTo}
         onAddNote={notes.addNote}
         hasNotesSwitch={isNarrow}
@@ -108,7 +113,7 @@ export function ChartPlayer({
           song={song}
           chart={chart}
           notes={notes}
-          roleText={isNarrow ? row?.roleText : null}
+          roleText={isRoleInBar ? null : roleText}
           rowNote={row?.item.notes}
           currentSectionIndex={currentSection.index}
           sectionJump={currentSection.jump}
