@@ -33,7 +33,7 @@ function useNavigationTheme(): Theme {
   }, [name, colors]);
 }
 
-/** Renders nothing, under the splash screen, until the cache is loaded. */
+/** Renders nothing, under the splash screen, until the session is restored. */
 export function AppNavigator(): ReactElement | null {
   const { splashScreen } = useDevice();
   const dispatch = useAppDispatch();

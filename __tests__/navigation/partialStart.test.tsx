@@ -20,9 +20,10 @@ it('shows the next service before the whole cache is loaded', () => {
   expect(screen.getByRole('button', { name: 'Play set' })).toBeVisible();
 });
 
-it('does not show a partial library', async () => {
+it('shows a skeleton instead of a partial library', async () => {
   await openTab('Library');
 
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   expect(screen.queryByText('Scheduled')).toBeNull();
 });
 

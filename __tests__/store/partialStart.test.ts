@@ -1,3 +1,4 @@
+import { selectFailedEdits } from '../../store/conflicts/selectors';
 import { selectServiceDownload } from '../../store/offline/selectors';
 import { selectUpcomingServices } from '../../store/services/selectors';
 import { updateService } from '../../store/services/thunks';
@@ -6,8 +7,13 @@ import {
   selectSessionStatus,
 } from '../../store/session/selectors';
 import { selectSongs } from '../../store/songs/selectors';
+import { saveSong } from '../../store/songs/thunks';
 import { selectHasStorageFailed } from '../../store/sync/selectors';
-import { buildSetlistItem, getInstantInDays } from '../support/factories';
+import {
+  buildSetlistItem,
+  buildSongFields,
+  getInstantInDays,
+} from '../support/factories';
 import { startStore, type TestStore } from '../support/startStore';
 import { pauseKeyListing } from '../support/storageFaults';
 import { flushPromises } from '../support/TestDevice';
@@ -69,6 +75,24 @@ it('starts with the unsent edit of a service', async () => {
   expect(store.select(selectUpcomingServices)).toMatchObject([
     { title: 'Renamed' },
   ]);
+});
+
+it('starts with a song edit that failed', async () => {
+  const song = team.addSong();
+  const firstStore = await startStore(team, team.leader);
+  team.editSong(song.id, { title: 'Theirs' });
+  await firstStore.dispatch(
+    saveSong({
+      id: song.id,
+      version: song.version,
+      fields: buildSongFields({ title: 'Mine' }),
+    }),
+  );
+  await flushPromises();
+
+  const { store } = await restartPartially(firstStore);
+
+  expect(store.select(selectFailedEdits)).toHaveLength(1);
 });
 
 it('sends no request while the cache is partial', async () => {

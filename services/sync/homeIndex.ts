@@ -3,6 +3,7 @@ import { getValues } from '../../model/byId';
 import { DAY_MS } from '../../model/dates';
 import { getSongIds, getStartTime, sortServices } from '../../model/services';
 import type { Service } from '../../model/types';
+import { applyQueuedEdits, groupMutationsByRecord } from './queue';
 import {
   type Change,
   putRowIfChanged,
@@ -15,29 +16,32 @@ const INDEXED_SERVICE_COUNT = 8;
 
 /** Includes the last 24 hours, because a service is upcoming until its day ends. */
 function getNextServices(tables: Tables, now: number): Service[] {
-  const services = getValues(tables.services).filter(
+  const servicesById = applyQueuedEdits(
+    'services',
+    tables.services,
+    groupMutationsByRecord(tables.mutations),
+  );
+  const services = getValues(servicesById).filter(
     service => getStartTime(service) >= now - DAY_MS,
   );
   return sortServices(services).slice(0, INDEXED_SERVICE_COUNT);
 }
 
 function buildHomeIndex(tables: Tables, teamId: string, now: number): RowIds {
+  const services = getNextServices(tables, now);
+  const serviceIds = services.map(({ id }) => id);
+  // Home shows a banner for failed edits of any collection.
   const mutations = getValues(tables.mutations).filter(
-    ({ collection }) => collection === 'services' || collection === 'rsvps',
+    ({ collection, record, failure }) =>
+      failure || collection === 'rsvps' || serviceIds.includes(record.id),
   );
-  const services = [
-    ...getNextServices(tables, now),
-    ...mutations.flatMap(mutation =>
-      mutation.collection === 'services' ? [mutation.record] : [],
-    ),
-  ];
   const songIds = getSongIds(services);
   const assignments = services.flatMap(getServiceAssignments);
   return {
     teams: [teamId],
     syncStates: [teamId],
     mutations: mutations.map(({ id }) => id),
-    services: [...new Set(services.map(({ id }) => id))],
+    services: serviceIds,
     members: [...new Set(assignments.map(({ userId }) => userId))],
     songs: songIds,
     chartVersions: songIds,
