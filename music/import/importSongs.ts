@@ -11,12 +11,12 @@ import { collapseSpaces, normalizeWhitespace } from './whitespace';
 
 const SONG_SEPARATOR = /^[ \t]*\{(?:new_song|ns)\}[ \t]*$/im;
 
-/** `amazing_grace.txt` is `Amazing Grace`. */
+/** `amazing_grace.txt` and `amazing-grace.txt` are `Amazing Grace`. A name with spaces keeps its hyphens. */
 export function getTitleFromFileName(fileName: string): string {
   const baseName = fileName.split(/[/\\]/).at(-1) ?? '';
-  const title = collapseSpaces(
-    baseName.replace(/\.[a-z]{2,8}$/i, '').replace(/_/g, ' '),
-  );
+  const stem = baseName.replace(/\.[a-z]{2,8}$/i, '');
+  const separator = /[_ ]/.test(stem) ? /_/g : /-/g;
+  const title = collapseSpaces(stem.replace(separator, ' '));
   return capitalizeWords(title) || 'Untitled';
 }
 
