@@ -16,6 +16,7 @@ import {
   getChart,
   openLibraryChart,
   playSet,
+  refuseLeading,
   startFollowing,
   startLeading,
 } from '../support/chart';
@@ -250,4 +251,18 @@ test('chart at the largest text size', async ({ openApp, demo }) => {
   });
   await dismissSheet(page);
   await captureScreen(page, 'chart-large-text');
+});
+
+test('leading is refused', async ({ openApp, leader, member, team }) => {
+  const song = await createSong(leader, team, { chartText: buildVerses(3) });
+  const item = buildItem(song, {
+    assignments: [{ userId: member.id, role: 'lead' }],
+  });
+  await createService(leader, team, { items: [item] });
+  const page = await openApp(member);
+  await refuseLeading(page);
+  await playSet(page);
+  await startLeading(page);
+  await expect(page.getByText('Tap to dismiss')).toBeVisible();
+  await captureScreen(page, 'chart-live-refused');
 });

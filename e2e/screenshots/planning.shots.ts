@@ -1,9 +1,18 @@
-import { captureScreen, expect, test } from '../support';
+import {
+  allowErrorStatus,
+  callApi,
+  captureScreen,
+  createSong,
+  expect,
+  test,
+} from '../support';
 import { getButton, getVisibleText, openTab } from '../support/controls';
 import {
+  buildItem,
   createAwayPeriod,
   createService,
   getDateInDays,
+  getStartInDays,
   openService,
   pickDateTime,
 } from '../support/services';
@@ -54,4 +63,20 @@ test('a band member who is away', async ({ openApp, leader, member, team }) => {
   await getButton(page, 'Done').click();
   await getButton(page, 'Publish').click();
   await captureScreen(page, 'planning-publish-warning');
+});
+
+test('publishing with a deleted song', async ({ openApp, leader, team }) => {
+  const song = await createSong(leader, team);
+  await createService(leader, team, {
+    items: [buildItem(song)],
+    startsAt: getStartInDays(-3),
+  });
+  await callApi(leader, 'DELETE', `/songs/${song.id}`);
+  const page = await openApp(leader);
+  allowErrorStatus(page, 404);
+  await openTab(page, 'Past');
+  await openService(page);
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('A song was deleted')).toBeVisible();
+  await captureScreen(page, 'planning-publish-deleted-song');
 });

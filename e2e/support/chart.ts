@@ -135,3 +135,14 @@ export function startFollowing(page: Page): Promise<void> {
 export function jumpToSection(page: Page, label: string): Promise<void> {
   return page.getByRole('radio', { name: label }).click();
 }
+
+/** Makes each `lead` message name a row that the service lacks, which the server refuses from a member. */
+export function refuseLeading(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { send } = WebSocket.prototype;
+    WebSocket.prototype.send = function (json) {
+      const itemField = `"itemId":"${crypto.randomUUID()}"`;
+      send.call(this, String(json).replace(/"itemId":"[^"]*"/, itemField));
+    };
+  });
+}

@@ -47,3 +47,12 @@ export function failTimeZoneReads(page: Page): Promise<void> {
     };
   });
 }
+
+/** Reloads the app, and leaves its read of the whole cache pending. */
+export async function reloadWithPartialCache(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    Object.defineProperty(window, 'deviceSeed', { value: undefined });
+    IDBObjectStore.prototype.getAllKeys = () => ({}) as IDBRequest;
+  });
+  await page.reload();
+}

@@ -95,7 +95,7 @@ export function SetlistPane({
         setlistBar={
           <DeferredControls height={metrics.touchTarget}>
             <SetlistBar
-              positionText={`${isRemoved ? '–' : index + 1}/${items.length}`}
+              positionText={isRemoved ? '–' : `${index + 1}/${items.length}`}
               nextItem={nextItem}
               onPrevious={row.onPrevious}
               onNext={row.onNext}
