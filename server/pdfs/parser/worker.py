@@ -62,7 +62,10 @@ def main() -> None:
     logging.disable(logging.ERROR)
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     limit_memory(max_memory_bytes)
-    with Connection(descriptor) as connection, suppress(EOFError, ConnectionError, MemoryError):
+    with (
+        Connection(descriptor) as connection,
+        suppress(EOFError, ConnectionError, MemoryError, KeyboardInterrupt),
+    ):
         connection.send_bytes(b"ready")
         while True:
             serve_request(connection)
