@@ -43,7 +43,7 @@ function diffTokens(
   };
 }
 
-function tokenize(text: string): string[] {
+function tokenizeText(text: string): string[] {
   return text.match(TOKEN_PATTERN) ?? [];
 }
 
@@ -55,7 +55,7 @@ export function diffText(
 ): Difference[] {
   return left === right
     ? []
-    : [diffTokens(label, tokenize(left), tokenize(right))];
+    : [diffTokens(label, tokenizeText(left), tokenizeText(right))];
 }
 
 /** Like `diffText`, but marks whole lines. */
@@ -111,7 +111,7 @@ export function diffChart(leftText: string, rightText: string): Difference[] {
       .filter(section => section.lineIndex <= anchorIndex)
       .at(-1)?.label;
     const [leftTokens, rightTokens] = [left, right].map(lines =>
-      tokenize(
+      tokenizeText(
         lines.join('\n').trim() || (lines.length > 0 ? '(blank line)' : ''),
       ),
     );

@@ -2,7 +2,7 @@ import { applySectionOrder, listSectionLabels, parseChart } from '../../music';
 
 const SONG = '{Verse 1}\none\n{Chorus}\nsing\n{Verse 2}\ntwo';
 
-function arrange(chartText: string, sectionOrder: string[] | null) {
+function arrangeChart(chartText: string, sectionOrder: string[] | null) {
   return applySectionOrder(parseChart(chartText), sectionOrder).sections.map(
     ({ lines, repeatCount, isOutsideOrder }) =>
       (lines[0]?.lyrics ?? '') +
@@ -15,14 +15,14 @@ describe('applySectionOrder', () => {
   it.each([[null], [[]], [['Bridge']]])(
     'keeps the chart as written for the order %j',
     sectionOrder => {
-      expect(arrange(SONG, sectionOrder)).toEqual(['one', 'sing', 'two']);
+      expect(arrangeChart(SONG, sectionOrder)).toEqual(['one', 'sing', 'two']);
     },
   );
 
   it('follows the order and collapses consecutive repeats', () => {
     const sectionOrder = ['Verse 1', 'Chorus', 'Verse 2', 'Chorus', 'Chorus'];
 
-    expect(arrange(SONG, sectionOrder)).toEqual([
+    expect(arrangeChart(SONG, sectionOrder)).toEqual([
       'one',
       'sing',
       'two',
@@ -31,7 +31,7 @@ describe('applySectionOrder', () => {
   });
 
   it('shows a section that was added since', () => {
-    expect(arrange(SONG, ['Chorus', 'Verse 1'])).toEqual([
+    expect(arrangeChart(SONG, ['Chorus', 'Verse 1'])).toEqual([
       'sing',
       'one',
       'two (outside)',
@@ -39,7 +39,7 @@ describe('applySectionOrder', () => {
   });
 
   it('shows a section that was renamed since', () => {
-    expect(arrange(SONG, ['Verse 1', 'Refrain', 'Verse 2'])).toEqual([
+    expect(arrangeChart(SONG, ['Verse 1', 'Refrain', 'Verse 2'])).toEqual([
       'one',
       'two',
       'sing (outside)',
@@ -47,13 +47,13 @@ describe('applySectionOrder', () => {
   });
 
   it('ignores the case of labels', () => {
-    expect(arrange('{CHORUS}\nsing', ['Chorus', 'chorus'])).toEqual([
+    expect(arrangeChart('{CHORUS}\nsing', ['Chorus', 'chorus'])).toEqual([
       'sing x2',
     ]);
   });
 
   it('keeps the lines above the first heading on top', () => {
-    expect(arrange('slowly\n{Chorus}\nsing', ['Chorus'])).toEqual([
+    expect(arrangeChart('slowly\n{Chorus}\nsing', ['Chorus'])).toEqual([
       'slowly',
       'sing',
     ]);
@@ -63,13 +63,13 @@ describe('applySectionOrder', () => {
     const chartText = `${SONG}\n{Chorus}`;
 
     expect(
-      arrange(chartText, ['Chorus', 'Verse 1', 'Verse 2', 'Chorus']),
+      arrangeChart(chartText, ['Chorus', 'Verse 1', 'Verse 2', 'Chorus']),
     ).toEqual(['sing', 'one', 'two', 'sing']);
   });
 
   it('uses different sections with one label in turn', () => {
     expect(
-      arrange('{Chorus}\nsing\n{Chorus}\nshout', [
+      arrangeChart('{Chorus}\nsing\n{Chorus}\nshout', [
         'Chorus',
         'Chorus',
         'Chorus',
@@ -81,14 +81,23 @@ describe('applySectionOrder', () => {
     const chartText = `${SONG}\n{Chorus}\nshout`;
 
     expect(
-      arrange(chartText, ['Verse 1', 'Chorus', 'Chorus', 'Verse 2', 'Chorus']),
+      arrangeChart(chartText, [
+        'Verse 1',
+        'Chorus',
+        'Chorus',
+        'Verse 2',
+        'Chorus',
+      ]),
     ).toEqual(['one', 'sing x2', 'two', 'shout']);
   });
 
   it('shows an unused section with the same label only when it differs', () => {
     const chartText = '{Chorus}\nsing\n{Chorus}\nsing\n{Chorus}\nshout';
 
-    expect(arrange(chartText, ['Chorus'])).toEqual(['sing', 'shout (outside)']);
+    expect(arrangeChart(chartText, ['Chorus'])).toEqual([
+      'sing',
+      'shout (outside)',
+    ]);
   });
 });
 

@@ -25,7 +25,9 @@ async function openStore(mode: IDBTransactionMode): Promise<IDBObjectStore> {
   return (await database).transaction(STORE_NAME, mode).objectStore(STORE_NAME);
 }
 
-async function write(change: (store: IDBObjectStore) => void): Promise<void> {
+async function runWriteTransaction(
+  change: (store: IDBObjectStore) => void,
+): Promise<void> {
   const store = await openStore('readwrite');
   change(store);
   await new Promise((resolve, reject) => {
@@ -76,11 +78,12 @@ export const storage: KeyValueStorage = {
   },
 
   setMany: entries =>
-    write(store =>
+    runWriteTransaction(store =>
       Object.entries(entries).forEach(entry => store.put(entry, entry[0])),
     ),
 
-  removeMany: keys => write(store => keys.forEach(key => store.delete(key))),
+  removeMany: keys =>
+    runWriteTransaction(store => keys.forEach(key => store.delete(key))),
 
   async getAllKeys() {
     const store = await openStore('readonly');

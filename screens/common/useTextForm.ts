@@ -36,7 +36,7 @@ export function useTextForm({
     clearError();
   }
 
-  function submit(): void {
+  function submitForm(): void {
     const result = schema.safeParse(value);
     if (result.success) {
       run(result.data);
@@ -51,9 +51,9 @@ export function useTextForm({
       value,
       error: validationError ?? serverFieldError ?? error?.message,
       onChangeText: changeText,
-      onSubmitEditing: submit,
+      onSubmitEditing: submitForm,
     },
     isPending,
-    submit,
+    submit: submitForm,
   };
 }

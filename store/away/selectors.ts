@@ -9,7 +9,7 @@ const NO_PERIODS: AwayPeriod[] = [];
 
 export const selectAwayPeriodsById = createRecordsSelector('awayPeriods');
 
-/** Returns the away periods of the whole team, by start date. */
+/** Returns the away periods by start date: the team's for a leader, otherwise the user's own. */
 const selectAwayPeriods = createSelector(
   [selectAwayPeriodsById],
   (periodsById): AwayPeriod[] =>

@@ -98,7 +98,7 @@ async function drainNetwork({ network }: World) {
 }
 
 /** Ends the faults and resolves every conflict, until all devices have synced. */
-async function settle(devices: SimulatedDevice[], world: World) {
+async function syncUntilConverged(devices: SimulatedDevice[], world: World) {
   for (const device of devices) {
     device.storage.killPoint = null;
     if (device.storage.isKilled) {
@@ -152,7 +152,7 @@ it(
         await runStep(step, devices[step.deviceIndex], world);
       }
 
-      await settle(devices, world);
+      await syncUntilConverged(devices, world);
 
       expect(world.ledger.violations).toEqual([]);
       expect(world.ledger.getLostEditIds()).toEqual([]);

@@ -81,7 +81,7 @@ export function PdfChart({
   }
   useImperativeHandle(ref, () => ({ scrollPage }));
 
-  function retry(): void {
+  function retryLoad(): void {
     setViewStatus('downloading');
     file.retry();
   }
@@ -102,7 +102,7 @@ export function PdfChart({
         )}
         {status !== 'ready' && (
           <Cover style={StyleSheet.absoluteFill}>
-            <PdfStatus status={status} onRetry={retry} />
+            <PdfStatus status={status} onRetry={retryLoad} />
           </Cover>
         )}
       </Column>

@@ -59,7 +59,7 @@ export function useKeySetting(
     setKeySettings({ ...keySettings, [settingId]: newSetting });
   }
 
-  function change(changedFields: Partial<KeySetting>): void {
+  function changeSetting(changedFields: Partial<KeySetting>): void {
     const newSetting = { key, capo, ...changedFields };
     const isLiveKey = changedFields.key
       ? isLeading && !isSameKey(changedFields.key, resetKey)
@@ -75,7 +75,7 @@ export function useKeySetting(
     }
   }
 
-  function follow(leaderKey: string): void {
+  function followLeaderKey(leaderKey: string): void {
     // stepKey drops the leader's sharp or flat preference from the spelling.
     const newKey = stepKey(matchKeyMode(leaderKey, originalKey), 0);
     if (!isSameKey(newKey, key)) {
@@ -96,9 +96,9 @@ export function useKeySetting(
     resetLabel: serviceKey ? 'Reset to service key' : 'Reset to original key',
     canReset: isOffKey,
     isLeading,
-    change,
-    step: semitones => change({ key: stepKey(key, semitones) }),
-    reset: () => change({ key: resetKey }),
-    follow,
+    change: changeSetting,
+    step: semitones => changeSetting({ key: stepKey(key, semitones) }),
+    reset: () => changeSetting({ key: resetKey }),
+    follow: followLeaderKey,
   };
 }
